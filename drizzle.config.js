@@ -1,0 +1,1 @@
+module.exports = { dialect: "sqlite", schema: "./app/db/schema.ts", out: "./app/db/migrations" }
