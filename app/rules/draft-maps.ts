@@ -1,0 +1,95 @@
+import { amountText, type DecimalMark, parseOptionalAmount } from "./amounts"
+import type { DraftMap, DraftPoint } from "./drafts"
+import { LIMITS } from "./limits"
+import { allPoints, type MapTotal, mapTotals, type MeasuredPoint } from "./map-totals"
+import { type Problem, refuseIf } from "./problem"
+import type { Outline, TreatmentMap } from "./records"
+import { checkLength } from "./text"
+
+/** What turning records into drafts and back needs from the device. */
+export interface DraftTools {
+  decimalMark: DecimalMark
+  newId(): string
+}
+
+export function toDraftMaps(maps: TreatmentMap[], mark: DecimalMark): DraftMap[] {
+  return maps.map(({ baseOutline, points }) => ({
+    baseOutline,
+    points: points.map((point) => ({
+      ...point,
+      amount: point.amount === null ? "" : amountText(point.amount, mark),
+    })),
+  }))
+}
+
+/** A copy for another record: new ids, and notes only when asked. */
+export function copyMaps(
+  maps: TreatmentMap[],
+  tools: DraftTools,
+  { keepNotes = false } = {},
+): DraftMap[] {
+  return toDraftMaps(maps, tools.decimalMark).map((map) => ({
+    ...map,
+    points: map.points.map((point) => ({
+      ...point,
+      id: tools.newId(),
+      note: keepNotes ? point.note : "",
+    })),
+  }))
+}
+
+/** An amount that cannot be read counts as none. */
+export function measurePoints(points: DraftPoint[], mark: DecimalMark): MeasuredPoint[] {
+  // A run of points repeats one amount, so each text is read once.
+  const read = new Map<string, number | null>()
+  return points.map(({ productId, unit, amount }) => {
+    if (!read.has(amount)) read.set(amount, parseOptionalAmount(amount, mark).value ?? null)
+    return { productId, unit, amount: read.get(amount) ?? null }
+  })
+}
+
+export function draftTotals(maps: DraftMap[], mark: DecimalMark): MapTotal[] {
+  return mapTotals(measurePoints(allPoints(maps), mark))
+}
+
+export function pointProblems(
+  point: DraftPoint,
+  mark: DecimalMark,
+): { amount?: Problem; note?: Problem } {
+  return {
+    amount: parseOptionalAmount(point.amount, mark).problem,
+    note: checkLength(point.note, LIMITS.pointNote),
+  }
+}
+
+export function findInvalidPoint(
+  maps: DraftMap[],
+  mark: DecimalMark,
+): { outline: Outline; id: string; problem: Problem } | undefined {
+  for (const { baseOutline, points } of maps) {
+    const index = points.findIndex((point) =>
+      Object.values(pointProblems(point, mark)).some(Boolean),
+    )
+    if (index < 0) continue
+    const problem: Problem = { code: "pointInvalid", values: { number: index + 1 } }
+    return { outline: baseOutline, id: points[index].id, problem }
+  }
+  return undefined
+}
+
+export function toStoredMaps(maps: DraftMap[], tools: DraftTools): TreatmentMap[] {
+  refuseIf(findInvalidPoint(maps, tools.decimalMark)?.problem)
+  return maps
+    .filter((map) => map.points.length)
+    .map(({ baseOutline, points }) => {
+      refuseIf(checkPointCount(points.length))
+      const measured = measurePoints(points, tools.decimalMark)
+      const stored = points.map((point, index) => ({ ...point, ...measured[index] }))
+      return { id: tools.newId(), baseOutline, points: stored }
+    })
+}
+
+export function checkPointCount(count: number): Problem | undefined {
+  const limit = LIMITS.pointsOnMap
+  return count > limit ? { code: "tooManyPoints", values: { limit } } : undefined
+}

@@ -1,0 +1,42 @@
+import { localMoment, shiftDay } from "./days"
+import type { Day, Instant, Treatment } from "./records"
+
+export interface TreatmentStatus extends Treatment {
+  lastSessionDate: Day | null
+}
+
+export interface DueItem {
+  treatment: TreatmentStatus
+  day: Day
+}
+
+export interface WantedReminder {
+  treatmentId: string
+  day: Day
+  fireAt: Instant
+}
+
+/** Null for a treatment that is archived or not tracked. */
+export function nextDueDate(treatment: TreatmentStatus): Day | null {
+  if (treatment.archived || !treatment.tracked) return null
+  return shiftDay(treatment.lastSessionDate ?? treatment.anchorDate, treatment.frequencyDays)
+}
+
+export function dueItems(treatments: TreatmentStatus[]): DueItem[] {
+  return treatments.flatMap((treatment) => {
+    const day = nextDueDate(treatment)
+    return day ? { treatment, day } : []
+  })
+}
+
+export function isOverdue(dueDate: Day, today: Day): boolean {
+  return today > dueDate
+}
+
+/** One for each treatment, on this device's clock. A time that has passed wants none. */
+export function wantedReminders(treatments: TreatmentStatus[], now: Instant): WantedReminder[] {
+  return dueItems(treatments).flatMap(({ treatment, day }) => {
+    const fireAt = localMoment(day, treatment.reminderTime).getTime()
+    return treatment.reminderOn && fireAt > now ? { treatmentId: treatment.id, day, fireAt } : []
+  })
+}

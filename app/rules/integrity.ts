@@ -1,0 +1,52 @@
+import { groupBy } from "./collections"
+import { allPoints } from "./map-totals"
+import type { Problem } from "./problem"
+import type { DiaryRecords } from "./records"
+import { nameKey } from "./text"
+
+function findRepeat(values: string[]): string | undefined {
+  const seen = new Set<string>()
+  return values.find((value) => seen.size === seen.add(value).size)
+}
+
+/** What is wrong between records that are each valid alone. */
+export function checkIntegrity(records: DiaryRecords): Problem | undefined {
+  const { treatments, products, sessions, sketches, stockMoves } = records
+  const maps = [...sessions, ...sketches].flatMap((record) => record.maps)
+  const points = allPoints(maps)
+  const usages = sessions.flatMap((session) => session.usages)
+  const photos = sessions.flatMap((session) => session.photos)
+  const idsOf = (list: { id: string }[]) => list.map(({ id }) => id)
+
+  const unsafe = photos.find(({ fileName }) => /[/\\:]|^\.*$/.test(fileName))
+  if (unsafe) return { code: "backupUnsafeName", values: { name: unsafe.fileName } }
+
+  const mustBeUnique = [
+    ...[treatments, products, sessions, sketches, stockMoves, maps, points, usages, photos].map(
+      idsOf,
+    ),
+    products.filter((product) => !product.archived).map((product) => nameKey(product.name)),
+  ]
+  const repeat = mustBeUnique.map(findRepeat).find(Boolean)
+  if (repeat) return { code: "backupDuplicate", values: { name: repeat } }
+
+  const references: [string, { id: string }[], (string | null)[]][] = [
+    ["treatment", treatments, [...sessions, ...sketches].map((record) => record.treatmentId)],
+    ["product", products, [...points, ...usages, ...stockMoves].map((line) => line.productId)],
+    ["sketch", sketches, sessions.map((session) => session.sourceSketchId)],
+    ["session", sessions, sketches.map((sketch) => sketch.convertedSessionId)],
+    ["session", sessions, stockMoves.map((move) => move.sessionId)],
+  ]
+  for (const [kind, targets, wanted] of references) {
+    const known = new Set(idsOf(targets))
+    const id = wanted.find((target) => target !== null && !known.has(target))
+    if (id) return { code: "backupDangling", values: { kind, id } }
+  }
+
+  const movesOf = groupBy(stockMoves, (move) => move.productId)
+  const unbalanced = products.find(
+    ({ id, quantity }) =>
+      (movesOf.get(id) ?? []).reduce((sum, { delta }) => sum + delta, 0) !== quantity,
+  )
+  return unbalanced && { code: "backupStock", values: { name: unbalanced.name } }
+}

@@ -1,0 +1,16 @@
+export const LIMITS = {
+  notes: 5000,
+  pointNote: 500,
+  name: 120,
+  pointsOnMap: 500,
+  photosInSession: 20,
+  amount: 1_000_000,
+  sourceImageMegabytes: 100,
+  diaryJsonMegabytes: 128,
+  backupPhotoMegabytes: 50,
+  frequencyDays: 365,
+  photoSide: 3000,
+  thumbnailSide: 400,
+} as const
+
+export const MEGABYTE = 1024 * 1024

@@ -1,0 +1,47 @@
+import type { MapPoint, ProductUnit, Thousandths } from "./records"
+
+export interface MapTotal extends ProductUnit {
+  amount: Thousandths
+  /** Counted from 1, as on the map. */
+  pointNumbers: number[]
+}
+
+export type MeasuredPoint = Pick<MapPoint, "productId" | "amount" | "unit">
+
+export function productUnitKey(line: { productId: string | null; unit: string | null }): string {
+  return `${line.productId} ${line.unit}`
+}
+
+/** Adds points up for each product and unit, in order of first use. */
+export function mapTotals(points: MeasuredPoint[]): MapTotal[] {
+  const totals = new Map<string, MapTotal>()
+  points.forEach(({ productId, unit, amount }, index) => {
+    if (!productId || !unit) return
+    const key = productUnitKey({ productId, unit })
+    const total = totals.get(key) ?? { productId, unit, amount: 0, pointNumbers: [] }
+    total.amount += amount ?? 0
+    total.pointNumbers.push(index + 1)
+    totals.set(key, total)
+  })
+  return [...totals.values()]
+}
+
+export function allPoints<Point>(maps: { points: Point[] }[]): Point[] {
+  return maps.flatMap((map) => map.points)
+}
+
+/** The products on a record's maps, in order of first use. A product's place gives its colour. */
+export function productOrder(points: Pick<MapPoint, "productId">[]): string[] {
+  return [...new Set(points.flatMap((point) => point.productId ?? []))]
+}
+
+/** [1, 2, 3, 7] is "1–3, 7". */
+export function numberRanges(numbers: number[]): string {
+  const ranges: [number, number][] = []
+  for (const number of numbers) {
+    const last = ranges.at(-1)
+    if (last?.[1] === number - 1) last[1] = number
+    else ranges.push([number, number])
+  }
+  return ranges.map(([from, to]) => (from === to ? from : `${from}–${to}`)).join(", ")
+}

@@ -1,0 +1,52 @@
+import regions from "assets/outlines/regions.json"
+import { OUTLINE_BOX, type Position, storable } from "./map-geometry"
+import type { Outline } from "./records"
+
+export interface Place {
+  label: string
+  /** The person's own: "left", "right" or "centre". */
+  side: string
+}
+
+// No part of a figure is this far from an anchor, in the box's units.
+const FARTHEST_NAMED: Record<Outline, number> = {
+  "face-front": 70,
+  "face-left": 105,
+  "face-right": 105,
+  "body-front": 45,
+  "body-back": 45,
+}
+
+/** The nearest anchor's place, or null far outside the figure. */
+export function placeOf(outline: Outline, point: Position): Place | null {
+  const [x, y] = [point.x * OUTLINE_BOX.width, point.y * OUTLINE_BOX.height]
+  let nearest: Place | null = null
+  let least = FARTHEST_NAMED[outline] ** 2
+  for (const region of regions[outline]) {
+    for (const anchor of region.anchors) {
+      const squared = (anchor[0] - x) ** 2 + (anchor[1] - y) ** 2
+      if (squared < least) [nearest, least] = [region, squared]
+    }
+  }
+  return nearest
+}
+
+/** Every place on an outline, with a position that carries its name. */
+export function listPlaces(outline: Outline): (Place & Position)[] {
+  return regions[outline].map(({ label, side, anchors: [[x, y]] }) => ({
+    label,
+    side,
+    ...storable({ x: x / OUTLINE_BOX.width, y: y / OUTLINE_BOX.height }),
+  }))
+}
+
+type Side = "left" | "right" | null
+
+/** The person's side that lies on the viewer's left, and on the viewer's right. */
+export const SIDES_IN_VIEW: Record<Outline, [Side, Side]> = {
+  "face-front": ["right", "left"],
+  "face-left": [null, "left"],
+  "face-right": ["right", null],
+  "body-front": ["right", "left"],
+  "body-back": ["left", "right"],
+}

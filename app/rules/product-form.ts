@@ -1,0 +1,114 @@
+import { amountText, type DecimalMark, parseOptionalAmount } from "./amounts"
+import { checkDay } from "./days"
+import { LIMITS } from "./limits"
+import { type Checked, type Problem, refuseIf } from "./problem"
+import type { Day, Product, Thousandths, Unit } from "./records"
+import { checkLength, checkName, nameKey, tidy } from "./text"
+
+export interface ProductFields {
+  name: string
+  brand: string
+  unit: Unit
+  quantity: string
+  lowThreshold: string
+  pricePaid: string
+  purchasedQuantity: string
+  currency: string
+  purchasedAt: Day | null
+}
+
+export interface ProductContext {
+  /** Null for a new product. */
+  stored: Product | null
+  products: Product[]
+  decimalMark: DecimalMark
+}
+
+export function toProductFields(product: Product, mark: DecimalMark): ProductFields {
+  const text = (value: Thousandths | null) => (value === null ? "" : amountText(value, mark))
+  return {
+    name: product.name,
+    brand: product.brand ?? "",
+    unit: product.unit,
+    quantity: text(product.quantity),
+    lowThreshold: text(product.lowThreshold),
+    pricePaid: text(product.pricePaid),
+    purchasedQuantity: text(product.purchasedQuantity),
+    currency: product.currency,
+    purchasedAt: product.purchasedAt,
+  }
+}
+
+export function checkNameFree(
+  name: string,
+  ownId: string | undefined,
+  products: Product[],
+): Problem | undefined {
+  const key = nameKey(name)
+  const rival = products.find(
+    (product) => !product.archived && product.id !== ownId && nameKey(product.name) === key,
+  )
+  return rival && { code: "nameTaken", values: { name: rival.name } }
+}
+
+type AmountField = "quantity" | "lowThreshold" | "pricePaid" | "purchasedQuantity"
+
+function readAmounts(
+  fields: ProductFields,
+  { stored, decimalMark }: ProductContext,
+): Record<AmountField, Checked<Thousandths | null>> {
+  const read = (text: string) => parseOptionalAmount(text, decimalMark, { allowZero: true })
+  const untouched = stored && fields.quantity === amountText(stored.quantity, decimalMark)
+  const quantity = untouched ? { value: stored.quantity } : read(fields.quantity)
+  const startsAsOpening = !stored && !fields.purchasedQuantity.trim()
+  return {
+    quantity,
+    lowThreshold: read(fields.lowThreshold),
+    pricePaid: read(fields.pricePaid),
+    purchasedQuantity: startsAsOpening
+      ? { value: quantity.value ?? null }
+      : read(fields.purchasedQuantity),
+  }
+}
+
+export function productProblems(
+  fields: ProductFields,
+  context: ProductContext,
+): Partial<Record<keyof ProductFields, Problem>> {
+  const { stored, products } = context
+  const { quantity, lowThreshold, pricePaid, purchasedQuantity } = readAmounts(fields, context)
+  const priceLacksQuantity = typeof pricePaid.value === "number" && !purchasedQuantity.value
+  return {
+    name:
+      checkName(fields.name) ??
+      (stored?.archived ? undefined : checkNameFree(fields.name, stored?.id, products)),
+    brand: checkLength(tidy(fields.brand), LIMITS.name),
+    quantity: stored && quantity.value === null ? { code: "required" } : quantity.problem,
+    lowThreshold: lowThreshold.problem,
+    pricePaid: pricePaid.problem,
+    purchasedQuantity:
+      purchasedQuantity.problem ??
+      (priceLacksQuantity ? { code: "purchasedQuantityNeeded" } : undefined),
+    currency: /^[a-z]{3}$/i.test(fields.currency.trim()) ? undefined : { code: "currencyInvalid" },
+    purchasedAt: fields.purchasedAt === null ? undefined : checkDay(fields.purchasedAt),
+  }
+}
+
+/** The product that a form describes. Its quantity is the one that the user wants. */
+export function toProduct(id: string, fields: ProductFields, context: ProductContext): Product {
+  Object.values(productProblems(fields, context)).forEach(refuseIf)
+  const { quantity, lowThreshold, pricePaid, purchasedQuantity } = readAmounts(fields, context)
+  return {
+    id,
+    name: tidy(fields.name),
+    brand: tidy(fields.brand) || null,
+    unit: fields.unit,
+    quantity: quantity.value ?? 0,
+    lowThreshold: lowThreshold.value ?? null,
+    pricePaid: pricePaid.value ?? null,
+    purchasedQuantity: purchasedQuantity.value || null,
+    currency: fields.currency.trim().toUpperCase(),
+    purchasedAt: fields.purchasedAt,
+    archived: context.stored?.archived ?? false,
+  }
+}

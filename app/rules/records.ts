@@ -1,0 +1,150 @@
+/** A local calendar date, "2027-03-31". */
+export type Day = string
+/** A local time of day, "09:00". */
+export type ClockTime = string
+/** Milliseconds since 1970, UTC. */
+export type Instant = number
+/** An exact amount or price, as a whole number of thousandths. */
+export type Thousandths = number
+
+export const CATEGORIES = ["microneedling", "injectable", "skin", "other"] as const
+export const UNITS = ["ml", "units", "vials", "pcs", "g"] as const
+export const PHOTO_TAGS = ["before", "after", "other"] as const
+export const MOVE_REASONS = ["restock", "session", "correction"] as const
+export const SKETCH_STATUSES = ["proposed", "converted"] as const
+export const OUTLINES = [
+  "face-front",
+  "face-left",
+  "face-right",
+  "body-front",
+  "body-back",
+] as const
+
+export type Category = (typeof CATEGORIES)[number]
+export type Unit = (typeof UNITS)[number]
+export type PhotoTag = (typeof PHOTO_TAGS)[number]
+export type Outline = (typeof OUTLINES)[number]
+
+export interface Treatment {
+  id: string
+  name: string
+  category: Category
+  frequencyDays: number
+  anchorDate: Day
+  tracked: boolean
+  reminderOn: boolean
+  reminderTime: ClockTime
+  colour: string
+  sortOrder: number
+  archived: boolean
+  createdAt: Instant
+}
+
+export interface Product {
+  id: string
+  name: string
+  brand: string | null
+  unit: Unit
+  /** Always the sum of the product's stock moves. */
+  quantity: Thousandths
+  lowThreshold: Thousandths | null
+  pricePaid: Thousandths | null
+  purchasedQuantity: Thousandths | null
+  currency: string
+  purchasedAt: Day | null
+  archived: boolean
+}
+
+export interface StockMove {
+  id: string
+  productId: string
+  delta: Thousandths
+  reason: (typeof MOVE_REASONS)[number]
+  sessionId: string | null
+  at: Instant
+}
+
+export interface MapPoint {
+  id: string
+  /** x and y are fractions of the outline's box. */
+  x: number
+  y: number
+  productId: string | null
+  amount: Thousandths | null
+  unit: Unit | null
+  note: string
+}
+
+export interface TreatmentMap {
+  id: string
+  baseOutline: Outline
+  points: MapPoint[]
+}
+
+export interface ProductUsage {
+  id: string
+  productId: string
+  amount: Thousandths
+  unit: Unit
+  /** What left the Shelf, in the product's own unit. */
+  taken: Thousandths
+  batch: string
+  /** False once the user has typed over the map's total. */
+  followsMap: boolean
+}
+
+export interface Photo {
+  id: string
+  /** Relative to the photo folder. */
+  fileName: string
+  tag: PhotoTag
+  takenAt: Instant
+  localDate: Day
+  width: number
+  height: number
+}
+
+export interface ProductUnit {
+  productId: string
+  unit: Unit
+}
+
+export interface SessionTime {
+  performedAt: Instant
+  localDate: Day
+  utcOffsetMinutes: number
+}
+
+export interface Session extends SessionTime {
+  id: string
+  treatmentId: string
+  notes: string
+  status: "logged"
+  sourceSketchId: string | null
+  /** Map totals whose usage line the user removed. */
+  removedLines: ProductUnit[]
+  createdAt: Instant
+  updatedAt: Instant
+  maps: TreatmentMap[]
+  usages: ProductUsage[]
+  photos: Photo[]
+}
+
+export interface Sketch {
+  id: string
+  treatmentId: string | null
+  plannedDate: Day | null
+  notes: string
+  status: (typeof SKETCH_STATUSES)[number]
+  convertedSessionId: string | null
+  createdAt: Instant
+  maps: TreatmentMap[]
+}
+
+export interface DiaryRecords {
+  treatments: Treatment[]
+  products: Product[]
+  sessions: Session[]
+  sketches: Sketch[]
+  stockMoves: StockMove[]
+}

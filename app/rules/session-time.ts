@@ -1,0 +1,35 @@
+import { checkDay, localMoment, shiftDay } from "./days"
+import type { Problem } from "./problem"
+import type { ClockTime, Day, SessionTime } from "./records"
+
+const MINUTE = 60_000
+
+const deviceOffsetAt = (moment: Date) => 0 - moment.getTimezoneOffset()
+
+/** The time that the clock showed where the session took place. */
+export function sessionClockTime(time: Omit<SessionTime, "localDate">): ClockTime {
+  return new Date(time.performedAt + time.utcOffsetMinutes * MINUTE).toISOString().slice(11, 16)
+}
+
+/** A session edited in another time zone stays in the zone where it took place. */
+export function toSessionTime(day: Day, time: ClockTime, stored?: SessionTime): SessionTime {
+  const unchanged = stored?.localDate === day && sessionClockTime(stored) === time
+  const travelled =
+    stored && deviceOffsetAt(new Date(stored.performedAt)) !== stored.utcOffsetMinutes
+  const utcOffsetMinutes =
+    unchanged || travelled ? stored.utcOffsetMinutes : deviceOffsetAt(localMoment(day, time))
+  const performedAt = unchanged
+    ? stored.performedAt
+    : Date.parse(`${day}T${time}:00Z`) - utcOffsetMinutes * MINUTE
+  return { performedAt, localDate: day, utcOffsetMinutes }
+}
+
+export function canLogOn(day: Day, today: Day): boolean {
+  return day <= shiftDay(today, 1)
+}
+
+/** A date that is already stored stays valid, wherever the phone is now. */
+export function checkSessionDay(day: Day, today: Day, storedDay?: Day): Problem | undefined {
+  const allowed = day === storedDay || canLogOn(day, today)
+  return checkDay(day) ?? (allowed ? undefined : { code: "sessionInFuture" })
+}

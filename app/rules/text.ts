@@ -1,0 +1,44 @@
+import { LIMITS } from "./limits"
+import type { Problem } from "./problem"
+
+export function tidy(text: string): string {
+  return text.trim().replace(/\s+/g, " ")
+}
+
+/** Equal for names that differ only in case, spacing or Unicode form. */
+export function nameKey(name: string): string {
+  return tidy(name.normalize("NFKC").toLowerCase().toUpperCase().toLowerCase().normalize("NFKC"))
+}
+
+// Letters and marks that Unicode does not decompose, and the quotes that phones type.
+const PLAIN: Record<string, string> = {
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  æ: "ae",
+  œ: "oe",
+  ς: "σ",
+  "‘": "'",
+  "’": "'",
+  "“": '"',
+  "”": '"',
+}
+const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join("")}]`, "g")
+
+/** Equal for texts that differ only in case or accents. Stored with sessions, for search. */
+export function fold(text: string): string {
+  return nameKey(text)
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, "")
+    .replace(UNPLAIN, (letter) => PLAIN[letter])
+    .normalize("NFC")
+}
+
+export function checkLength(text: string, limit: number): Problem | undefined {
+  const length = [...text].length
+  return length > limit ? { code: "tooLong", values: { limit, length } } : undefined
+}
+
+export function checkName(name: string): Problem | undefined {
+  return tidy(name) ? checkLength(tidy(name), LIMITS.name) : { code: "required" }
+}
