@@ -1,0 +1,225 @@
+import { sql } from "drizzle-orm"
+import {
+  type AnySQLiteColumn,
+  check,
+  index,
+  integer,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from "drizzle-orm/sqlite-core"
+import type { Draft } from "app/rules/drafts"
+import {
+  CATEGORIES,
+  MOVE_REASONS,
+  OUTLINES,
+  PHOTO_TAGS,
+  type ProductUnit,
+  SKETCH_STATUSES,
+  UNITS,
+} from "app/rules/records"
+
+const flag = () => integer({ mode: "boolean" }).notNull()
+const owningSession = () => text().references(() => sessions.id, { onDelete: "cascade" })
+const product = () => text().references(() => products.id)
+
+export const treatments = sqliteTable("treatments", {
+  id: text().primaryKey(),
+  name: text().notNull(),
+  category: text({ enum: CATEGORIES }).notNull(),
+  frequencyDays: integer().notNull(),
+  anchorDate: text().notNull(),
+  tracked: flag(),
+  reminderOn: flag(),
+  reminderTime: text().notNull(),
+  colour: text().notNull(),
+  sortOrder: integer().notNull(),
+  archived: flag(),
+  createdAt: integer().notNull(),
+})
+
+export const products = sqliteTable(
+  "products",
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    nameKey: text().notNull(),
+    brand: text(),
+    unit: text({ enum: UNITS }).notNull(),
+    quantity: integer().notNull(),
+    lowThreshold: integer(),
+    pricePaid: integer(),
+    purchasedQuantity: integer(),
+    currency: text().notNull(),
+    purchasedAt: text(),
+    archived: flag(),
+  },
+  (table) => [
+    uniqueIndex("products_active_name")
+      .on(table.nameKey)
+      .where(sql`archived = 0`),
+  ],
+)
+
+export const sessions = sqliteTable(
+  "sessions",
+  {
+    id: text().primaryKey(),
+    treatmentId: text()
+      .notNull()
+      .references(() => treatments.id),
+    performedAt: integer().notNull(),
+    localDate: text().notNull(),
+    utcOffsetMinutes: integer().notNull(),
+    status: text({ enum: ["logged"] }).notNull(),
+    sourceSketchId: text().references((): AnySQLiteColumn => sketches.id, { onDelete: "set null" }),
+    removedLines: text({ mode: "json" }).$type<ProductUnit[]>().notNull(),
+    createdAt: integer().notNull(),
+    updatedAt: integer().notNull(),
+    notes: text().notNull(),
+    // Derived on every save, so that a search reads one row for each session.
+    searchText: text().notNull(),
+    searchProductIds: text().notNull(),
+  },
+  (table) => [
+    index("sessions_by_date").on(table.localDate, table.performedAt, table.createdAt, table.id),
+    index("sessions_by_treatment").on(
+      table.treatmentId,
+      table.localDate,
+      table.performedAt,
+      table.createdAt,
+      table.id,
+    ),
+    index("sessions_by_sketch").on(table.sourceSketchId),
+  ],
+)
+
+export const sketches = sqliteTable(
+  "sketches",
+  {
+    id: text().primaryKey(),
+    treatmentId: text().references(() => treatments.id, { onDelete: "set null" }),
+    plannedDate: text(),
+    notes: text().notNull(),
+    status: text({ enum: SKETCH_STATUSES }).notNull(),
+    convertedSessionId: text().references(() => sessions.id, { onDelete: "set null" }),
+    createdAt: integer().notNull(),
+  },
+  (table) => [
+    index("sketches_by_treatment").on(table.treatmentId),
+    index("sketches_by_session").on(table.convertedSessionId),
+  ],
+)
+
+// A map's owner is two columns, not a type and an id, so that each can be a foreign key.
+export const maps = sqliteTable(
+  "maps",
+  {
+    id: text().primaryKey(),
+    sessionId: owningSession(),
+    sketchId: text().references(() => sketches.id, { onDelete: "cascade" }),
+    position: integer().notNull(),
+    baseOutline: text({ enum: OUTLINES }).notNull(),
+  },
+  (table) => [
+    uniqueIndex("maps_by_session").on(table.sessionId, table.baseOutline),
+    uniqueIndex("maps_by_sketch").on(table.sketchId, table.baseOutline),
+    check("maps_one_owner", sql`(sessionId IS NULL) <> (sketchId IS NULL)`),
+  ],
+)
+
+export const mapPoints = sqliteTable(
+  "mapPoints",
+  {
+    id: text().primaryKey(),
+    mapId: text()
+      .notNull()
+      .references(() => maps.id, { onDelete: "cascade" }),
+    position: integer().notNull(),
+    x: real().notNull(),
+    y: real().notNull(),
+    productId: product(),
+    amount: integer(),
+    unit: text({ enum: UNITS }),
+    note: text().notNull(),
+  },
+  (table) => [
+    index("points_by_map").on(table.mapId, table.position),
+    index("points_by_product").on(table.productId),
+    check("points_in_box", sql`x BETWEEN 0 AND 1 AND y BETWEEN 0 AND 1`),
+  ],
+)
+
+export const productUsages = sqliteTable(
+  "productUsages",
+  {
+    id: text().primaryKey(),
+    sessionId: owningSession().notNull(),
+    position: integer().notNull(),
+    productId: product().notNull(),
+    amount: integer().notNull(),
+    unit: text({ enum: UNITS }).notNull(),
+    taken: integer().notNull(),
+    batch: text().notNull(),
+    followsMap: flag(),
+  },
+  (table) => [
+    index("usages_by_session").on(table.sessionId, table.position),
+    index("usages_by_product").on(table.productId, table.taken),
+    check("usages_above_zero", sql`amount > 0 AND taken > 0`),
+  ],
+)
+
+export const stockMoves = sqliteTable(
+  "stockMoves",
+  {
+    id: text().primaryKey(),
+    productId: text()
+      .notNull()
+      .references(() => products.id, { onDelete: "cascade" }),
+    delta: integer().notNull(),
+    reason: text({ enum: MOVE_REASONS }).notNull(),
+    sessionId: text().references(() => sessions.id),
+    at: integer().notNull(),
+  },
+  (table) => [
+    index("moves_by_product").on(table.productId),
+    index("moves_by_session").on(table.sessionId),
+  ],
+)
+
+export const photos = sqliteTable(
+  "photos",
+  {
+    id: text().primaryKey(),
+    sessionId: owningSession().notNull(),
+    position: integer().notNull(),
+    fileName: text().notNull().unique(),
+    tag: text({ enum: PHOTO_TAGS }).notNull(),
+    takenAt: integer().notNull(),
+    localDate: text().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+  },
+  (table) => [index("photos_by_session").on(table.sessionId, table.position)],
+)
+
+export const scheduledReminders = sqliteTable("scheduledReminders", {
+  treatmentId: text()
+    .primaryKey()
+    .references(() => treatments.id, { onDelete: "cascade" }),
+  notificationId: text().notNull(),
+  fireAt: integer().notNull(),
+})
+
+export const drafts = sqliteTable("drafts", {
+  key: text().primaryKey(),
+  content: text({ mode: "json" }).$type<Draft>().notNull(),
+  updatedAt: integer().notNull(),
+})
+
+/** Photos whose files may exist while no photo row names them. Only these are ever swept. */
+export const loosePhotos = sqliteTable("loosePhotos", {
+  fileName: text().primaryKey(),
+})

@@ -1,0 +1,60 @@
+import { desc, eq, getTableColumns, inArray, sql as raw } from "drizzle-orm"
+import type { Sketch } from "app/rules/records"
+import { insertRows } from "./bulk"
+import type { Sql } from "./database"
+import { deleteMaps, insertMaps, readMaps } from "./maps"
+import { sketches } from "./schema"
+
+/** Whole sketches, oldest first. Takes up to BATCH_SIZE ids. */
+export async function readSketches(sql: Sql, ids: string[]): Promise<Sketch[]> {
+  const rows = await sql
+    .select()
+    .from(sketches)
+    .where(inArray(sketches.id, ids))
+    .orderBy(sketches.createdAt, sketches.id)
+  const maps = await readMaps(sql, "sketchId", ids)
+  return rows.map((row) => ({ ...row, maps: maps.get(row.id) ?? [] }))
+}
+
+export async function readSketch(sql: Sql, id: string): Promise<Sketch | null> {
+  const [sketch] = await readSketches(sql, [id])
+  return sketch ?? null
+}
+
+export async function insertSketches(sql: Sql, records: Sketch[]): Promise<void> {
+  await insertRows(sql, sketches, records)
+  await insertMaps(sql, "sketchId", records)
+}
+
+export async function updateSketch(sql: Sql, sketch: Sketch): Promise<void> {
+  const { id, maps, ...row } = sketch
+  await sql.update(sketches).set(row).where(eq(sketches.id, id))
+  await deleteMaps(sql, "sketchId", id)
+  await insertMaps(sql, "sketchId", [sketch])
+}
+
+export async function markConverted(sql: Sql, id: string, sessionId: string): Promise<void> {
+  await sql
+    .update(sketches)
+    .set({ status: "converted", convertedSessionId: sessionId })
+    .where(eq(sketches.id, id))
+}
+
+export async function deleteSketchRow(sql: Sql, id: string): Promise<void> {
+  await sql.delete(sketches).where(eq(sketches.id, id))
+}
+
+export interface SketchSummary extends Omit<Sketch, "maps"> {
+  pointCount: number
+}
+
+/** Newest first. */
+export function listSketches(sql: Sql, withConverted: boolean): Promise<SketchSummary[]> {
+  const pointCount = raw<number>`(
+    SELECT count(*) FROM maps JOIN mapPoints ON mapId = maps.id WHERE sketchId = sketches.id)`
+  return sql
+    .select({ ...getTableColumns(sketches), pointCount })
+    .from(sketches)
+    .where(withConverted ? undefined : eq(sketches.status, "proposed"))
+    .orderBy(desc(sketches.createdAt), sketches.id)
+}
