@@ -1,0 +1,48 @@
+import { getDocumentAsync } from "expo-document-picker"
+import { File, FileMode } from "expo-file-system"
+import { Platform } from "react-native"
+import { duringOwnPrompt } from "./own-prompts"
+import { scratchPath } from "./scratch"
+
+export interface ChosenFile {
+  size: number
+  /** How much free space opening it takes. */
+  copySize: number
+  open(): Promise<OpenFile>
+}
+
+export interface OpenFile {
+  size: number
+  read(offset: number, length: number): Promise<Uint8Array<ArrayBuffer>>
+  close(): void
+}
+
+/** Null on a cancel. */
+export async function chooseBackupFile(): Promise<ChosenFile | null> {
+  const { assets } = await duringOwnPrompt(() => getDocumentAsync({ copyToCacheDirectory: false }))
+  if (!assets) return null
+  const source = new File(assets[0].uri)
+  const size = assets[0].size ?? 0
+  // iOS hands over a copy of our own. Android's content:// handles may close in mid-read.
+  const isCopy = Platform.OS === "ios"
+  return {
+    size,
+    copySize: isCopy ? 0 : size,
+    async open() {
+      const file = scratchPath("restore.zip")
+      await (isCopy ? source.move(file) : source.copy(file))
+      const handle = file.open(FileMode.ReadOnly)
+      return {
+        size: file.size,
+        async read(offset, length) {
+          handle.offset = offset
+          return handle.readBytes(length)
+        },
+        close() {
+          handle.close()
+          file.delete()
+        },
+      }
+    },
+  }
+}

@@ -1,0 +1,19 @@
+import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication"
+import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from "expo-screen-capture"
+import { Platform } from "react-native"
+import { duringOwnPrompt } from "./own-prompts"
+
+export type OwnerCheck = "confirmed" | "refused" | "noPasscode" | "needsPhone"
+
+/** Asks for the phone's biometrics, with its passcode as the fallback. */
+export async function confirmOwner(promptMessage: string): Promise<OwnerCheck> {
+  if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return "noPasscode"
+  const result = await duringOwnPrompt(() => authenticateAsync({ promptMessage }))
+  if (result.success) return "confirmed"
+  return result.error === "passcode_not_set" ? "noPasscode" : "refused"
+}
+
+/** Android can blank its app switcher only by refusing screenshots as well. */
+export function hideFromAppSwitcher(): Promise<void> {
+  return Platform.OS === "ios" ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync()
+}

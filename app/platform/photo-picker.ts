@@ -1,0 +1,60 @@
+import { File } from "expo-file-system"
+import * as Picker from "expo-image-picker"
+import { duringOwnPrompt } from "./own-prompts"
+
+export type PhotoSource = "library" | "camera"
+
+export interface PickedImage {
+  uri: string
+  name: string
+  bytes: number
+  readExif(): Promise<Record<string, unknown> | null | undefined>
+  /** Removes the picker's copy, which still holds the original's metadata. */
+  discard(): void
+}
+
+const OPTIONS: Picker.ImagePickerOptions = { mediaTypes: ["images"], exif: true, quality: 1 }
+
+function pickedImages(result: Picker.ImagePickerResult): PickedImage[] {
+  return (result.assets ?? []).map((asset) => {
+    const file = new File(asset.uri)
+    return {
+      uri: asset.uri,
+      name: asset.fileName ?? file.name,
+      bytes: asset.fileSize ?? file.size,
+      readExif: async () => asset.exif,
+      discard() {
+        if (file.exists) file.delete()
+      },
+    }
+  })
+}
+
+async function launch(source: PhotoSource, room: number) {
+  if (source === "library") {
+    const several = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit: room }
+    return Picker.launchImageLibraryAsync({ ...OPTIONS, ...several })
+  }
+  const { granted } = await Picker.requestCameraPermissionsAsync()
+  return granted ? Picker.launchCameraAsync(OPTIONS) : "denied"
+}
+
+/** `room` must be at least 1: to the system's picker, 0 means no limit. */
+export async function pickImages(
+  source: PhotoSource,
+  room: number,
+): Promise<PickedImage[] | "denied"> {
+  try {
+    const result = await duringOwnPrompt(() => launch(source, room))
+    return result === "denied" ? result : pickedImages(result)
+  } catch (error) {
+    if (/PERMISSION/.test((error as { code?: string }).code ?? "")) return "denied"
+    throw error
+  }
+}
+
+/** What the picker returned after Android had closed the app behind it. Given only once. */
+export async function takeStrandedImages(): Promise<PickedImage[]> {
+  const result = await Picker.getPendingResultAsync()
+  return result && "canceled" in result ? pickedImages(result) : []
+}

@@ -1,0 +1,48 @@
+import { Directory, File, FileMode, Paths } from "expo-file-system"
+
+/** A file on its way out of the app. */
+export interface ScratchFile {
+  name: string
+  uri: string
+}
+
+export type WriteBytes = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>
+
+const OURS = "Scratch"
+const LIBRARIES = ["ImagePicker", "ImageManipulator", "DocumentPicker"]
+
+/** An empty place in the cache, in place of any earlier file of that name. */
+export function scratchPath(name: string): File {
+  const folder = new Directory(Paths.cache, OURS)
+  folder.create({ idempotent: true })
+  const file = new File(folder, name)
+  if (file.exists) file.delete()
+  return file
+}
+
+/** Leaves no file behind if filling it fails. */
+export async function writeScratchFile(
+  name: string,
+  fill: (write: WriteBytes) => Promise<void>,
+): Promise<ScratchFile> {
+  const file = scratchPath(name)
+  file.create()
+  const handle = file.open(FileMode.Truncate)
+  try {
+    await fill(async (bytes) => handle.writeBytes(bytes))
+  } catch (error) {
+    file.delete()
+    throw error
+  } finally {
+    handle.close()
+  }
+  return { name, uri: file.uri }
+}
+
+/** Removes exports, share images and the pickers' copies. */
+export async function sweepScratch(): Promise<void> {
+  for (const name of [OURS, ...LIBRARIES]) {
+    const folder = new Directory(Paths.cache, name)
+    if (folder.exists) folder.delete()
+  }
+}

@@ -1,0 +1,24 @@
+import { ifPresent, privateFolder } from "./diary-home.web"
+import type * as Phone from "./scratch"
+
+const FOLDER = "scratch"
+
+export const writeScratchFile: typeof Phone.writeScratchFile = async (name, fill) => {
+  const folder = await privateFolder(FOLDER)
+  const handle = await folder.getFileHandle(name, { create: true })
+  const stream = await handle.createWritable()
+  try {
+    await fill((bytes) => stream.write(bytes))
+    await stream.close()
+  } catch (error) {
+    await stream.abort()
+    await folder.removeEntry(name)
+    throw error
+  }
+  return { name, uri: URL.createObjectURL(await handle.getFile()) }
+}
+
+export const sweepScratch: typeof Phone.sweepScratch = async () => {
+  const root = await navigator.storage.getDirectory()
+  await ifPresent(root.removeEntry(FOLDER, { recursive: true }))
+}
