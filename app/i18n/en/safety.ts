@@ -1,0 +1,91 @@
+export const safety = {
+  notice: {
+    tagline: "A private record of your own treatments.",
+    toolTitle: "A recording tool, not medical advice",
+    toolBody:
+      "It keeps what you enter. It gives no instructions and no medical advice, and never proposes an amount.",
+    localTitle: "Only on this device",
+    localBody:
+      "There is no account and no server. The diary stays out of iCloud and Google backups.",
+    exportTitle: "A new phone needs an export",
+    exportBody: "Export the diary from Settings now and then. That file is its only other copy.",
+  },
+  settings: {
+    title: "Settings",
+    general: "General",
+    data: "Your data",
+    about: "About",
+    notifications: "Notifications",
+    granted: "On",
+    denied: "Off",
+    undetermined: "Not asked yet",
+    needsPhone: "Needs a phone",
+    restorePurchase: "Restore purchase",
+    licences:
+      "Space Grotesk © 2020 The Space Grotesk Project Authors, under the SIL Open Font License 1.1. Material Icons © Google, under the Apache License 2.0.",
+    deleteAll: "Delete all data",
+    deleteAllTitle: "Delete all data?",
+    deleteAllBody:
+      "Every session, photo, sketch, draft, treatment and product on this device goes for good. A purchase of Insights stays.",
+    deletedAll: "All data was deleted",
+  },
+  lock: {
+    title: "App lock",
+    hint: "Uses this phone's biometrics or passcode",
+    prompt: "Unlock your diary",
+    unlock: "Unlock",
+    needsPhone: "The app lock needs a phone.",
+    noPasscode: "Set a passcode on this phone first.",
+  },
+  export: {
+    title: "Export diary",
+    body: "One ZIP file with every record and photo, for the system's share sheet. Drafts are left out.",
+    warning: "The file is not encrypted. Anyone who has it can read your diary.",
+    never: "No export prepared yet",
+    last: "Last prepared %{date}",
+    working: "Preparing the file",
+    prepared:
+      "The file was prepared. The app cannot tell whether you kept it, so check that you did.",
+    missing: {
+      one: "1 photo's file is missing on this device, and is not in the export.",
+      other: "%{count} photos' files are missing on this device, and are not in the export.",
+    },
+  },
+  restore: {
+    title: "Restore from backup",
+    body: "Choose a file that “Export diary” made. It is checked first, and nothing changes until you confirm.",
+    choose: "Choose file",
+    working: "Checking the backup",
+    unchanged: "%{cause} Nothing was changed.",
+    madeOn: "This backup was made on %{date}.",
+    backup: "Backup",
+    present: "Now",
+    loses: "Replacing removes everything under “Now” from this device.",
+    exportFirst: "Export present diary first",
+    replace: "Replace diary",
+    replaced: "The diary was restored",
+    missing: {
+      one: "1 photo is missing from the backup. It will show as a placeholder.",
+      other: "%{count} photos are missing from the backup. They will show as placeholders.",
+    },
+    damaged: {
+      one: "1 photo in the backup is damaged. It will show as a placeholder.",
+      other: "%{count} photos in the backup are damaged. They will show as placeholders.",
+    },
+  },
+  records: {
+    sessions: "Sessions",
+    photos: "Photos",
+    sketches: "Sketches",
+    treatments: "Treatments",
+    products: "Products",
+    drafts: "Drafts",
+    lastSessionDate: "Last session",
+  },
+  startup: {
+    failed: "The diary could not be opened",
+    untouched: "Nothing was deleted or changed.",
+    shareRaw: "Share the raw file",
+    waiting: "Opening the diary. In a browser, close any other tab that has it open.",
+  },
+}

@@ -1,0 +1,166 @@
+import * as z from "zod/mini"
+import { checkClockTime, checkDay } from "app/rules/days"
+import { LIMITS } from "app/rules/limits"
+import {
+  CATEGORIES,
+  MOVE_REASONS,
+  OUTLINES,
+  PHOTO_TAGS,
+  SKETCH_STATUSES,
+  UNITS,
+} from "app/rules/records"
+import { checkLength, checkName } from "app/rules/text"
+
+export const FORMAT = { format: "aesthetic-treatment-diary", version: 1 } as const
+export const DIARY_ENTRY = "diary.json"
+export const photoEntry = (fileName: string): string => `photos/${fileName}`
+export const thumbnailEntry = (fileName: string): string => `thumbnails/${fileName}`
+/** In a backup a photo is named after its id, whatever its file is called on the phone. */
+export const backupFileName = (photo: { id: string }): string => `${photo.id}.jpg`
+
+const passing = (check: (value: string) => unknown) =>
+  z.string().check(z.refine((value) => !check(value)))
+const text = (limit: number) => passing((value) => checkLength(value, limit))
+const between = (low: number, high: number) => [z.gte(low), z.lte(high)]
+const maybe = z.nullable
+
+const id = z.string().check(z.regex(/^[\w-]{1,64}$/))
+const day = passing(checkDay)
+const name = passing(checkName)
+const unit = z.enum(UNITS)
+const fraction = z.number().check(...between(0, 1))
+
+// The file spells instants and amounts as people read them. The app counts in whole numbers.
+const instant = z.codec(z.iso.datetime({ offset: true }), z.int(), {
+  decode: (iso) => Date.parse(iso),
+  encode: (ms) => new Date(ms).toISOString(),
+})
+const thousandths = (least: number) =>
+  z.codec(
+    z.number().check(z.refine((value) => Math.round(value * 1000) / 1000 === value)),
+    z.int().check(z.gte(least)),
+    { decode: (value) => Math.round(value * 1000), encode: (value) => value / 1000 },
+  )
+const aboveZero = thousandths(1)
+const zeroOrMore = thousandths(0)
+const signed = thousandths(Number.MIN_SAFE_INTEGER)
+
+const point = z.object({
+  id,
+  x: fraction,
+  y: fraction,
+  productId: maybe(id),
+  amount: maybe(aboveZero),
+  unit: maybe(unit),
+  note: text(LIMITS.pointNote),
+})
+
+const maps = z
+  .array(
+    z.object({
+      id,
+      baseOutline: z.enum(OUTLINES),
+      points: z.array(point).check(z.maxLength(LIMITS.pointsOnMap)),
+    }),
+  )
+  .check(z.refine((list) => new Set(list.map((map) => map.baseOutline)).size === list.length))
+
+const usage = z.object({
+  id,
+  productId: id,
+  amount: aboveZero,
+  unit,
+  taken: aboveZero,
+  batch: text(LIMITS.name),
+  followsMap: z.boolean(),
+})
+
+const photo = z.object({
+  id,
+  fileName: z.string(),
+  tag: z.enum(PHOTO_TAGS),
+  takenAt: instant,
+  localDate: day,
+  width: z.int().check(z.gte(1)),
+  height: z.int().check(z.gte(1)),
+})
+
+export const RECORD_SCHEMAS = {
+  treatments: z.object({
+    id,
+    name,
+    category: z.enum(CATEGORIES),
+    frequencyDays: z.int().check(...between(1, LIMITS.frequencyDays)),
+    anchorDate: day,
+    tracked: z.boolean(),
+    reminderOn: z.boolean(),
+    reminderTime: passing(checkClockTime),
+    colour: z.string().check(z.regex(/^#[\da-f]{6}$/i)),
+    sortOrder: z.int(),
+    archived: z.boolean(),
+    createdAt: instant,
+  }),
+  products: z.object({
+    id,
+    name,
+    brand: maybe(text(LIMITS.name)),
+    unit,
+    quantity: signed,
+    lowThreshold: maybe(zeroOrMore),
+    pricePaid: maybe(zeroOrMore),
+    purchasedQuantity: maybe(aboveZero),
+    currency: z.string().check(z.regex(/^[A-Z]{3}$/)),
+    purchasedAt: maybe(day),
+    archived: z.boolean(),
+  }),
+  sessions: z.object({
+    id,
+    treatmentId: id,
+    localDate: day,
+    performedAt: instant,
+    utcOffsetMinutes: z.int().check(...between(-18 * 60, 18 * 60)),
+    notes: text(LIMITS.notes),
+    status: z.literal("logged"),
+    sourceSketchId: maybe(id),
+    createdAt: instant,
+    updatedAt: instant,
+    usages: z.array(usage),
+    removedLines: z.array(z.object({ productId: id, unit })),
+    photos: z.array(photo).check(z.maxLength(LIMITS.photosInSession)),
+    maps,
+  }),
+  sketches: z.object({
+    id,
+    treatmentId: maybe(id),
+    plannedDate: maybe(day),
+    notes: text(LIMITS.notes),
+    status: z.enum(SKETCH_STATUSES),
+    convertedSessionId: maybe(id),
+    createdAt: instant,
+    maps,
+  }),
+  stockMoves: z.object({
+    id,
+    productId: id,
+    delta: signed,
+    reason: z.enum(MOVE_REASONS),
+    sessionId: maybe(id),
+    at: instant,
+  }),
+}
+
+export type RecordKind = keyof typeof RECORD_SCHEMAS
+
+export const HEADER_SCHEMA = z.object({
+  format: z.literal(FORMAT.format),
+  version: z.int().check(z.gte(1)),
+})
+
+export const DIARY_SCHEMA = z.object({
+  exportedAt: instant,
+  treatments: z.array(RECORD_SCHEMAS.treatments),
+  products: z.array(RECORD_SCHEMAS.products),
+  sessions: z.array(RECORD_SCHEMAS.sessions),
+  sketches: z.array(RECORD_SCHEMAS.sketches),
+  stockMoves: z.array(RECORD_SCHEMAS.stockMoves),
+})

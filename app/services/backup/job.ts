@@ -1,0 +1,22 @@
+/** A long task's line to its screen. */
+export interface Job {
+  signal: AbortSignal
+  report(done: number, total: number): void
+}
+
+export class Cancelled extends Error {}
+
+const BREATH_EVERY_MS = 100
+
+/** Call the result after each step. It lets the screen draw, and throws after a cancel. */
+export function paced(job: Job, total: number): (done: number) => Promise<void> {
+  let lastBreath = 0
+  return async (done) => {
+    if (performance.now() - lastBreath > BREATH_EVERY_MS) {
+      job.report(done, total)
+      await new Promise((wake) => setTimeout(wake))
+      lastBreath = performance.now()
+    }
+    if (job.signal.aborted) throw new Cancelled()
+  }
+}
