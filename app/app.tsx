@@ -1,0 +1,58 @@
+import { hide as hideSplash } from "expo-splash-screen"
+import { StatusBar } from "expo-status-bar"
+import { type ReactElement, useEffect } from "react"
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
+import { CrashGuard } from "app/components/crash-guard"
+import { DialogHost } from "app/components/dialogs/dialog-host"
+import { AppLock, AppLockContext } from "app/models/app-lock"
+import { AppStore, AppStoreContext } from "app/models/app-store"
+import { useOnce } from "app/models/use-query"
+import { DiaryNavigator } from "app/navigators/diary-navigator"
+import { LockCover } from "app/screens/start/lock-cover"
+import { OpenFailed, Opening } from "app/screens/start/opening"
+import { loadFonts } from "app/theme/load-fonts"
+
+export function DiaryApp(): ReactElement {
+  const fonts = useOnce(() => loadFonts().then(() => true))
+  const lock = useOnce(AppLock.open)
+  const store = useOnce(AppStore.open)
+  // Without its fonts the diary is plainer, but still whole.
+  const ready = !!(fonts.data ?? fonts.error)
+  const shown = ready && !!(lock.error ?? (lock.data && (store.data ?? store.error)))
+
+  useEffect(() => {
+    if (shown) hideSplash()
+  }, [shown])
+
+  const content = store.error ? (
+    <OpenFailed {...store} mayShare />
+  ) : store.data ? (
+    <Diary store={store.data} />
+  ) : (
+    <Opening />
+  )
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <CrashGuard>
+        {ready && lock.data && (
+          <AppLockContext value={lock.data}>
+            <LockCover>{content}</LockCover>
+          </AppLockContext>
+        )}
+        {lock.error && <OpenFailed {...lock} />}
+      </CrashGuard>
+    </SafeAreaProvider>
+  )
+}
+
+function Diary({ store }: { store: AppStore }): ReactElement {
+  useEffect(() => store.watch(), [store])
+  return (
+    <AppStoreContext value={store}>
+      <DialogHost>
+        <DiaryNavigator />
+      </DialogHost>
+    </AppStoreContext>
+  )
+}

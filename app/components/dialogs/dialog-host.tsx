@@ -1,0 +1,78 @@
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import { AccessibilityInfo, Keyboard, View, type ViewStyle } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { AppText } from "app/components/app-text"
+import { onDemand } from "app/components/on-demand"
+import { $fill, $shadow, colours, radius, space, TAB_BAR_CLEARANCE } from "app/theme/tokens"
+import { type Close, createDialogs, DialogContext } from "./dialogs"
+import type { SheetProps } from "./sheet"
+
+const Sheet = onDemand(async () => (await import("./sheet")).Sheet)
+
+const TOAST_MS = 2500
+const TOAST_MS_PER_LETTER = 40
+
+/** Sheets are drawn in the app's own view, not in a native modal, so the lock's cover hides them. */
+export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+  const [sheet, setSheet] = useState<SheetProps & { id: number }>()
+  const [toast, setToast] = useState<{ text: string }>()
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE
+
+  const [dialogs] = useState(() => {
+    let shown = 0
+    let dismissOpen: (() => void) | undefined
+    return createDialogs({
+      show: <Result,>(title: string, content: (close: Close<Result>) => ReactNode) =>
+        new Promise<Result | undefined>((resolve) => {
+          const id = ++shown
+          const close: Close<Result> = (result) => {
+            setSheet((open) => (open?.id === id ? undefined : open))
+            resolve(result)
+          }
+          dismissOpen?.()
+          dismissOpen = () => close()
+          Keyboard.dismiss()
+          setSheet({ id, title, children: content(close), onDismiss: dismissOpen })
+        }),
+      toast(text) {
+        AccessibilityInfo.announceForAccessibility(text)
+        setToast({ text })
+      },
+    })
+  })
+
+  useEffect(() => {
+    if (!toast) return
+    const duration = TOAST_MS + toast.text.length * TOAST_MS_PER_LETTER
+    const timer = setTimeout(() => setToast(undefined), duration)
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  return (
+    <DialogContext value={dialogs}>
+      <View aria-hidden={!!sheet} collapsable={false} style={$fill}>
+        {children}
+      </View>
+      {toast && (
+        <View style={[$toast, { bottom }]}>
+          <AppText role="status" preset="small" colour={colours.card}>
+            {toast.text}
+          </AppText>
+        </View>
+      )}
+      {sheet && <Sheet key={sheet.id} {...sheet} />}
+    </DialogContext>
+  )
+}
+
+const $toast: ViewStyle = {
+  ...$shadow,
+  position: "absolute",
+  alignSelf: "center",
+  maxWidth: "90%",
+  paddingHorizontal: space.md,
+  paddingVertical: space.sm,
+  borderRadius: radius.row,
+  backgroundColor: colours.text,
+  pointerEvents: "none",
+}

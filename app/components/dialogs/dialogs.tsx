@@ -1,0 +1,64 @@
+import { createContext, type ReactNode, useContext } from "react"
+import { ActionButton } from "app/components/action-button"
+import { AppText } from "app/components/app-text"
+import type { Choice } from "app/components/chips"
+import type { GlyphName } from "app/components/glyph"
+import { MenuRow } from "app/components/surfaces"
+import { t } from "app/i18n/i18n"
+
+export type Close<Result> = (result?: Result) => void
+
+export interface DialogHandles {
+  /** Resolves to undefined when the sheet is dismissed. */
+  show<Result>(
+    title: string,
+    content: (close: Close<Result>) => ReactNode,
+  ): Promise<Result | undefined>
+  toast(text: string): void
+}
+
+interface Confirmation {
+  title: string
+  body: string
+  verb: string
+  cancel?: string
+}
+
+export type MenuChoice<Value> = Choice<Value> & { detail?: string; icon?: GlyphName }
+
+export interface Dialogs extends DialogHandles {
+  /** Asks before something that cannot be undone. */
+  confirm(question: Confirmation): Promise<boolean>
+  choose<Value>(
+    title: string,
+    choices: MenuChoice<Value>[],
+    current?: Value,
+  ): Promise<Value | undefined>
+}
+
+export function createDialogs({ show, toast }: DialogHandles): Dialogs {
+  return {
+    show,
+    toast,
+    confirm: ({ title, body, verb, cancel = t("action.cancel") }) =>
+      show<boolean>(title, (close) => (
+        <>
+          <AppText>{body}</AppText>
+          <ActionButton preset="destructive" label={verb} onPress={() => close(true)} />
+          <ActionButton preset="plain" label={cancel} onPress={() => close()} />
+        </>
+      )).then(Boolean),
+    choose: (title, choices, current) =>
+      show(title, (close) =>
+        choices.map(({ value, ...row }, index) => (
+          <MenuRow key={index} {...row} chosen={value === current} onPress={() => close(value)} />
+        )),
+      ),
+  }
+}
+
+export const DialogContext = createContext<Dialogs | null>(null)
+
+export function useDialogs(): Dialogs {
+  return useContext(DialogContext)!
+}

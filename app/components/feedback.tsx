@@ -1,0 +1,117 @@
+import type { ReactElement, ReactNode } from "react"
+import { ActivityIndicator, type TextStyle, View, type ViewStyle } from "react-native"
+import { t } from "app/i18n/i18n"
+import { $centred, $fill, $row, $stack, colours, radius, space } from "app/theme/tokens"
+import { ActionButton } from "./action-button"
+import { AppText } from "./app-text"
+import { Glyph, type GlyphName } from "./glyph"
+import { Badge, Panel } from "./surfaces"
+
+interface CalloutProps {
+  /** Nothing is shown without it. */
+  text: string | null | undefined | false
+  tone?: keyof typeof TONES
+  children?: ReactNode
+}
+
+export function Callout({ text, tone = "error", children }: CalloutProps): ReactElement | null {
+  if (!text) return null
+  const { icon, ink, ground } = TONES[tone]
+  return (
+    <View style={[$callout, { backgroundColor: ground, borderColor: ink }]}>
+      <View style={$calloutLine}>
+        <Glyph name={icon} size={20} colour={ink} />
+        <AppText role={tone === "error" ? "alert" : "status"} preset="small" style={$fill}>
+          {text}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+interface NothingHereProps {
+  icon: GlyphName
+  title?: string
+  body: string
+  children?: ReactNode
+}
+
+export function NothingHere({ icon, title, body, children }: NothingHereProps): ReactElement {
+  return (
+    <Panel>
+      <View style={$nothing}>
+        <Badge icon={icon} />
+        {!!title && (
+          <AppText preset="section" style={$centredText}>
+            {title}
+          </AppText>
+        )}
+        <AppText preset="quiet" style={$centredText}>
+          {body}
+        </AppText>
+      </View>
+      {children}
+    </Panel>
+  )
+}
+
+interface PendingProps {
+  error?: string
+  retry?(): void
+}
+
+/** Stands in for data that has not arrived: busy, or failed with a way to try again. */
+export function Pending({ error, retry }: PendingProps): ReactElement {
+  return error ? (
+    <Callout text={error}>
+      <ActionButton label={t("action.retry")} onPress={retry} />
+    </Callout>
+  ) : (
+    <ActivityIndicator aria-label={t("state.loading")} color={colours.action} style={$spinner} />
+  )
+}
+
+export interface Progress {
+  done: number
+  total: number
+}
+
+export function ProgressBar({ label, done, total }: Progress & { label: string }): ReactElement {
+  const percent = total ? Math.round((100 * done) / total) : 0
+  return (
+    <View style={$stack}>
+      <AppText preset="quiet">{label}</AppText>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={$track}
+      >
+        <View style={[$bar, { width: `${Math.max(percent, 4)}%` }]} />
+      </View>
+    </View>
+  )
+}
+
+const TONES = {
+  error: { icon: "error-outline", ink: colours.error, ground: colours.errorTint },
+  warning: { icon: "warning-amber", ink: colours.quietText, ground: colours.amberTint },
+  info: { icon: "info-outline", ink: colours.indigo, ground: colours.card },
+} as const
+
+const $callout: ViewStyle = {
+  gap: space.xs,
+  padding: space.sm,
+  borderWidth: 1,
+  borderRadius: radius.control,
+}
+const $calloutLine: ViewStyle = { ...$row, alignItems: "flex-start" }
+const $nothing: ViewStyle = { ...$centred, gap: space.xs, paddingVertical: space.xs }
+const $centredText: TextStyle = { textAlign: "center" }
+const $spinner: ViewStyle = { padding: space.lg }
+const $track: ViewStyle = { borderRadius: radius.round, backgroundColor: colours.divider }
+const $bar: ViewStyle = { height: 8, borderRadius: radius.round, backgroundColor: colours.action }

@@ -1,0 +1,142 @@
+import { type ReactElement, type ReactNode, type Ref, useContext } from "react"
+import {
+  type StyleProp,
+  TextInput,
+  type TextInputProps,
+  type TextStyle,
+  View,
+  type ViewStyle,
+} from "react-native"
+import { $fill, $inputBox, $inputText, $row, colours, radius, space } from "app/theme/tokens"
+import { AppText, TextGrowth } from "./app-text"
+import { Glyph, type GlyphName } from "./glyph"
+import { Tappable } from "./tappable"
+
+export interface FieldProps {
+  label: string
+  required?: boolean
+  hint?: string
+  error?: string
+  /** For fields in a tight space. */
+  compact?: boolean
+  style?: StyleProp<ViewStyle>
+}
+
+export function FieldFrame(props: FieldProps & { children: ReactNode }): ReactElement {
+  const { label, required, hint, error, compact, style, children } = props
+  return (
+    <View style={[compact ? $compactFrame : $frame, style]}>
+      <AppText preset={compact ? "caption" : "label"}>
+        {label}
+        {required && <AppText colour={colours.error}> *</AppText>}
+      </AppText>
+      {children}
+      {error ? <FieldError text={error} /> : !!hint && <AppText preset="quiet">{hint}</AppText>}
+    </View>
+  )
+}
+
+export function FieldError({ text }: { text: string }): ReactElement {
+  return (
+    <AppText role="alert" preset="quiet" colour={colours.error}>
+      {text}
+    </AppText>
+  )
+}
+
+type BareInputProps = TextInputProps & { invalid?: boolean; ref?: Ref<TextInput> }
+
+export function BareInput({ invalid, style, ...input }: BareInputProps): ReactElement {
+  return (
+    <TextInput
+      // A browser would otherwise remember what was typed, outside the diary.
+      autoComplete="off"
+      maxFontSizeMultiplier={useContext(TextGrowth)}
+      placeholderTextColor={colours.quietText}
+      {...input}
+      style={[$inputBox, $inputText, input.multiline && $multiline, invalid && $invalid, style]}
+    />
+  )
+}
+
+export type InputFieldProps = FieldProps & Omit<BareInputProps, "style">
+
+export function InputField(props: InputFieldProps): ReactElement {
+  const { label, required, hint, error, compact, style, ...input } = props
+  return (
+    <FieldFrame {...{ label, required, hint, error, compact, style }}>
+      <BareInput aria-label={label} invalid={!!error} {...input} />
+    </FieldFrame>
+  )
+}
+
+interface SelectFieldProps extends FieldProps {
+  value: string
+  onPress(): void
+}
+
+export function SelectField({ value, onPress, ...field }: SelectFieldProps): ReactElement {
+  return (
+    <FieldFrame {...field}>
+      <Tappable
+        aria-label={`${field.label}: ${value}`}
+        onPress={onPress}
+        style={[$inputBox, $select, !!field.error && $invalid]}
+      >
+        <AppText numberOfLines={1} style={$fill}>
+          {value}
+        </AppText>
+        <Glyph name="expand-more" size={20} />
+      </Tappable>
+    </FieldFrame>
+  )
+}
+
+export interface SwitchRowProps {
+  icon?: GlyphName
+  label: string
+  hint?: string
+  value: boolean
+  onChange(value: boolean): void
+}
+
+export function SwitchRow({ icon, label, hint, value, onChange }: SwitchRowProps): ReactElement {
+  return (
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={$switchRow}
+    >
+      {icon && <Glyph name={icon} colour={colours.quietText} />}
+      <View style={$fill}>
+        <AppText preset={icon ? "body" : "label"}>{label}</AppText>
+        {!!hint && <AppText preset="quiet">{hint}</AppText>}
+      </View>
+      <View style={[$track, value && $trackOn]}>
+        <View style={$thumb} />
+      </View>
+    </Tappable>
+  )
+}
+
+const $frame: ViewStyle = { gap: space.xs }
+const $compactFrame: ViewStyle = { gap: space.hair }
+const $multiline: TextStyle = { minHeight: 112, textAlignVertical: "top", paddingTop: space.sm }
+const $invalid = { borderColor: colours.error, borderWidth: 2 } satisfies ViewStyle
+const $select: ViewStyle = { ...$row, gap: 0, paddingRight: space.tiny }
+const $switchRow: ViewStyle = { ...$row, gap: space.md }
+const $track: ViewStyle = {
+  width: 56,
+  padding: space.tiny,
+  borderRadius: radius.round,
+  backgroundColor: "#8C827C",
+}
+const $trackOn: ViewStyle = { alignItems: "flex-end", backgroundColor: colours.action }
+const $thumb: ViewStyle = {
+  width: 24,
+  height: 24,
+  borderRadius: radius.round,
+  backgroundColor: colours.card,
+}

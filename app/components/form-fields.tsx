@@ -1,0 +1,92 @@
+import type { ReactElement } from "react"
+import {
+  type Control,
+  type FieldErrors,
+  type FieldValues,
+  type Path,
+  type Resolver,
+  useController,
+} from "react-hook-form"
+import { describeProblem } from "app/i18n/describe"
+import type { Problem } from "app/rules/problem"
+import { ChipGroup, type ChipGroupProps } from "./chips"
+import {
+  FieldFrame,
+  type FieldProps,
+  InputField,
+  type InputFieldProps,
+  SwitchRow,
+  type SwitchRowProps,
+} from "./fields"
+import { MomentField, type MomentFieldProps } from "./moment-field"
+
+type Bound<Fields extends FieldValues, Props> = Omit<Props, "value" | "onChange"> & {
+  control: Control<Fields>
+  name: Path<Fields>
+}
+
+/** Lets a form show the same rules that its service enforces. */
+export function ruleResolver<Fields extends FieldValues>(
+  problemsOf: (fields: Fields) => Partial<Record<keyof Fields, Problem>>,
+): Resolver<Fields> {
+  return (values) => {
+    const errors = Object.entries(problemsOf(values)).flatMap(([name, problem]) =>
+      problem ? [[name, { type: problem.code, message: describeProblem(problem) }]] : [],
+    )
+    return errors.length
+      ? { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Fields> }
+      : { values, errors: {} }
+  }
+}
+
+function useBinding<Fields extends FieldValues>(control: Control<Fields>, name: Path<Fields>) {
+  const { field, fieldState } = useController({ control, name })
+  const { value, onChange, ref: attach } = field
+  return { value, onChange, attach, error: fieldState.error?.message }
+}
+
+export function FormInput<Fields extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: Bound<Fields, InputFieldProps>): ReactElement {
+  const { value, onChange, attach, error } = useBinding(control, name)
+  return <InputField {...rest} ref={attach} value={value} onChangeText={onChange} error={error} />
+}
+
+export function FormMoment<Fields extends FieldValues>({
+  control,
+  name,
+  optional,
+  ...rest
+}: Bound<Fields, MomentFieldProps & { optional?: boolean }>): ReactElement {
+  const { value, onChange, error } = useBinding(control, name)
+  const onClear = optional ? () => onChange(null) : undefined
+  return <MomentField {...rest} {...{ value, onChange, onClear, error }} />
+}
+
+export function FormChips<Fields extends FieldValues, Value>({
+  control,
+  name,
+  choices,
+  children,
+  ...frame
+}: Bound<Fields, FieldProps & ChipGroupProps<Value>>): ReactElement {
+  const { value, onChange, error } = useBinding(control, name)
+  return (
+    <FieldFrame {...frame} error={error}>
+      <ChipGroup<Value> label={frame.label} choices={choices} value={value} onChange={onChange}>
+        {children}
+      </ChipGroup>
+    </FieldFrame>
+  )
+}
+
+export function FormSwitch<Fields extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: Bound<Fields, SwitchRowProps>): ReactElement {
+  const { value, onChange } = useBinding(control, name)
+  return <SwitchRow {...rest} value={value} onChange={onChange} />
+}

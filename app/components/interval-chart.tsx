@@ -1,0 +1,62 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import Svg, { G, Line, Rect, Text as SvgText } from "react-native-svg"
+import { colours, fonts } from "app/theme/tokens"
+
+interface IntervalChartProps {
+  days: number[]
+  target: number
+  width: number
+  label: string
+}
+
+const HEIGHT = 200
+const TOP = 20
+
+export function IntervalChart({ days, target, width, label }: IntervalChartProps): ReactElement {
+  const slot = width / days.length
+  const barWidth = Math.min(22, slot * 0.6)
+  const topOf = (value: number) => HEIGHT - (value / Math.max(target, ...days)) * (HEIGHT - TOP)
+  const level = topOf(target)
+  return (
+    <View accessible role="img" aria-label={label}>
+      <Svg width={width} height={HEIGHT + 1}>
+        <Line x1={0} x2={width} y1={HEIGHT} y2={HEIGHT} stroke={colours.divider} />
+        <Line
+          x1={2}
+          x2={width - 2}
+          y1={level}
+          y2={level}
+          stroke={colours.amber}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+        {days.map((value, index) => {
+          const [middle, top] = [(index + 0.5) * slot, topOf(value)]
+          return (
+            <G key={index}>
+              <Rect
+                x={middle - barWidth / 2}
+                y={top}
+                width={barWidth}
+                height={HEIGHT - top}
+                rx={barWidth / 2}
+                fill={colours.action}
+              />
+              <SvgText
+                x={middle}
+                y={top - 6}
+                textAnchor="middle"
+                fontSize={12}
+                fontFamily={fonts.medium}
+                fill={colours.text}
+              >
+                {String(value)}
+              </SvgText>
+            </G>
+          )
+        })}
+      </Svg>
+    </View>
+  )
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react"
+import { type TextStyle, View } from "react-native"
+import { formatMonth } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { shiftMonth } from "app/rules/month-grid"
+import { $row } from "app/theme/tokens"
+import { AppText } from "./app-text"
+import { IconButton } from "./icon-button"
+
+interface MonthStepperProps {
+  month: string
+  /** The month whose data is on screen, while the next is loading. */
+  shownMonth: string
+  onChange(month: string): void
+}
+
+export function MonthStepper({ month, shownMonth, onChange }: MonthStepperProps): ReactElement {
+  const step = (months: number) => () => onChange(shiftMonth(month, months))
+  return (
+    <View style={$row}>
+      <IconButton icon="chevron-left" label={t("calendar.previous")} onPress={step(-1)} />
+      <AppText preset="section" aria-live="polite" style={$month}>
+        {formatMonth(shownMonth)}
+      </AppText>
+      <IconButton icon="chevron-right" label={t("calendar.next")} onPress={step(1)} />
+    </View>
+  )
+}
+
+const $month: TextStyle = { flex: 1, textAlign: "center" }

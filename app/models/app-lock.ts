@@ -1,0 +1,82 @@
+import { makeAutoObservable, runInAction } from "mobx"
+import { createContext, useContext } from "react"
+import { AppState, type AppStateStatus, Platform } from "react-native"
+import { t } from "app/i18n/i18n"
+import { confirmOwner, hideFromAppSwitcher, type OwnerCheck } from "app/platform/device-lock"
+import { ownPromptIsOpen } from "app/platform/own-prompts"
+import { readPreference, writePreference } from "app/platform/preferences"
+
+// Past this, whoever returns from our picker or share sheet may be someone else.
+const OWN_PROMPT_GRACE_MS = 5 * 60 * 1000
+
+export class AppLock {
+  locked: boolean
+  /** True while the app switcher could be looking. */
+  covered = false
+  private leftForPromptAt: number | null = null
+  private asking = false
+  private inBackground = false
+
+  private constructor(public enabled: boolean) {
+    this.locked = enabled
+    makeAutoObservable(this)
+  }
+
+  static async open(): Promise<AppLock> {
+    return new AppLock(!!(await readPreference("lockEnabled")))
+  }
+
+  watch(): () => void {
+    // The opaque cover does not depend on this.
+    hideFromAppSwitcher().catch(() => undefined)
+    const subscription = AppState.addEventListener("change", (state) => this.follow(state))
+    if (this.locked) void this.unlock()
+    return () => subscription.remove()
+  }
+
+  /** A phone whose passcode was removed opens, or its owner would be locked out for good. */
+  async unlock(): Promise<void> {
+    if (this.asking) return
+    this.asking = true
+    const check = await confirmOwner(t("lock.prompt")).catch(() => "refused")
+    runInAction(() => {
+      this.asking = false
+      if (check !== "refused") this.locked = false
+    })
+  }
+
+  /** Either way, only the owner can change it. */
+  async setEnabled(enabled: boolean): Promise<OwnerCheck> {
+    const check = await confirmOwner(t("lock.prompt"))
+    if (check !== "confirmed" && (enabled || check === "refused")) return check
+    await writePreference("lockEnabled", enabled)
+    runInAction(() => (this.enabled = enabled))
+    return "confirmed"
+  }
+
+  private follow(state: AppStateStatus): void {
+    const wasInBackground = this.inBackground
+    this.covered = state !== "active" && Platform.OS !== "web"
+    if (state === "background") {
+      this.inBackground = true
+      // On iOS our prompts never background the app, so there the person really left.
+      const forPrompt = Platform.OS === "android" && ownPromptIsOpen()
+      if (forPrompt) this.leftForPromptAt ??= Date.now()
+      else this.locked = this.enabled
+    }
+    if (state !== "active" || !wasInBackground) return
+
+    const away = this.leftForPromptAt === null ? null : Date.now() - this.leftForPromptAt
+    if (away !== null && away > OWN_PROMPT_GRACE_MS) this.locked = this.enabled
+    this.inBackground = false
+    this.leftForPromptAt = null
+    // Returning from a refused passcode screen must not open it again.
+    if (this.locked && away === null) void this.unlock()
+  }
+}
+
+export const AppLockContext = createContext<AppLock | null>(null)
+
+export function useAppLock(): AppLock {
+  return useContext(AppLockContext)!
+}

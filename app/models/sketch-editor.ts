@@ -1,0 +1,44 @@
+import { readDraft } from "app/db/drafts"
+import { readSession } from "app/db/sessions"
+import { readSketch } from "app/db/sketches"
+import { draftKey, type SketchDraft } from "app/rules/drafts"
+import type { Day } from "app/rules/records"
+import { draftOfSketch, newSketchDraft } from "app/rules/sketch-drafts"
+import type { Diary } from "app/services/diary"
+import { draftTools } from "app/services/draft-tools"
+import { deleteSketch, saveSketch } from "app/services/sketches"
+import { DraftKeeper } from "./draft-keeper"
+
+/** A sketch to edit, or what a new one starts from. A stored draft comes before any of it. */
+export interface SketchStart {
+  id?: string
+  plannedDate?: Day
+  treatmentId?: string
+  /** A session or a sketch. */
+  baseId?: string
+}
+
+export class SketchEditor extends DraftKeeper<SketchDraft> {
+  static open(diary: Diary, { id, baseId, ...fields }: SketchStart): Promise<SketchEditor> {
+    return diary.db.read(async (sql) => {
+      const kept = await readDraft<SketchDraft>(sql, draftKey({ kind: "sketch", id }))
+      if (kept) return new SketchEditor(diary, kept, true)
+      const stored = id && (await readSketch(sql, id))
+      const base = baseId
+        ? ((await readSession(sql, baseId)) ?? (await readSketch(sql, baseId)))
+        : null
+      const draft = stored
+        ? draftOfSketch(stored, draftTools())
+        : newSketchDraft(base, fields, draftTools())
+      return new SketchEditor(diary, draft, false)
+    })
+  }
+
+  save(): Promise<void> {
+    return this.end(() => saveSketch(this.diary, this.draft))
+  }
+
+  delete(): Promise<void> {
+    return this.end(() => deleteSketch(this.diary, this.draft.id))
+  }
+}

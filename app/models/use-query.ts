@@ -1,0 +1,72 @@
+import { useFocusEffect } from "@react-navigation/native"
+import { reaction } from "mobx"
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react"
+import type { Sql } from "app/db/database"
+import { describeError } from "app/i18n/describe"
+import { useAppStore } from "./app-store"
+
+export interface Loading<Data> {
+  /** The last result, also while the next is on its way. */
+  data?: Data
+  error?: string
+  retry(): void
+}
+
+/** Calls back with the diary's revision: now, on each write, and on return to the screen. */
+export function useRevisions(onRevision: (revision: number) => void): void {
+  const store = useAppStore()
+  useFocusEffect(
+    useCallback(
+      () =>
+        reaction(
+          () => store.revision,
+          (revision) => onRevision(revision),
+          { fireImmediately: true },
+        ),
+      [store, onRevision],
+    ),
+  )
+}
+
+/** Keeps a query's result current while its screen is in front. Arguments must be plain JSON. */
+export function useQuery<Data, Args extends unknown[]>(
+  query: (sql: Sql, ...args: Args) => Promise<Data>,
+  ...args: Args
+): Loading<Data> {
+  const store = useAppStore()
+  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({})
+  const asked = useRef("")
+  const argsJson = JSON.stringify(args)
+
+  useRevisions(
+    useCallback(
+      (revision) => {
+        const question = `${revision} ${argsJson}`
+        if (asked.current === question) return
+        asked.current = question
+        const answer = (next: typeof result) => asked.current === question && setResult(next)
+        store.diary.db
+          .read((sql) => query(sql, ...(JSON.parse(argsJson) as Args)))
+          .then(
+            (data) => answer({ data }),
+            (error) => answer({ error: describeError(error) }),
+          )
+      },
+      [store, query, argsJson],
+    ),
+  )
+  return { ...result, retry: () => store.reload() }
+}
+
+/** Loads something once, for as long as the screen lives. */
+export function useOnce<Data>(load: () => Promise<Data>): Loading<Data> {
+  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({})
+  const start = () =>
+    load().then(
+      (data) => setResult({ data }),
+      (error) => setResult({ error: describeError(error) }),
+    )
+  const startOnMount = useEffectEvent(start)
+  useEffect(() => void startOnMount(), [])
+  return { ...result, retry: start }
+}

@@ -1,0 +1,68 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
+import type { ReactElement } from "react"
+import { type TextStyle, View, type ViewStyle } from "react-native"
+import { AppText } from "app/components/app-text"
+import { Glyph, type GlyphName } from "app/components/glyph"
+import { useKeyboardOpen } from "app/components/keyboard"
+import { Tappable } from "app/components/tappable"
+import { t } from "app/i18n/i18n"
+import { $centred, $column, $shadow, colours, fonts, radius, space } from "app/theme/tokens"
+import type { TabRoutes } from "./routes"
+
+const ICONS: Record<keyof TabRoutes, GlyphName> = {
+  Calendar: "calendar-month",
+  Sessions: "auto-stories",
+  Sketches: "draw",
+  Shelf: "inventory-2",
+  Insights: "data-usage",
+}
+
+export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  if (useKeyboardOpen()) return null
+  return (
+    <View style={[$dock, { bottom: insets.bottom + space.sm }]}>
+      <View role="tablist" style={$pill}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes
+          const active = index === state.index
+          const colour = active ? colours.action : colours.quietText
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-label={t(`tab.${name}`)}
+              aria-selected={active}
+              onPress={() => navigation.navigate(name, route.params)}
+              style={$tab}
+            >
+              <Glyph name={ICONS[name]} colour={colour} />
+              <AppText
+                preset="caption"
+                colour={colour}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}
+                style={[$label, active && $active]}
+              >
+                {t(`tab.${name}`)}
+              </AppText>
+            </Tappable>
+          )
+        })}
+      </View>
+    </View>
+  )
+}
+
+const $dock: ViewStyle = { position: "absolute", left: space.sm, right: space.sm }
+const $pill: ViewStyle = {
+  ...$column,
+  ...$shadow,
+  flexDirection: "row",
+  minHeight: 60,
+  paddingHorizontal: space.tiny,
+  borderRadius: radius.bar,
+  backgroundColor: colours.card,
+}
+const $tab: ViewStyle = { ...$centred, flex: 1, gap: space.hair }
+const $label: TextStyle = { fontSize: 11, lineHeight: 16, flexShrink: 0 }
+const $active: TextStyle = { fontFamily: fonts.bold }

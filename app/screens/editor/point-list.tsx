@@ -1,0 +1,66 @@
+import { observer } from "mobx-react-lite"
+import { useState } from "react"
+import { View } from "react-native"
+import { ActionButton } from "app/components/action-button"
+import { IconButton } from "app/components/icon-button"
+import { pointLine } from "app/components/map/point-line"
+import { MenuRow } from "app/components/surfaces"
+import { deviceLocale } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { placeName } from "app/i18n/map-words"
+import type { MapEditor } from "app/models/map-editor"
+import { measurePoints } from "app/rules/draft-maps"
+import { listPlaces } from "app/rules/places"
+import type { Product } from "app/rules/records"
+import { $fill, $row } from "app/theme/tokens"
+
+interface PointListProps {
+  map: MapEditor
+  products: Map<string, Product>
+  /** Returns to the panel, which edits the selected point. */
+  onPicked(): void
+}
+
+/** Everything that the canvas can do, for someone who cannot see or touch it. */
+export const PointList = observer(function PointList({ map, products, onPicked }: PointListProps) {
+  const [adding, setAdding] = useState(false)
+  const { outline } = map.now
+  const pick = (act: () => void) => () => {
+    act()
+    onPicked()
+  }
+
+  if (adding) {
+    return listPlaces(outline).map((place) => (
+      <MenuRow
+        key={placeName(place)}
+        label={placeName(place)}
+        onPress={pick(() => map.add(place))}
+      />
+    ))
+  }
+
+  const measured = measurePoints(map.points, deviceLocale().decimalMark)
+  return (
+    <>
+      <ActionButton icon="add" label={t("map.addByPlace")} onPress={() => setAdding(true)} />
+      {map.points.map((point, index) => (
+        <View key={point.id} style={$row}>
+          <View style={$fill}>
+            <MenuRow
+              label={pointLine(outline, { ...point, ...measured[index] }, index + 1, products)}
+              detail={point.note}
+              chosen={point === map.selected}
+              onPress={pick(() => map.select(point.id))}
+            />
+          </View>
+          <IconButton
+            icon="delete-outline"
+            label={t("map.deleteNumbered", { number: index + 1 })}
+            onPress={() => map.remove(point.id)}
+          />
+        </View>
+      ))}
+    </>
+  )
+})

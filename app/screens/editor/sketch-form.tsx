@@ -1,0 +1,75 @@
+import type { ReactElement } from "react"
+import { useForm } from "react-hook-form"
+import { FormInput, FormMoment, ruleResolver } from "app/components/form-fields"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { type Catalogue, readCatalogue } from "app/models/catalogue"
+import { SketchEditor } from "app/models/sketch-editor"
+import { useOnce, useQuery } from "app/models/use-query"
+import { type StackProps, useStack } from "app/navigators/routes"
+import type { SketchFields } from "app/rules/drafts"
+import { sketchFieldProblems } from "app/rules/sketch-drafts"
+import { DeleteButton } from "app/screens/shared/delete-button"
+import { WaitingPage } from "app/screens/shared/pages"
+import { useStartEditor } from "app/screens/shared/use-start-editor"
+import { DraftPage } from "./draft-page"
+import { TreatmentField } from "./treatment-field"
+
+export function SketchEditorPage({ route }: StackProps<"SketchEditor">): ReactElement {
+  const { diary } = useAppStore()
+  const title = t(route.params.id ? "sketch.edit" : "sketch.add")
+  const editor = useOnce(() => SketchEditor.open(diary, route.params))
+  const catalogue = useQuery(readCatalogue)
+  if (!editor.data) return <WaitingPage title={title} loading={editor} />
+  if (!catalogue.data) return <WaitingPage title={title} loading={catalogue} />
+  return <SketchForm title={title} editor={editor.data} catalogue={catalogue.data} />
+}
+
+interface SketchFormProps {
+  title: string
+  editor: SketchEditor
+  catalogue: Catalogue
+}
+
+function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement {
+  const navigation = useStack()
+  const { newSession } = useStartEditor()
+  const { id, isNew, fields } = editor.draft
+  const form = useForm<SketchFields>({
+    defaultValues: fields,
+    mode: "onChange",
+    resolver: ruleResolver(sketchFieldProblems),
+  })
+  const { control } = form
+
+  async function save() {
+    await editor.save()
+    navigation.popTo("Tabs", { screen: "Sketches" })
+  }
+  const convert = () => save().then(() => newSession({ sketchId: id }))
+
+  return (
+    <DraftPage
+      {...{ title, editor, form, catalogue }}
+      stored={null}
+      onSave={save}
+      alsoFinish={{ label: t("sketch.convert"), act: convert }}
+    >
+      {(mapButton) => (
+        <>
+          <TreatmentField form={form} treatments={catalogue.treatments} />
+          <FormMoment
+            optional
+            control={control}
+            name="plannedDate"
+            mode="date"
+            label={t("sketch.plannedDate")}
+          />
+          {mapButton}
+          <FormInput control={control} name="notes" label={t("field.notes")} multiline />
+          {!isNew && <DeleteButton kind="sketch" remove={() => editor.delete()} />}
+        </>
+      )}
+    </DraftPage>
+  )
+}

@@ -1,0 +1,91 @@
+import { type ReactElement, useState } from "react"
+import { View, type ViewStyle } from "react-native"
+import { ActionButton } from "app/components/action-button"
+import { AppText } from "app/components/app-text"
+import { ChipGroup } from "app/components/chips"
+import { NothingHere, Pending } from "app/components/feedback"
+import { IntervalChart } from "app/components/interval-chart"
+import { Measured } from "app/components/measured"
+import { Panel, ValueLine } from "app/components/surfaces"
+import { readIntervals } from "app/db/insights"
+import { formatDay } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import type { Catalogue } from "app/models/catalogue"
+import { useQuery } from "app/models/use-query"
+import type { Treatment } from "app/rules/records"
+import { treatmentChoices } from "app/screens/shared/choices"
+import { $fill, $row, colours } from "app/theme/tokens"
+
+const BARS = 10
+
+export function IntervalsView({ treatments }: Catalogue): ReactElement {
+  const logged = [...treatments.values()].filter((treatment) => treatment.lastSessionDate)
+  const [chosenId, setChosenId] = useState<string | null>(null)
+  const treatment = logged.find(({ id }) => id === chosenId) ?? logged.at(0)
+  if (!treatment) return <NothingHere icon="bar-chart" body={t("intervals.empty")} />
+  return (
+    <>
+      <ChipGroup
+        oneLine
+        label={t("field.treatment")}
+        choices={treatmentChoices(logged)}
+        value={treatment.id}
+        onChange={setChosenId}
+      />
+      <Intervals key={treatment.id} treatment={treatment} />
+    </>
+  )
+}
+
+function Intervals({ treatment }: { treatment: Treatment }): ReactElement {
+  const [page, setPage] = useState(0)
+  const { data, ...pending } = useQuery(readIntervals, treatment.id, page, BARS)
+  if (!data) return <Pending {...pending} />
+  if (!data.intervals.length && !page)
+    return <NothingHere icon="bar-chart" body={t("intervals.empty")} />
+
+  const days = data.intervals.map((interval) => interval.days)
+  const target = treatment.frequencyDays
+  const inDays = (count: number) => t("count.days", { count })
+  return (
+    <Panel>
+      <Measured>
+        {({ width }) => (
+          <IntervalChart
+            {...{ days, target, width }}
+            label={t("intervals.chart", { days: days.join(", ") })}
+          />
+        )}
+      </Measured>
+      <View style={$row}>
+        <View style={$targetKey} />
+        <AppText preset="quiet">{t("intervals.target", { days: inDays(target) })}</AppText>
+      </View>
+      {(data.hasEarlier || page > 0) && (
+        <View style={$row}>
+          <ActionButton
+            label={t("intervals.earlier")}
+            disabled={!data.hasEarlier}
+            style={$fill}
+            onPress={() => setPage(page + 1)}
+          />
+          <ActionButton
+            label={t("intervals.later")}
+            disabled={!page}
+            style={$fill}
+            onPress={() => setPage(page - 1)}
+          />
+        </View>
+      )}
+      {data.intervals.map((interval, index) => (
+        <ValueLine
+          key={index}
+          label={t("intervals.until", { date: formatDay(interval.until) })}
+          value={inDays(interval.days)}
+        />
+      ))}
+    </Panel>
+  )
+}
+
+const $targetKey: ViewStyle = { width: 24, height: 3, backgroundColor: colours.amber }

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from "react"
+import { AppText } from "app/components/app-text"
+import { NothingHere, Pending } from "app/components/feedback"
+import { MonthStepper } from "app/components/month-stepper"
+import { Panel, Section, ValueLine } from "app/components/surfaces"
+import { readMonthSummary } from "app/db/insights"
+import { formatAmount } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import type { Catalogue } from "app/models/catalogue"
+import { useQuery } from "app/models/use-query"
+import { monthOf } from "app/rules/days"
+import { productUnitKey } from "app/rules/map-totals"
+
+export function MonthlyView({ treatments, products }: Catalogue): ReactElement {
+  const [month, setMonth] = useState(monthOf(useAppStore().today))
+  const { data: summary, ...pending } = useQuery(readMonthSummary, month)
+  if (!summary) return <Pending {...pending} />
+
+  const count = summary.treatments.reduce((sum, { sessionCount }) => sum + sessionCount, 0)
+  const used = [...products.values()].flatMap(({ id, name }) =>
+    summary.products.filter(({ productId }) => productId === id).map((line) => ({ ...line, name })),
+  )
+  return (
+    <>
+      <MonthStepper month={month} shownMonth={summary.month} onChange={setMonth} />
+      {count ? (
+        <>
+          <Panel>
+            <AppText preset="figure">{t("count.sessions", { count })}</AppText>
+            {summary.treatments.map(({ treatmentId, sessionCount }) => (
+              <ValueLine
+                key={treatmentId}
+                label={treatments.get(treatmentId)?.name ?? ""}
+                value={sessionCount}
+              />
+            ))}
+          </Panel>
+          <Section title={t("usage.title")}>
+            <Panel>
+              {!used.length && <AppText preset="quiet">{t("monthly.noProducts")}</AppText>}
+              {used.map((line) => (
+                <ValueLine
+                  key={productUnitKey(line)}
+                  label={line.name}
+                  value={formatAmount(line.amount, line.unit)}
+                />
+              ))}
+            </Panel>
+          </Section>
+        </>
+      ) : (
+        <NothingHere icon="calendar-month" body={t("monthly.empty")} />
+      )}
+    </>
+  )
+}

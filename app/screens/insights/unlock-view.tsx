@@ -1,0 +1,56 @@
+import { observer } from "mobx-react-lite"
+import { useEffect } from "react"
+import { View } from "react-native"
+import { ActionButton } from "app/components/action-button"
+import { AppText } from "app/components/app-text"
+import { Callout } from "app/components/feedback"
+import { MenuRow, Panel, Section } from "app/components/surfaces"
+import { t } from "app/i18n/i18n"
+import type { PurchaseStore } from "app/models/purchase-store"
+import { onConnectionChange } from "app/platform/network"
+import { $stack } from "app/theme/tokens"
+import { VIEW_ICONS, VIEW_NAMES } from "./views"
+
+export const UnlockView = observer(function UnlockView({
+  purchases,
+}: {
+  purchases: PurchaseStore
+}) {
+  const { price, busyWith, offline, message } = purchases
+  useEffect(() => {
+    const askPrice = () => void purchases.run("getPrice")
+    askPrice()
+    return onConnectionChange(askPrice)
+  }, [purchases])
+
+  const button = (task: "buy" | "restore") => ({
+    label: offline ? `${t(`purchase.${task}`)} · ${message}` : t(`purchase.${task}`),
+    busy: busyWith === task,
+    onPress: () => purchases.run(task),
+  })
+
+  return (
+    <>
+      <Section title={t("purchase.title")}>
+        <AppText preset="quiet">{t("purchase.body")}</AppText>
+        <Panel style={$stack}>
+          {VIEW_NAMES.map((name) => (
+            <MenuRow
+              key={name}
+              icon={VIEW_ICONS[name]}
+              label={t(`insight.${name}`)}
+              detail={t(`insight.${name}Body`)}
+            />
+          ))}
+        </Panel>
+      </Section>
+      <View style={$stack}>
+        {price && <AppText preset="figure">{price}</AppText>}
+        {purchases.isStandIn && <AppText preset="quiet">{t("purchase.standIn")}</AppText>}
+        <Callout tone="warning" text={!offline && message} />
+        <ActionButton preset="primary" {...button("buy")} />
+        <ActionButton {...button("restore")} />
+      </View>
+    </>
+  )
+})

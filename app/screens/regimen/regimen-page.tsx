@@ -1,0 +1,95 @@
+import type { ReactElement } from "react"
+import { View } from "react-native"
+import { ActionButton } from "app/components/action-button"
+import { Callout, NothingHere } from "app/components/feedback"
+import { IconButton } from "app/components/icon-button"
+import { RowCard, Section } from "app/components/surfaces"
+import { listTreatments } from "app/db/treatments"
+import { formatDay } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { useQuery } from "app/models/use-query"
+import { useTask } from "app/models/use-task"
+import type { StackProps } from "app/navigators/routes"
+import { newId } from "app/platform/ids"
+import { nextDueDate, type TreatmentStatus } from "app/rules/due-dates"
+import { StackPage, WaitingPage } from "app/screens/shared/pages"
+import { TreatmentBadge } from "app/screens/shared/treatment-badge"
+import { moveTreatment, setTreatmentArchived } from "app/services/treatments"
+import { $stack } from "app/theme/tokens"
+
+function scheduleText(treatment: TreatmentStatus): string {
+  const due = nextDueDate(treatment)
+  const every = t("regimen.every", { count: treatment.frequencyDays })
+  if (treatment.archived) return every
+  return `${every}\n${due ? t("regimen.nextDue", { date: formatDay(due) }) : t("regimen.untracked")}`
+}
+
+export function RegimenPage({ navigation }: StackProps<"Regimen">): ReactElement {
+  const { diary } = useAppStore()
+  const task = useTask()
+  const loading = useQuery(listTreatments)
+  if (!loading.data) return <WaitingPage title={t("regimen.title")} loading={loading} />
+
+  const active = loading.data.filter((treatment) => !treatment.archived)
+  const archived = loading.data.filter((treatment) => treatment.archived)
+  const edit = (id: string) => navigation.navigate("TreatmentEditor", { id })
+  const row = (treatment: TreatmentStatus, trailing: ReactElement) => (
+    <RowCard
+      key={treatment.id}
+      testID="treatment-row"
+      leading={<TreatmentBadge treatment={treatment} />}
+      title={treatment.name}
+      detail={scheduleText(treatment)}
+      trailing={trailing}
+      onPress={() => edit(treatment.id)}
+    />
+  )
+  const mover = ({ id, name }: TreatmentStatus, index: number, step: -1 | 1) => (
+    <IconButton
+      icon={step < 0 ? "expand-less" : "expand-more"}
+      label={t(step < 0 ? "regimen.moveUp" : "regimen.moveDown", { name })}
+      disabled={!active[index + step]}
+      onPress={() => task.run(() => moveTreatment(diary, id, step))}
+    />
+  )
+
+  return (
+    <StackPage
+      title={t("regimen.title")}
+      footer={
+        <>
+          <Callout text={task.error} />
+          <ActionButton preset="primary" label={t("regimen.add")} onPress={() => edit(newId())} />
+        </>
+      }
+    >
+      <View style={$stack}>
+        {!active.length && <NothingHere icon="event-repeat" body={t("calendar.firstBody")} />}
+        {active.map((treatment, index) =>
+          row(
+            treatment,
+            <View>
+              {mover(treatment, index, -1)}
+              {mover(treatment, index, 1)}
+            </View>,
+          ),
+        )}
+      </View>
+      {archived.length > 0 && (
+        <Section title={t("state.archived")}>
+          {archived.map((treatment) =>
+            row(
+              treatment,
+              <IconButton
+                icon="unarchive"
+                label={t("action.bringBack", { name: treatment.name })}
+                onPress={() => task.run(() => setTreatmentArchived(diary, treatment.id, false))}
+              />,
+            ),
+          )}
+        </Section>
+      )}
+    </StackPage>
+  )
+}

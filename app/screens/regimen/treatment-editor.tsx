@@ -1,0 +1,140 @@
+import type { ReactElement } from "react"
+import { type Control, useController, useForm, useWatch } from "react-hook-form"
+import { Callout } from "app/components/feedback"
+import { SwitchRow } from "app/components/fields"
+import {
+  FormChips,
+  FormInput,
+  FormMoment,
+  FormSwitch,
+  ruleResolver,
+} from "app/components/form-fields"
+import { listTreatments } from "app/db/treatments"
+import { formatDay } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { useNotificationPermission } from "app/models/use-notification-permission"
+import { useOnce } from "app/models/use-query"
+import type { StackProps } from "app/navigators/routes"
+import { dayOf } from "app/rules/days"
+import type { TreatmentStatus } from "app/rules/due-dates"
+import { CATEGORIES } from "app/rules/records"
+import { type TreatmentFields, treatmentProblems } from "app/rules/treatment-form"
+import { type Ending, FormPage } from "app/screens/shared/form-page"
+import { WaitingPage } from "app/screens/shared/pages"
+import { SettingsLink } from "app/screens/shared/settings-link"
+import { deleteTreatment, saveTreatment, setTreatmentArchived } from "app/services/treatments"
+import { markColours } from "app/theme/tokens"
+import { ColourField } from "./colour-field"
+
+export function TreatmentEditor({ route }: StackProps<"TreatmentEditor">): ReactElement {
+  const { diary } = useAppStore()
+  const loading = useOnce(() => diary.db.read(listTreatments))
+  if (!loading.data) return <WaitingPage title={t("field.treatment")} loading={loading} />
+  return <TreatmentForm id={route.params.id} all={loading.data} />
+}
+
+function blankFields(all: TreatmentStatus[]): TreatmentFields {
+  const palette = Object.values(markColours)
+  return {
+    name: "",
+    category: "other",
+    frequencyDays: "",
+    anchorDate: dayOf(Date.now()),
+    tracked: true,
+    reminderOn: false,
+    reminderTime: "09:00",
+    colour: palette.find((colour) => all.every((other) => other.colour !== colour)) ?? palette[0],
+  }
+}
+
+function TreatmentForm({ id, all }: { id: string; all: TreatmentStatus[] }): ReactElement {
+  const { diary } = useAppStore()
+  const stored = all.find((treatment) => treatment.id === id)
+  const lastSession = stored?.lastSessionDate
+  const form = useForm<TreatmentFields>({
+    defaultValues: stored
+      ? { ...stored, frequencyDays: String(stored.frequencyDays) }
+      : blankFields(all),
+    resolver: ruleResolver(treatmentProblems),
+  })
+  const { control } = form
+
+  const archive: Ending = {
+    label: t("regimen.archive"),
+    act: () => setTreatmentArchived(diary, id, true),
+  }
+  const remove: Ending = {
+    label: t("action.delete"),
+    question: {
+      title: t("regimen.deleteTitle"),
+      body: t(lastSession ? "regimen.deleteArchives" : "regimen.deleteBody"),
+    },
+    act: () => deleteTreatment(diary, id),
+  }
+
+  return (
+    <FormPage
+      title={t(stored ? "regimen.edit" : "regimen.add")}
+      form={form}
+      onSave={(fields) => saveTreatment(diary, id, fields)}
+      endings={stored && (stored.archived ? [remove] : [archive, remove])}
+    >
+      <FormInput required control={control} name="name" label={t("field.name")} />
+      <FormChips
+        control={control}
+        name="category"
+        label={t("regimen.category")}
+        choices={CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }))}
+      />
+      <FormInput
+        required
+        control={control}
+        name="frequencyDays"
+        label={t("regimen.frequency")}
+        inputMode="numeric"
+      />
+      <FormMoment
+        control={control}
+        name="anchorDate"
+        mode="date"
+        label={t("regimen.anchor")}
+        hint={
+          lastSession
+            ? t("regimen.fromLastSession", { date: formatDay(lastSession) })
+            : t("regimen.fromAnchor")
+        }
+      />
+      <FormSwitch
+        control={control}
+        name="tracked"
+        label={t("regimen.tracked")}
+        hint={t("regimen.trackedHint")}
+      />
+      <ReminderFields control={control} />
+      <ColourField control={control} />
+    </FormPage>
+  )
+}
+
+function ReminderFields({ control }: { control: Control<TreatmentFields> }): ReactElement {
+  const [permission, ask] = useNotificationPermission()
+  const { value: on, onChange } = useController({ control, name: "reminderOn" }).field
+  const time = useWatch({ control, name: "reminderTime" })
+
+  function turn(next: boolean) {
+    onChange(next)
+    if (next) void ask()
+  }
+
+  return (
+    <>
+      <SwitchRow label={t("reminder.switch")} value={on} onChange={turn} />
+      {on && permission === "denied" && <SettingsLink label={t("reminder.off")} />}
+      {on && permission === "needsPhone" && <Callout tone="info" text={t("reminder.needsPhone")} />}
+      {(on || !time) && (
+        <FormMoment control={control} name="reminderTime" mode="time" label={t("reminder.time")} />
+      )}
+    </>
+  )
+}

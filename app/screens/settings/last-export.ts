@@ -1,0 +1,15 @@
+import { formatClockTime, formatDay } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useQuery } from "app/models/use-query"
+import { readPreference } from "app/platform/preferences"
+import { clockTimeOf, dayOf } from "app/rules/days"
+
+const readLastExport = () => readPreference("lastExportAt")
+
+export function useLastExportText(): string | undefined {
+  const { data: at } = useQuery(readLastExport)
+  if (at === undefined) return undefined
+  return at
+    ? t("export.last", { date: `${formatDay(dayOf(at))}, ${formatClockTime(clockTimeOf(at))}` })
+    : t("export.never")
+}

@@ -1,0 +1,142 @@
+import { usePreventRemove } from "@react-navigation/native"
+import { type ReactElement, useEffect, useRef, useState } from "react"
+import { type TextStyle, View } from "react-native"
+import { ActionButton } from "app/components/action-button"
+import { AppText } from "app/components/app-text"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { Callout } from "app/components/feedback"
+import { Panel } from "app/components/surfaces"
+import { countRecords, type RecordCounts } from "app/db/whole-diary"
+import { formatDay } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { useJob } from "app/models/use-job"
+import { useNotificationPermission } from "app/models/use-notification-permission"
+import { useQuery } from "app/models/use-query"
+import { useTask } from "app/models/use-task"
+import type { StackProps } from "app/navigators/routes"
+import { chooseBackupFile } from "app/platform/backup-picker"
+import { dayOf } from "app/rules/days"
+import { StackPage } from "app/screens/shared/pages"
+import {
+  dropStaged,
+  replaceDiary,
+  stageBackup,
+  type StagedBackup,
+} from "app/services/backup/restore"
+import { $row } from "app/theme/tokens"
+import { JobFooter } from "./job-footer"
+
+export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement {
+  const store = useAppStore()
+  const { diary } = store
+  const { toast } = useDialogs()
+  const [, askToNotify] = useNotificationPermission()
+  const job = useJob()
+  const replacing = useTask()
+  const replaced = useRef(false)
+  const { data: present } = useQuery(countRecords)
+  const [staged, setStaged] = useState<StagedBackup>()
+  useEffect(() => staged && (() => void dropStaged(diary, staged)), [diary, staged])
+
+  // Leaving would drop the staged photos from under the swap.
+  usePreventRemove(
+    replacing.busy,
+    ({ data }) => replaced.current && navigation.dispatch(data.action),
+  )
+
+  const choose = () =>
+    job.start(async (line) => {
+      await store.chores()
+      const file = await chooseBackupFile()
+      if (file) setStaged(await stageBackup(diary, file, line))
+    })
+
+  const replace = (backup: StagedBackup) =>
+    replacing.run(async () => {
+      if (replaced.current) return
+      await replaceDiary(diary, backup)
+      replaced.current = true
+      toast(t("restore.replaced"))
+      // A new phone has never been asked.
+      if (backup.records.treatments.some(({ reminderOn }) => reminderOn)) void askToNotify()
+      if (store.noticeSeen) navigation.reset({ routes: [{ name: "Tabs" }] })
+      else store.acceptNotice()
+    })
+
+  const cause = job.error ?? replacing.error
+  const wouldLose = !!present && Object.values(present).some(Boolean)
+  return (
+    <StackPage
+      title={t("restore.title")}
+      footer={
+        <JobFooter job={job} label={t("restore.working")}>
+          <Callout text={cause && t("restore.unchanged", { cause })} />
+          {staged && present ? (
+            <ActionButton
+              preset={wouldLose ? "destructive" : "primary"}
+              label={t("restore.replace")}
+              busy={replacing.busy}
+              onPress={() => replace(staged)}
+            />
+          ) : (
+            <ActionButton preset="primary" label={t("restore.choose")} onPress={choose} />
+          )}
+        </JobFooter>
+      }
+    >
+      {staged && present ? (
+        <>
+          <AppText>{t("restore.madeOn", { date: formatDay(dayOf(staged.exportedAt)) })}</AppText>
+          <Comparison backup={staged.counts} present={present} />
+          <Callout
+            tone="warning"
+            text={staged.missingPhotos > 0 && t("restore.missing", { count: staged.missingPhotos })}
+          />
+          <Callout
+            tone="warning"
+            text={staged.damagedPhotos > 0 && t("restore.damaged", { count: staged.damagedPhotos })}
+          />
+          <Callout tone="warning" text={wouldLose && t("restore.loses")}>
+            <ActionButton
+              label={t("restore.exportFirst")}
+              disabled={replacing.busy}
+              onPress={() => navigation.navigate("Export")}
+            />
+          </Callout>
+        </>
+      ) : (
+        <AppText>{t("restore.body")}</AppText>
+      )}
+    </StackPage>
+  )
+}
+
+function Comparison({ backup, present }: Record<"backup" | "present", RecordCounts>): ReactElement {
+  const shown = (value: number | string | null) =>
+    typeof value === "string" ? formatDay(value) : String(value ?? "–")
+  const rows = (Object.keys(backup) as (keyof RecordCounts)[]).map((kind) => [
+    t(`records.${kind}`),
+    shown(backup[kind]),
+    shown(present[kind]),
+  ])
+  return (
+    <Panel>
+      {[["", t("restore.backup"), t("restore.present")], ...rows].map(([kind, ...values]) => (
+        <View key={kind} accessible testID="comparison-row" style={$row}>
+          <AppText preset="quiet" style={$kind}>
+            {kind}
+          </AppText>
+          {values.map((value, column) => (
+            <AppText key={column} preset="small" style={$value}>
+              {value}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </Panel>
+  )
+}
+
+const $kind: TextStyle = { flex: 1 }
+const $value: TextStyle = { flex: 1, textAlign: "right" }

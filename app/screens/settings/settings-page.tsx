@@ -1,0 +1,108 @@
+import { observer } from "mobx-react-lite"
+import { AppText } from "app/components/app-text"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { Callout, Pending } from "app/components/feedback"
+import { SwitchRow } from "app/components/fields"
+import { MenuRow, Panel, Section } from "app/components/surfaces"
+import { t } from "app/i18n/i18n"
+import { useAppLock } from "app/models/app-lock"
+import { useAppStore } from "app/models/app-store"
+import { useNotificationPermission } from "app/models/use-notification-permission"
+import { useTask } from "app/models/use-task"
+import type { StackProps } from "app/navigators/routes"
+import { openSystemSettings } from "app/platform/system-settings"
+import { StackPage } from "app/screens/shared/pages"
+import { Disclaimer } from "app/screens/start/disclaimer"
+import { deleteAllData } from "app/services/delete-all"
+import { colours } from "app/theme/tokens"
+import { useLastExportText } from "./last-export"
+
+export const SettingsPage = observer(function SettingsPage({ navigation }: StackProps<"Settings">) {
+  const store = useAppStore()
+  const lock = useAppLock()
+  const dialogs = useDialogs()
+  const task = useTask()
+  const lastExport = useLastExportText()
+  const [permission, askPermission] = useNotificationPermission()
+
+  async function setLock(enabled: boolean) {
+    const check = await lock.setEnabled(enabled)
+    if (check === "needsPhone" || check === "noPasscode") dialogs.toast(t(`lock.${check}`))
+  }
+
+  async function restorePurchase() {
+    await (await store.chores()).purchases.service.restore()
+    dialogs.toast(t("purchase.restored"))
+  }
+
+  async function deleteAll() {
+    const question = { title: t("settings.deleteAllTitle"), body: t("settings.deleteAllBody") }
+    if (!(await dialogs.confirm({ ...question, verb: t("action.delete") }))) return
+    await task.run(async () => {
+      await deleteAllData(store.diary)
+      dialogs.toast(t("settings.deletedAll"))
+      navigation.reset({ routes: [{ name: "Tabs" }] })
+    })
+  }
+
+  const changePermission = permission === "undetermined" ? askPermission : openSystemSettings
+  return (
+    <StackPage
+      title={t("settings.title")}
+      footer={task.busy ? <Pending /> : task.error && <Callout text={task.error} />}
+    >
+      <Section title={t("settings.general")}>
+        <Panel>
+          <MenuRow
+            icon="event-repeat"
+            label={t("regimen.title")}
+            onPress={() => navigation.navigate("Regimen")}
+          />
+          <MenuRow
+            icon="notifications"
+            label={t("settings.notifications")}
+            detail={permission && t(`settings.${permission}`)}
+            onPress={permission === "needsPhone" ? undefined : changePermission}
+          />
+          <SwitchRow
+            icon="lock"
+            label={t("lock.title")}
+            hint={t("lock.hint")}
+            value={lock.enabled}
+            onChange={(on) => task.run(() => setLock(on))}
+          />
+          <MenuRow
+            icon="shopping-bag"
+            label={t("settings.restorePurchase")}
+            onPress={() => task.run(restorePurchase)}
+          />
+        </Panel>
+      </Section>
+      <Section title={t("settings.data")}>
+        <Panel>
+          <MenuRow
+            icon="ios-share"
+            label={t("export.title")}
+            detail={lastExport}
+            onPress={() => navigation.navigate("Export")}
+          />
+          <MenuRow
+            icon="settings-backup-restore"
+            label={t("restore.title")}
+            onPress={() => navigation.navigate("Restore")}
+          />
+          <MenuRow
+            icon="delete-forever"
+            label={t("settings.deleteAll")}
+            colour={colours.error}
+            onPress={deleteAll}
+          />
+        </Panel>
+      </Section>
+      <Section title={t("settings.about")}>
+        <Disclaimer />
+        <AppText preset="caption">{t("settings.licences")}</AppText>
+      </Section>
+    </StackPage>
+  )
+})

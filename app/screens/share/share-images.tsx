@@ -1,0 +1,80 @@
+import { type ComponentProps, type ReactElement, useCallback, useState } from "react"
+import { PixelRatio, type TextStyle, View, type ViewStyle } from "react-native"
+import { AppText } from "app/components/app-text"
+import { MapDrawing } from "app/components/map/map-drawing"
+import { MapLegend } from "app/components/map/map-legend"
+import { Snapshot } from "app/components/snapshot"
+import { StoredPhoto } from "app/components/stored-photo"
+import { t } from "app/i18n/i18n"
+import { Refusal } from "app/rules/problem"
+import type { Photo, Product, TreatmentMap } from "app/rules/records"
+import { pairSizes, SHARED_MAP_WIDTH } from "app/rules/share-layout"
+
+type Outcome = Pick<ComponentProps<typeof Snapshot>, "onCapture" | "onError">
+
+interface MapImageProps extends Outcome {
+  map: TreatmentMap
+  order: string[]
+  products: Map<string, Product>
+}
+
+// The width at which markers and text have their usual size.
+const USUAL_WIDTH = 420
+
+export function MapImage({ map, order, products, ...outcome }: MapImageProps): ReactElement {
+  const width = SHARED_MAP_WIDTH / PixelRatio.get()
+  const scale = width / USUAL_WIDTH
+  const margin = 16 * scale
+  const { points } = map
+  return (
+    <Snapshot ready width={width} {...outcome}>
+      <View style={{ padding: margin, gap: 4 * scale }}>
+        <MapDrawing
+          outline={map.baseOutline}
+          width={width - 2 * margin}
+          {...{ points, order, scale }}
+        />
+        <MapLegend {...{ points, order, products, scale }} />
+      </View>
+    </Snapshot>
+  )
+}
+
+export function PairImage({ pair, onCapture, onError }: Outcome & { pair: Photo[] }): ReactElement {
+  const [shown, setShown] = useState<string[]>([])
+  const missing = useCallback(() => onError(new Refusal({ code: "photoFileMissing" })), [onError])
+  const ratio = PixelRatio.get()
+  const sizes = pairSizes(pair).map(({ width, height }) => ({
+    width: width / ratio,
+    height: height / ratio,
+  }))
+  const width = sizes[0].width + sizes[1].width
+  const fontSize = Math.min(width / 30, ...sizes.map((size) => size.width / 5))
+  return (
+    <Snapshot ready={pair.every(({ id }) => shown.includes(id))} {...{ width, onCapture, onError }}>
+      <View style={$pair}>
+        {pair.map((photo, index) => (
+          <View key={photo.id}>
+            <StoredPhoto
+              full
+              fileName={photo.fileName}
+              style={sizes[index]}
+              onShown={() => setShown((ids) => [...ids, photo.id])}
+              onMissing={missing}
+            />
+            <AppText
+              preset="label"
+              allowFontScaling={false}
+              style={[$caption, { fontSize, lineHeight: fontSize * 2 }]}
+            >
+              {t(index ? "photo.after" : "photo.before")}
+            </AppText>
+          </View>
+        ))}
+      </View>
+    </Snapshot>
+  )
+}
+
+const $pair: ViewStyle = { flexDirection: "row" }
+const $caption: TextStyle = { textAlign: "center" }

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react"
+import { ActionButton } from "app/components/action-button"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { Callout } from "app/components/feedback"
+import { t } from "app/i18n/i18n"
+import { useTask } from "app/models/use-task"
+import { useStack } from "app/navigators/routes"
+
+interface DeleteButtonProps {
+  kind: "session" | "sketch"
+  remove(): Promise<void>
+}
+
+/** Asks first, then returns to the tabs, past any screen that showed the record. */
+export function DeleteButton({ kind, remove }: DeleteButtonProps): ReactElement {
+  const navigation = useStack()
+  const dialogs = useDialogs()
+  const task = useTask()
+  const verb = t("action.delete")
+
+  async function ask() {
+    const question = { title: t(`${kind}.deleteTitle`), body: t(`${kind}.deleteBody`), verb }
+    if (await dialogs.confirm(question))
+      await task.run(() => remove().then(() => navigation.popToTop()))
+  }
+
+  return (
+    <>
+      <Callout text={task.error} />
+      <ActionButton preset="danger" label={verb} busy={task.busy} onPress={ask} />
+    </>
+  )
+}

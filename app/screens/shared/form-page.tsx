@@ -1,0 +1,81 @@
+import { usePreventRemove } from "@react-navigation/native"
+import { type ReactElement, type ReactNode, useRef } from "react"
+import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form"
+import { ActionButton } from "app/components/action-button"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { Callout } from "app/components/feedback"
+import { t } from "app/i18n/i18n"
+import { useTask } from "app/models/use-task"
+import { useStack } from "app/navigators/routes"
+import { StackPage } from "./pages"
+
+export interface Ending {
+  label: string
+  /** Asked first, for an ending that cannot be undone. */
+  question?: { title: string; body: string }
+  act(): Promise<void>
+}
+
+interface FormPageProps<Fields extends FieldValues> {
+  title: string
+  form: UseFormReturn<Fields>
+  onSave(fields: Fields): Promise<void>
+  /** Other ways out, such as Delete. */
+  endings?: Ending[]
+  children: ReactNode
+}
+
+/** A short form: Save closes it, and leaving with changes asks first. */
+export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields>): ReactElement {
+  const { title, form, onSave, endings = [], children } = props
+  const navigation = useStack()
+  const dialogs = useDialogs()
+  const task = useTask()
+  const ended = useRef(false)
+  const { isDirty, errors } = useFormState({ control: form.control })
+
+  usePreventRemove(isDirty, async ({ data }) => {
+    const question = {
+      title: t("unsaved.title"),
+      body: t("unsaved.body"),
+      cancel: t("action.keepEditing"),
+    }
+    if (ended.current || (await dialogs.confirm({ ...question, verb: t("action.discard") }))) {
+      navigation.dispatch(data.action)
+    }
+  })
+
+  async function endWith(act: () => Promise<void>) {
+    if (ended.current) return
+    await act()
+    ended.current = true
+    navigation.goBack()
+  }
+  const save = () => task.run(form.handleSubmit((fields) => endWith(() => onSave(fields))))
+  const end = async ({ label, question, act }: Ending) => {
+    if (!question || (await dialogs.confirm({ ...question, verb: label })))
+      await task.run(() => endWith(act))
+  }
+
+  return (
+    <StackPage
+      title={title}
+      footer={
+        <>
+          <Callout text={task.error ?? (Object.keys(errors).length > 0 && t("error.fixFields"))} />
+          <ActionButton preset="primary" label={t("action.save")} busy={task.busy} onPress={save} />
+        </>
+      }
+    >
+      {children}
+      {endings.map((ending) => (
+        <ActionButton
+          key={ending.label}
+          preset={ending.question ? "danger" : "tinted"}
+          label={ending.label}
+          onPress={() => end(ending)}
+        />
+      ))}
+    </StackPage>
+  )
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react"
+import { Pending } from "app/components/feedback"
+import { IconButton } from "app/components/icon-button"
+import { Page, type PageProps } from "app/components/page"
+import { t } from "app/i18n/i18n"
+import type { Loading } from "app/models/use-query"
+import { useStack } from "app/navigators/routes"
+
+interface TabPageProps extends PageProps {
+  add?: { label: string; onPress(): void }
+}
+
+export function TabPage({ add, ...page }: TabPageProps): ReactElement {
+  const navigation = useStack()
+  const actions = (
+    <>
+      {page.actions}
+      <IconButton
+        icon="settings"
+        label={t("settings.title")}
+        onPress={() => navigation.navigate("Settings")}
+      />
+      {add && <IconButton icon="add" filled {...add} />}
+    </>
+  )
+  return <Page {...page} underTabBar actions={actions} />
+}
+
+export function StackPage(page: PageProps): ReactElement {
+  const navigation = useStack()
+  // A second tap, during the transition, must not close the screen beneath as well.
+  return <Page onBack={() => navigation.isFocused() && navigation.goBack()} {...page} />
+}
+
+/** A page whose record is on its way, could not be read, or is gone. */
+export function WaitingPage({
+  title,
+  loading,
+}: {
+  title: string
+  loading: Loading<unknown>
+}): ReactElement {
+  const error = loading.data === null ? t("problem.recordGone") : loading.error
+  return (
+    <StackPage title={title}>
+      <Pending error={error} retry={loading.retry} />
+    </StackPage>
+  )
+}

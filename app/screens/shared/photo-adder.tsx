@@ -1,0 +1,61 @@
+import { observer } from "mobx-react-lite"
+import { View, type ViewStyle } from "react-native"
+import { ActionButton } from "app/components/action-button"
+import { AppText } from "app/components/app-text"
+import { ChipGroup, type Choice } from "app/components/chips"
+import { Callout, ProgressBar } from "app/components/feedback"
+import { t } from "app/i18n/i18n"
+import type { PhotoIntake } from "app/models/photo-intake"
+import { PHOTO_TAGS, type PhotoTag } from "app/rules/records"
+import { $wrapRow } from "app/theme/tokens"
+import { SettingsLink } from "./settings-link"
+
+export function tagChoices(): Choice<PhotoTag>[] {
+  return PHOTO_TAGS.map((value) => ({ value, label: t(`photo.${value}`) }))
+}
+
+export const PhotoAdder = observer(function PhotoAdder({ intake }: { intake: PhotoIntake }) {
+  const { done, total, denied } = intake
+  return (
+    <>
+      <View style={$wrapRow}>
+        <AppText preset="quiet">{t("photo.addAs")}</AppText>
+        <View style={$tags}>
+          <ChipGroup
+            label={t("photo.addAs")}
+            choices={tagChoices()}
+            value={intake.tag}
+            onChange={(tag) => intake.setTag(tag)}
+          />
+        </View>
+      </View>
+      <View style={$wrapRow}>
+        <ActionButton
+          icon="photo-camera"
+          label={t("photo.camera")}
+          style={$grow}
+          onPress={() => intake.add("camera")}
+        />
+        <ActionButton
+          icon="photo-library"
+          label={t("photo.library")}
+          style={$grow}
+          onPress={() => intake.add("library")}
+        />
+      </View>
+      {total > 0 && (
+        <ProgressBar
+          label={t("photo.importing", { number: done + 1, total })}
+          {...{ done, total }}
+        />
+      )}
+      <Callout text={intake.messages.join("\n")} />
+      <Callout tone="warning" text={denied && t(`photo.${denied}Denied`)}>
+        <SettingsLink />
+      </Callout>
+    </>
+  )
+})
+
+const $grow: ViewStyle = { flexGrow: 1 }
+const $tags: ViewStyle = { maxWidth: "100%" }

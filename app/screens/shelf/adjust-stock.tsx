@@ -1,0 +1,74 @@
+import type { ReactElement } from "react"
+import { useForm, useWatch } from "react-hook-form"
+import { FormChips, FormInput, ruleResolver } from "app/components/form-fields"
+import { Panel, ValueLine } from "app/components/surfaces"
+import { listProducts } from "app/db/products"
+import { deviceLocale, formatAmount } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { useOnce } from "app/models/use-query"
+import type { StackProps } from "app/navigators/routes"
+import { parseAmount } from "app/rules/amounts"
+import { accepted } from "app/rules/problem"
+import type { Product } from "app/rules/records"
+import { FormPage } from "app/screens/shared/form-page"
+import { WaitingPage } from "app/screens/shared/pages"
+import { type Adjustment, adjustStock } from "app/services/shelf"
+
+interface AdjustmentFields {
+  reason: Adjustment
+  amount: string
+}
+
+const REASONS: Adjustment[] = ["restock", "correction"]
+
+const readAmount = ({ reason, amount }: AdjustmentFields) =>
+  parseAmount(amount, deviceLocale().decimalMark, { allowZero: reason === "correction" })
+
+export function AdjustStock({ route }: StackProps<"AdjustStock">): ReactElement {
+  const { db } = useAppStore().diary
+  const loading = useOnce(
+    async () => (await db.read(listProducts)).find(({ id }) => id === route.params.id) ?? null,
+  )
+  if (!loading.data) return <WaitingPage title={t("shelf.adjust")} loading={loading} />
+  return <AdjustmentForm product={loading.data} />
+}
+
+function AdjustmentForm({ product }: { product: Product }): ReactElement {
+  const { diary } = useAppStore()
+  const form = useForm<AdjustmentFields>({
+    defaultValues: { reason: "restock", amount: "" },
+    resolver: ruleResolver((fields) => ({ amount: readAmount(fields).problem })),
+  })
+  const { control } = form
+  const reason = useWatch({ control, name: "reason" })
+  return (
+    <FormPage
+      title={t("shelf.adjust")}
+      form={form}
+      onSave={(fields) =>
+        adjustStock(diary, product.id, fields.reason, accepted(readAmount(fields)))
+      }
+    >
+      <Panel>
+        <ValueLine
+          label={product.name}
+          value={t("shelf.onHand", { amount: formatAmount(product.quantity, product.unit) })}
+        />
+      </Panel>
+      <FormChips
+        control={control}
+        name="reason"
+        label={t("shelf.adjustKind")}
+        choices={REASONS.map((value) => ({ value, label: t(`shelf.${value}`) }))}
+      />
+      <FormInput
+        required
+        control={control}
+        name="amount"
+        inputMode="decimal"
+        label={t(`shelf.${reason}Amount`, { unit: t(`unit.${product.unit}`) })}
+      />
+    </FormPage>
+  )
+}

@@ -1,0 +1,118 @@
+import type { ReactElement } from "react"
+import { useForm, useWatch } from "react-hook-form"
+import { View, type ViewStyle } from "react-native"
+import { AppText } from "app/components/app-text"
+import { FieldFrame } from "app/components/fields"
+import { FormChips, FormInput, FormMoment, ruleResolver } from "app/components/form-fields"
+import { isProductUsed, listProducts } from "app/db/products"
+import { deviceLocale } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { useOnce } from "app/models/use-query"
+import type { StackProps } from "app/navigators/routes"
+import { readLocalCurrency } from "app/platform/locale"
+import { type ProductFields, productProblems, toProductFields } from "app/rules/product-form"
+import type { Product } from "app/rules/records"
+import { unitChoices } from "app/screens/shared/choices"
+import { FormPage } from "app/screens/shared/form-page"
+import { WaitingPage } from "app/screens/shared/pages"
+import { deleteProduct, saveProduct } from "app/services/shelf"
+import { $fill, space } from "app/theme/tokens"
+
+export function ProductEditor({ route }: StackProps<"ProductEditor">): ReactElement {
+  const { id } = route.params
+  const { db } = useAppStore().diary
+  const loading = useOnce(async () => ({
+    products: await db.read(listProducts),
+    used: await db.read((sql) => isProductUsed(sql, id)),
+    currency: await readLocalCurrency(),
+  }))
+  if (!loading.data) return <WaitingPage title={t("field.product")} loading={loading} />
+  return <ProductForm id={id} {...loading.data} />
+}
+
+interface ProductFormProps {
+  id: string
+  products: Product[]
+  used: boolean
+  currency: string
+}
+
+const BLANK: Omit<ProductFields, "currency"> = {
+  name: "",
+  brand: "",
+  unit: "ml",
+  quantity: "",
+  lowThreshold: "",
+  pricePaid: "",
+  purchasedQuantity: "",
+  purchasedAt: null,
+}
+
+function ProductForm({ id, products, used, currency }: ProductFormProps): ReactElement {
+  const { diary } = useAppStore()
+  const { decimalMark } = deviceLocale()
+  const stored = products.find((product) => product.id === id) ?? null
+  const form = useForm<ProductFields>({
+    defaultValues: stored ? toProductFields(stored, decimalMark) : { ...BLANK, currency },
+    resolver: ruleResolver((fields) => productProblems(fields, { stored, products, decimalMark })),
+  })
+  const { control } = form
+  const unit = t(`unit.${useWatch({ control, name: "unit" })}`)
+  const decimal = { control, inputMode: "decimal" } as const
+  const remove = {
+    label: t("action.delete"),
+    question: {
+      title: t("shelf.deleteTitle"),
+      body: t(used ? "shelf.deleteArchives" : "shelf.deleteBody"),
+    },
+    act: () => deleteProduct(diary, id),
+  }
+
+  return (
+    <FormPage
+      title={t(stored ? "shelf.edit" : "shelf.add")}
+      form={form}
+      onSave={(fields) => saveProduct(diary, id, fields)}
+      endings={stored ? [remove] : []}
+    >
+      <FormInput required control={control} name="name" label={t("field.name")} />
+      <FormInput control={control} name="brand" label={t("shelf.brand")} />
+      {used ? (
+        <FieldFrame label={t("field.unit")} hint={t("problem.unitFixed")}>
+          <AppText>{unit}</AppText>
+        </FieldFrame>
+      ) : (
+        <FormChips control={control} name="unit" label={t("field.unit")} choices={unitChoices()} />
+      )}
+      <FormInput {...decimal} name="quantity" label={t("shelf.quantity")} />
+      <FormInput {...decimal} name="lowThreshold" label={t("shelf.threshold")} />
+      <View style={$price}>
+        <FormInput {...decimal} name="pricePaid" label={t("shelf.price")} style={$fill} />
+        <FormInput
+          control={control}
+          name="currency"
+          label={t("shelf.currency")}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          style={$fill}
+        />
+      </View>
+      <FormInput
+        {...decimal}
+        name="purchasedQuantity"
+        label={t("shelf.purchasedQuantity")}
+        hint={t(stored ? "shelf.purchasedHint" : "shelf.purchasedHintNew", { unit })}
+      />
+      <FormMoment
+        optional
+        control={control}
+        name="purchasedAt"
+        mode="date"
+        label={t("shelf.purchasedAt")}
+      />
+    </FormPage>
+  )
+}
+
+const $price: ViewStyle = { flexDirection: "row", gap: space.xs }

@@ -1,0 +1,88 @@
+import type { ReactElement } from "react"
+import type { ViewStyle } from "react-native"
+import { ActionButton } from "app/components/action-button"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { NothingHere, Pending } from "app/components/feedback"
+import { IconButton } from "app/components/icon-button"
+import { Badge, RowCard } from "app/components/surfaces"
+import { listProducts } from "app/db/products"
+import { describeError } from "app/i18n/describe"
+import { dotted, formatAmount } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { useQuery } from "app/models/use-query"
+import { type TabProps, useStack } from "app/navigators/routes"
+import { newId } from "app/platform/ids"
+import type { Product } from "app/rules/records"
+import { stockLevel } from "app/rules/stock"
+import { TabPage } from "app/screens/shared/pages"
+import { RowList } from "app/screens/shared/row-list"
+import { bringBackProduct } from "app/services/shelf"
+import { colours } from "app/theme/tokens"
+
+export function ShelfTab({ navigation }: TabProps<"Shelf">): ReactElement {
+  const { data, ...pending } = useQuery(listProducts)
+  const add = () => navigation.navigate("ProductEditor", { id: newId() })
+  return (
+    <TabPage fixed title={t("tab.Shelf")} add={{ label: t("shelf.add"), onPress: add }}>
+      <RowList
+        data={data && [...data].sort((a, b) => Number(a.archived) - Number(b.archived))}
+        keyExtractor={({ id }) => id}
+        header={!data && <Pending {...pending} />}
+        renderRow={(product) => <ProductRow product={product} />}
+        footer={
+          data?.length === 0 && (
+            <NothingHere
+              icon="inventory-2"
+              title={t("shelf.emptyTitle")}
+              body={t("shelf.emptyBody")}
+            />
+          )
+        }
+      />
+    </TabPage>
+  )
+}
+
+function ProductRow({ product }: { product: Product }): ReactElement {
+  const { id, name, archived } = product
+  const { diary } = useAppStore()
+  const navigation = useStack()
+  const { toast } = useDialogs()
+  const level = archived ? "enough" : stockLevel(product)
+  const bringBack = () => bringBackProduct(diary, id).catch((error) => toast(describeError(error)))
+  return (
+    <RowCard
+      testID="product-row"
+      leading={<Badge icon={archived ? "archive" : "science"} colour={colours.indigo} />}
+      title={name}
+      detail={dotted(
+        archived && t("state.archived"),
+        product.brand,
+        formatAmount(product.quantity, product.unit),
+      )}
+      alert={level === "enough" ? undefined : t(`shelf.${level}`)}
+      onPress={() => navigation.navigate("ProductEditor", { id })}
+      trailing={
+        archived ? (
+          <IconButton
+            icon="unarchive"
+            label={t("action.bringBack", { name })}
+            onPress={bringBack}
+          />
+        ) : (
+          <ActionButton
+            preset="plain"
+            style={$adjust}
+            label={t("shelf.adjustBrief")}
+            aria-label={t("shelf.adjust")}
+            accessibilityHint={name}
+            onPress={() => navigation.navigate("AdjustStock", { id })}
+          />
+        )
+      }
+    />
+  )
+}
+
+const $adjust: ViewStyle = { alignSelf: "stretch" }

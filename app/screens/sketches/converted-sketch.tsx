@@ -1,0 +1,65 @@
+import type { ReactElement } from "react"
+import { ActionButton } from "app/components/action-button"
+import { AppText } from "app/components/app-text"
+import { MapRecords } from "app/components/map/map-record"
+import { Panel } from "app/components/surfaces"
+import type { Sql } from "app/db/database"
+import { readSketch } from "app/db/sketches"
+import { dotted } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
+import { readCatalogue } from "app/models/catalogue"
+import { useQuery } from "app/models/use-query"
+import type { StackProps } from "app/navigators/routes"
+import { DeleteButton } from "app/screens/shared/delete-button"
+import { StackPage, WaitingPage } from "app/screens/shared/pages"
+import { useStartEditor } from "app/screens/shared/use-start-editor"
+import { deleteSketch } from "app/services/sketches"
+import { plannedText } from "./planned-text"
+
+async function readRecord(sql: Sql, id: string) {
+  const sketch = await readSketch(sql, id)
+  return sketch && { sketch, ...(await readCatalogue(sql)) }
+}
+
+export function ConvertedSketch({
+  route,
+  navigation,
+}: StackProps<"ConvertedSketch">): ReactElement {
+  const { id } = route.params
+  const { diary } = useAppStore()
+  const { newSketch } = useStartEditor()
+  const loading = useQuery(readRecord, id)
+  if (!loading.data) return <WaitingPage title={t("sketch.title")} loading={loading} />
+
+  const { sketch, treatments, products } = loading.data
+  const sessionId = sketch.convertedSessionId
+  return (
+    <StackPage title={t("sketch.title")}>
+      <Panel>
+        <AppText preset="section">
+          {treatments.get(sketch.treatmentId ?? "")?.name ?? t("sketch.title")}
+        </AppText>
+        <AppText preset="quiet">
+          {dotted(t("sketch.converted"), plannedText(sketch.plannedDate))}
+        </AppText>
+        {!!sketch.notes && <AppText selectable>{sketch.notes}</AppText>}
+        {sessionId ? (
+          <ActionButton
+            label={t("sketch.openSession")}
+            onPress={() => navigation.navigate("SessionDetail", { id: sessionId })}
+          />
+        ) : (
+          <AppText preset="quiet">{t("sketch.sessionGone")}</AppText>
+        )}
+      </Panel>
+      <MapRecords maps={sketch.maps} products={products} />
+      <ActionButton
+        icon="draw"
+        label={t("session.asBase")}
+        onPress={() => newSketch({ baseId: id })}
+      />
+      <DeleteButton kind="sketch" remove={() => deleteSketch(diary, id)} />
+    </StackPage>
+  )
+}

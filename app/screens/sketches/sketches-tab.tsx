@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from "react"
+import { NothingHere, Pending } from "app/components/feedback"
+import { SwitchRow } from "app/components/fields"
+import { Badge, RowCard } from "app/components/surfaces"
+import type { Sql } from "app/db/database"
+import { listDrafts } from "app/db/drafts"
+import { listSketches } from "app/db/sketches"
+import { listTreatments } from "app/db/treatments"
+import { dotted } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useQuery } from "app/models/use-query"
+import type { TabProps } from "app/navigators/routes"
+import { byId } from "app/rules/collections"
+import { DraftRows } from "app/screens/shared/draft-rows"
+import { TabPage } from "app/screens/shared/pages"
+import { RowList } from "app/screens/shared/row-list"
+import { useStartEditor } from "app/screens/shared/use-start-editor"
+import { plannedText } from "./planned-text"
+
+const readTab = async (sql: Sql, withConverted: boolean) => ({
+  sketches: await listSketches(sql, withConverted),
+  treatments: byId(await listTreatments(sql)),
+  drafts: await listDrafts(sql),
+})
+
+export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement {
+  const { newSketch } = useStartEditor()
+  const [withConverted, setWithConverted] = useState(false)
+  const { data, ...pending } = useQuery(readTab, withConverted)
+  return (
+    <TabPage
+      fixed
+      title={t("tab.Sketches")}
+      add={{ label: t("sketch.add"), onPress: () => newSketch() }}
+    >
+      <RowList
+        data={data?.sketches}
+        keyExtractor={({ id }) => id}
+        header={
+          <>
+            <SwitchRow
+              label={t("sketch.showConverted")}
+              value={withConverted}
+              onChange={setWithConverted}
+            />
+            {data ? <DraftRows kind="sketch" {...data} /> : <Pending {...pending} />}
+          </>
+        }
+        renderRow={({ id, status, treatmentId, plannedDate, pointCount }) => {
+          const treatment = data?.treatments.get(treatmentId ?? "")
+          const converted = status === "converted"
+          return (
+            <RowCard
+              testID="sketch-row"
+              leading={<Badge icon={converted ? "task-alt" : "draw"} colour={treatment?.colour} />}
+              title={treatment?.name ?? t("sketch.title")}
+              detail={dotted(
+                converted && t("sketch.converted"),
+                plannedText(plannedDate),
+                t("count.points", { count: pointCount }),
+              )}
+              onPress={() =>
+                navigation.navigate(converted ? "ConvertedSketch" : "SketchEditor", { id })
+              }
+            />
+          )
+        }}
+        footer={
+          data?.sketches.length === 0 && (
+            <NothingHere icon="draw" title={t("sketch.emptyTitle")} body={t("sketch.emptyBody")} />
+          )
+        }
+      />
+    </TabPage>
+  )
+}

@@ -1,0 +1,49 @@
+import { type ReactElement, useEffect, useState } from "react"
+import { ActionButton } from "app/components/action-button"
+import { AppText } from "app/components/app-text"
+import { Callout } from "app/components/feedback"
+import { Page } from "app/components/page"
+import { t } from "app/i18n/i18n"
+import type { Loading } from "app/models/use-query"
+import { useTask } from "app/models/use-task"
+import { shareRawDatabase } from "app/services/sharing"
+
+const PATIENCE_MS = 2000
+
+/** Speaks only if opening takes long, as when another browser tab holds the diary. */
+export function Opening(): ReactElement | null {
+  const [slow, setSlow] = useState(false)
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS)
+    return () => clearTimeout(timer)
+  }, [])
+  if (!slow) return null
+  return (
+    <Page title={t("appName")}>
+      <Callout tone="info" text={t("startup.waiting")} />
+    </Page>
+  )
+}
+
+export function OpenFailed({
+  error,
+  retry,
+  mayShare,
+}: Loading<unknown> & { mayShare?: boolean }): ReactElement {
+  const sharing = useTask()
+  return (
+    <Page title={t("startup.failed")}>
+      <Callout text={error} />
+      <AppText>{t("startup.untouched")}</AppText>
+      <ActionButton preset="primary" label={t("action.retry")} onPress={retry} />
+      {mayShare && (
+        <ActionButton
+          label={t("startup.shareRaw")}
+          busy={sharing.busy}
+          onPress={() => sharing.run(shareRawDatabase)}
+        />
+      )}
+      <Callout text={sharing.error} />
+    </Page>
+  )
+}
