@@ -1,0 +1,204 @@
+import { expect, test } from "./support/fixtures"
+import { gridOfPoints, imageFile } from "./support/user"
+
+const today = () => new Date().toLocaleDateString("sv", { timeZone: "Europe/London" })
+const twoPhotos = () => Promise.all([imageFile("a.jpg"), imageFile("b.jpg", { colour: "#2030d0" })])
+const decodedWidths = (images) =>
+  images.evaluateAll((list) => list.map((image) => image.naturalWidth))
+
+test("a session with photos and points is logged, found after a restart, edited and deleted", async ({
+  launch,
+}) => {
+  let user = await launch()
+  await expect(user.text("not medical advice")).toBeVisible()
+  await expect(user.text("Only on this device")).toBeVisible()
+  await user.tap("Continue")
+  await user.addTreatment("Needling", "28")
+  await user.addProduct("Serum", "10")
+
+  await user.tab("Calendar")
+  await user.tap("Log session")
+  await user.field("Time").fill("00:05")
+  await user.type("Notes", "Calm <b>skin</b>")
+  await user.chooseFiles("Choose from library", await imageFile("a.jpg"))
+  await user.chip("After")
+  await user.chooseFiles("Take photo", await imageFile("b.jpg"))
+  await user.tap("Map")
+  await user.addPoints([[0.68, 0.54]])
+  await user.setProduct("Serum", "0,5")
+  await user.type("Note", "tender")
+  await user.addPoints([[0.32, 0.54]])
+  await user.chip("Body back")
+  await user.addPoints([[0.44, 0.6]])
+  await expect(user.role("radio", "Face front · 2")).toBeVisible()
+  await user.tap("Done")
+  await expect(user.field("Amount")).toHaveValue("1.5")
+  await user.save()
+  await expect(user.all("session-row")).toHaveCount(1)
+
+  user = await launch()
+  await expect(user.all(`day-${today()}`)).toHaveAccessibleName(/Needling logged/)
+  await user.tab("Shelf")
+  await expect(user.all("product-row")).toContainText("8.5 ml")
+  await user.tab("Sessions")
+  await expect.poll(() => decodedWidths(user.all("session-row").locator("img"))).toEqual([300])
+  await user.tap(user.all("session-row"))
+  await expect(user.all("photo")).toHaveText(["Before", "After"])
+  await expect(user.text("12:05 AM")).toBeVisible()
+  await expect(user.text("Calm <b>skin</b>")).toBeVisible()
+  await expect(user.text("1 · Left cheek · Serum · 0.5 ml")).toContainText("tender")
+  const names = await user
+    .all("map-point")
+    .evaluateAll((points) => points.map((point) => point.ariaLabel))
+  expect(names).toEqual(["Point 1, Left cheek", "Point 2, Right cheek", "Point 1, Left thigh"])
+
+  await user.tap("Edit")
+  await user.type("Amount", "12")
+  await expect(user.text("Map total: 1.5 ml")).toBeVisible()
+  await expect(user.text("below zero, to −2 ml")).toBeVisible()
+  await user.save()
+  await expect(user.text("12 ml")).toBeVisible()
+  await user.tap("Delete")
+  await user.answer("Cancel")
+  await user.tap("Back")
+  await user.tab("Shelf")
+  await expect(user.all("product-row")).toContainText(/−2 ml.*Below zero/)
+
+  await user.tab("Sessions")
+  await user.tap(user.all("session-row"))
+  await user.tap("Delete")
+  await user.answer("Delete")
+  await expect(user.text("No sessions yet")).toBeVisible()
+  await user.tab("Shelf")
+  await expect(user.all("product-row")).toContainText("10 ml")
+})
+
+test("from the Calendar: 12 points and 2 photos in 25 taps, a repeat in 6, a late photo in 5", async ({
+  user,
+  withSample,
+}) => {
+  await withSample({ sessions: 0 })
+  const counted = async (steps) => {
+    await user.tab("Calendar")
+    user.taps = 0
+    await steps()
+    return user.taps
+  }
+  const openLatest = async () => {
+    await user.tab("Sessions")
+    await user.tap(user.all("session-row").first())
+  }
+
+  const whole = await counted(async () => {
+    await user.tap("Log session")
+    await user.chip("Skin booster")
+    await user.tap("Map")
+    const [first, ...rest] = gridOfPoints(12)
+    await user.addPoints([first])
+    await user.setProduct("Sample serum", "0.1")
+    await user.addPoints(rest)
+    await user.tap("Done")
+    await user.chooseFiles("Choose from library", await twoPhotos())
+    await user.save()
+  })
+  await expect(user.all("session-row")).toContainText("12 points · 2 photos")
+
+  const repeat = await counted(async () => {
+    await openLatest()
+    await user.tap("Log again")
+    await user.save()
+  })
+  await expect(user.all("session-row")).toHaveText([/12 points(?! ·)/, /12 points · 2 photos/])
+
+  const late = await counted(async () => {
+    await openLatest()
+    await user.chooseFiles("Choose from library", await imageFile("late.jpg"))
+  })
+  await expect(user.all("photo")).toHaveText("After")
+  await expect(user.text("Sample serum · 1.2 ml · points 1–12")).toBeVisible()
+  expect({ whole, repeat, late }).toEqual({ whole: 21, repeat: 4, late: 3 })
+})
+
+test("a page killed in mid-edit brings its draft back whole", async ({ launch }) => {
+  let user = await launch()
+  await user.tap("Continue")
+  await user.tap("New session")
+  await user.addTreatment("Made in the editor", "7", "Add treatment")
+  await expect(user.role("radio", "Made in the editor")).toBeChecked()
+  await user.type("Notes", "half a thought")
+  await user.chooseFiles("Choose from library", await twoPhotos())
+  await expect(user.all("photo")).toHaveCount(2)
+  await user.tap("Map")
+  await user.addPoints(gridOfPoints(2))
+  await user.tap(/^Product: /)
+  await user.answer("Add product")
+  await user.type("Name", "New serum")
+  await user.save()
+  await user.type("Amount", "0.25")
+  await user.tap("Fill 1 empty")
+  await user.page.waitForTimeout(1000)
+
+  const crashed = user.page.waitForEvent("crash")
+  ;(await user.page.context().newCDPSession(user.page)).send("Page.crash").catch(() => {})
+  await crashed
+
+  user = await launch()
+  await expect(user.all(`day-${today()}`)).not.toHaveAccessibleName(/logged/)
+  await user.tab("Sessions")
+  await expect(user.button(/Continue draft/)).toBeVisible()
+  await user.tap("Log session")
+  await user.answer("Continue draft")
+  await expect(user.field("Notes")).toHaveValue("half a thought")
+  await expect(user.text("Face front · 2 points")).toBeVisible()
+  await expect(user.field("Amount")).toHaveValue("0.5")
+  await expect.poll(() => decodedWidths(user.all("photo").locator("img"))).toEqual([300, 300])
+  await user.save()
+  await expect(user.all("session-row")).toContainText("2 points · 2 photos")
+  await expect(user.button(/Continue draft/)).toHaveCount(0)
+})
+
+test("a double tap on Save logs one session", async ({ user, withSample }) => {
+  await withSample({ sessions: 0 })
+  await user.tap("Log session")
+  await user.chip("Peel")
+  await user.button("Save").evaluate((save) => [save.click(), save.click()])
+  await expect(user.all("session-row")).toHaveCount(1)
+})
+
+test("the list pages to its end, and is filtered and searched", async ({ user, withSample }) => {
+  const { sessions, treatments } = await withSample({
+    sessions: 90,
+    change: ({ sessions: [oldest] }) =>
+      Object.assign(oldest, { notes: "100% Éclat_1", photos: [] }),
+  })
+  await user.tab("Sessions")
+  await expect(async () => {
+    await user.page.mouse.move(200, 500)
+    await user.page.mouse.wheel(0, 1500)
+    await expect(user.all("session-row").filter({ hasNotText: "photos" })).toHaveCount(1, {
+      timeout: 300,
+    })
+  }).toPass({ intervals: [50] })
+
+  await user.type("Search", "0% eclat_")
+  await expect(user.all("session-row")).toHaveCount(1)
+  await user.chip(treatments.find(({ id }) => id !== sessions[0].treatmentId).name)
+  await expect(user.text("No session matches")).toBeVisible()
+  await user.tap("Clear search")
+  await user.chip("Peel")
+  await expect(user.all("session-row").first()).toBeVisible()
+  await expect(user.all("session-row").filter({ hasNotText: "Peel" })).toHaveCount(0)
+})
+
+test("a second tab waits for the first, and then opens the same diary", async ({
+  user,
+  withSample,
+  context,
+}) => {
+  await withSample()
+  const second = await context.newPage()
+  await second.goto("/")
+  await expect(second.getByText("close any other tab")).toBeVisible()
+  await user.page.close()
+  await expect(second.getByTestId("session-row")).toBeVisible()
+})

@@ -1,0 +1,137 @@
+import { readFileSync } from "node:fs"
+import { inspectImage } from "test/support/images"
+import { exportDiary, storedFiles } from "./support/backup-file"
+import { expect, test } from "./support/fixtures"
+
+test("a diary is exported, deleted, and restored on a new phone to the same records and photos", async ({
+  user,
+  withSample,
+  launch,
+}) => {
+  await withSample({ unlocked: true })
+  const first = await exportDiary(user)
+  expect(first.records.sessions).toHaveLength(12)
+
+  await user.tap("Settings")
+  await expect(user.text("Last prepared")).toBeVisible()
+  await user.tap("Delete all data")
+  await user.answer("Delete")
+  await expect(user.button("Add your first treatment")).toBeVisible()
+  expect([await storedFiles(user.page, "photos"), await storedFiles(user.page, "scratch")]).toEqual(
+    [[], []],
+  )
+  await user.tab("Insights")
+  await expect(user.role("radio", "Overview")).toBeVisible()
+
+  const newPhone = await launch()
+  await newPhone.tap("Restore from backup")
+  await newPhone.chooseFiles("Choose file", first.path)
+  await newPhone.tap("Replace diary")
+  await expect(newPhone.all("session-row")).toHaveCount(1)
+  const second = await exportDiary(await launch())
+  expect(second.records).toEqual(first.records)
+  expect({ ...second.entries, "diary.json": null }).toEqual({
+    ...first.entries,
+    "diary.json": null,
+  })
+})
+
+test("a restore shows both diaries first, and a bad file or a change of mind alters nothing", async ({
+  user,
+  withSample,
+}) => {
+  await withSample({ sessions: 3 })
+  const { path } = await exportDiary(user)
+  await user.tap(user.all("session-row"))
+  await user.tap("Delete")
+  await user.answer("Delete")
+  await user.tap("Settings")
+  await user.tap("Restore from backup")
+  await user.chooseFiles("Choose file", {
+    name: "cut.zip",
+    mimeType: "application/zip",
+    buffer: readFileSync(path).subarray(0, 9000),
+  })
+  await expect(user.text(/cut off.*Nothing was changed/)).toBeVisible()
+
+  await user.chooseFiles("Choose file", path)
+  await expect(user.all("comparison-row").nth(1)).toHaveText("Sessions32")
+  await user.tap("Export present diary first")
+  await expect(user.text("not encrypted")).toBeVisible()
+  await user.tap("Back")
+  await expect(user.button("Replace diary")).toBeVisible()
+  await user.tap("Back")
+  await expect.poll(async () => (await storedFiles(user.page, "photos")).length).toBe(8)
+
+  await user.tap("Restore from backup")
+  await user.chooseFiles("Choose file", path)
+  await user.tap("Replace diary")
+  await user.tab("Sessions")
+  await expect(user.all("session-row")).toHaveCount(3)
+  expect(await storedFiles(user.page, "photos")).toHaveLength(12)
+})
+
+test("a shared map is large, and carries its legend and sides but no notes", async ({
+  user,
+  withSample,
+}) => {
+  await withSample({
+    sessions: 1,
+    change: ({ sessions }) => (sessions[0].maps[0].points[0].note = sessions[0].notes = "private"),
+  })
+  await user.tap(user.all("session-row"))
+  const drawn = user.page.getByTestId("snapshot").filter({ hasText: "Your" }).textContent()
+  await user.tap("Share")
+  expect(await drawn).toMatch(/Your left.*Sample \w+ · [\d.]+ \w+ · points 1–8/)
+  expect(await drawn).not.toContain("private")
+  const image = await inspectImage(readFileSync(await user.download("Share")))
+  expect(image).toMatchObject({ width: 1440, hasMetadata: false })
+  expect(image.height).toBeGreaterThan(1900)
+
+  await user.chip("One photo")
+  expect(await inspectImage(readFileSync(await user.download("Share")))).toMatchObject({
+    width: 240,
+    height: 320,
+  })
+})
+
+test("Insights' sliders follow a finger", async ({ user, withSample }) => {
+  await withSample({ sessions: 30, unlocked: true })
+  const slideLeft = async (slider) => {
+    await slider.evaluate((node) => node.scrollIntoView({ block: "center" }))
+    const { x, y } = await user.centreOf(slider)
+    await user.slide([{ x, y }], [{ x: (await slider.boundingBox()).x + 1, y }])
+    await expect(slider).toHaveAttribute("aria-valuenow", "0")
+  }
+  await user.tab("Insights")
+  await user.chip("Compare")
+  await user.chip("Slider")
+  await slideLeft(user.role("slider", "Divider"))
+  await user.chip("Map history")
+  const faint = user.page.getByTestId("faint-points").locator("div")
+  await expect(faint.first()).toBeAttached()
+  await slideLeft(user.role("slider", "Date"))
+  await expect(faint).toHaveCount(0)
+})
+
+test.describe("in Germany", () => {
+  test.use({ locale: "de-DE", reducedMotion: "reduce" })
+
+  test("weeks, amounts and money follow the locale", async ({ user }) => {
+    await user.page.clock.setFixedTime("2027-03-03T08:00:00Z")
+    await user.begin()
+    await expect(user.text("März 2027").first()).toBeVisible()
+    expect((await user.centreOf(user.all("day-2027-03-01"))).x).toBeLessThan(60)
+    await user.addProduct("Serum", "1,250")
+    await expect(user.all("product-row")).toContainText("1,25 ml")
+    await user.tap("Adjust stock")
+    await user.type("Amount added (ml)", "1.250")
+    await user.tap("Save")
+    await expect(user.text("Do you mean 1,25 or 1250?")).toBeVisible()
+    await user.type("Amount added (ml)", "0.75")
+    await user.save()
+    await expect(user.all("product-row")).toContainText("2 ml")
+    await user.tap(user.all("product-row"))
+    await expect(user.field("Currency")).toHaveValue("EUR")
+  })
+})

@@ -1,0 +1,24 @@
+import { mkdir, open } from "node:fs/promises"
+import { dirname } from "node:path"
+import { writeArchive } from "app/services/backup/archive-writer"
+import { drawPhotos, photoIndex } from "./photos"
+
+/** Writes records as a backup, through the app's own writer. `fullPhoto` replaces the small ones. */
+export async function writeSampleBackup(records, path, fullPhoto) {
+  const pictures = await drawPhotos()
+  const batches = Object.entries(records).map(([kind, list]) => [kind, () => [list]])
+  const source = {
+    records: Object.fromEntries(batches),
+    photos: records.sessions.flatMap((session) => session.photos),
+    readPhoto: async (name) =>
+      (!name.includes(".thumb.") && fullPhoto) || pictures[photoIndex(name)],
+  }
+  await mkdir(dirname(path), { recursive: true })
+  const file = await open(path, "w")
+  await writeArchive(
+    source,
+    (bytes) => file.writeFile(bytes),
+    async () => {},
+  )
+  await file.close()
+}

@@ -1,0 +1,85 @@
+import Sqlite from "better-sqlite3"
+import { Database } from "app/db/database"
+import { replaceAllRecords } from "app/db/whole-diary"
+import { photoFileNames } from "app/rules/photos"
+import { runStatement } from "test/support/run-statement"
+import { drawPhotos, photoIndex } from "./photos"
+
+async function databaseBytes(records) {
+  const sqlite = new Sqlite(":memory:")
+  const database = await Database.open({
+    query: async (source, params) => runStatement(sqlite.prepare(source), params),
+    execute: async (script) => sqlite.exec(script),
+  })
+  await database.write((sql) => replaceAllRecords(sql, records))
+  return sqlite.serialize()
+}
+
+// Runs in a worker, where files can be written without a round trip for each.
+async function fillStorage({ data: { database, pictures, files } }) {
+  const root = await navigator.storage.getDirectory()
+  // expo-sqlite's pool files start with 4,096 bytes that name the database inside.
+  for await (const handle of (await root.getDirectoryHandle("expo-sqlite")).values()) {
+    if (!(await (await handle.getFile()).slice(0, 512).text()).includes("diary.db\0")) continue
+    const access = await handle.createSyncAccessHandle()
+    access.truncate(4096)
+    access.write(new Uint8Array(database), { at: 4096 })
+    access.close()
+  }
+  const folder = await root.getDirectoryHandle("photos", { create: true })
+  async function writeSome() {
+    for (let file; (file = files.pop());) {
+      const access = await (
+        await folder.getFileHandle(file[0], { create: true })
+      ).createSyncAccessHandle()
+      access.write(new Uint8Array(pictures[file[1]]))
+      access.close()
+    }
+  }
+  await Promise.all(Array.from({ length: 32 }, writeSome))
+  postMessage("done")
+}
+
+/** Puts records and their photos into the browser's storage, and leaves the page blank. */
+export async function loadIntoBrowser(page, url, records, { unlocked = false } = {}) {
+  await page.goto(url)
+  await page.getByRole("button", { name: "Continue", exact: true }).click()
+  await page.getByRole("tab", { name: "Calendar" }).waitFor()
+  await page.goto(`${url}/blank`)
+
+  const database = await databaseBytes(records)
+  const pieces = []
+  for (let start = 0; start < database.length; start += 2 ** 24) {
+    pieces.push(database.subarray(start, start + 2 ** 24).toString("base64"))
+  }
+  await page.evaluate(() => (window.pieces = []))
+  for (const piece of pieces)
+    await page.evaluate(
+      (text) => window.pieces.push(Uint8Array.from(atob(text), (c) => c.charCodeAt(0))),
+      piece,
+    )
+
+  const names = records.sessions.flatMap((session) => session.photos).flatMap(photoFileNames)
+  await page.evaluate(
+    async ({ source, pictures, files, entitlement }) => {
+      if (entitlement) localStorage.setItem("entitlement", JSON.stringify(entitlement))
+      const worker = new Worker(URL.createObjectURL(new Blob([source])))
+      worker.postMessage({ database: await new Blob(window.pieces).arrayBuffer(), pictures, files })
+      const outcome = await new Promise(
+        (resolve) => (worker.onmessage = ({ data }) => resolve(data)),
+      )
+      if (outcome !== "done") throw new Error(outcome)
+    },
+    {
+      source: `const __name = (f) => f; onmessage = (event) => (${fillStorage})(event).catch((e) => postMessage(String(e)))`,
+      pictures: (await drawPhotos()).map((bytes) => [...bytes]),
+      files: names.map((name) => [name, photoIndex(name)]),
+      entitlement: unlocked && {
+        installId: "sample",
+        insightsUnlocked: true,
+        orderId: "sample",
+        verifiedAt: 0,
+      },
+    },
+  )
+}

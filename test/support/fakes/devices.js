@@ -1,0 +1,61 @@
+import { readFileSync } from "node:fs"
+import { phone } from "test/support/phone"
+
+async function takeAssets() {
+  await phone.whilePrompting?.()
+  const assets = phone.pickerAssets.splice(0)
+  return assets.length ? { canceled: false, assets } : { canceled: true, assets: null }
+}
+
+export const imagePicker = {
+  launchImageLibraryAsync: jest.fn(takeAssets),
+  launchCameraAsync: jest.fn(takeAssets),
+  requestCameraPermissionsAsync: async () => ({ granted: phone.cameraGranted }),
+  getPendingResultAsync: async () =>
+    phone.strandedAssets.length
+      ? { canceled: false, assets: phone.strandedAssets.splice(0) }
+      : null,
+}
+
+export const documentPicker = {
+  getDocumentAsync: jest.fn(async () => ({
+    canceled: !phone.pickedDocument,
+    assets: phone.pickedDocument && [phone.pickedDocument],
+  })),
+}
+
+export const sharing = {
+  async shareAsync(uri, options) {
+    phone.shared.push({ uri, ...options, bytes: readFileSync(uri.replace("file://", "")) })
+  },
+}
+
+export const localization = {
+  getLocales: () => [phone.locale],
+  getCalendars: () => [{ firstWeekday: phone.firstWeekday, uses24hourClock: true }],
+}
+
+export const network = {
+  getNetworkStateAsync: async () => ({ isConnected: phone.online }),
+  addNetworkStateListener: () => ({ remove() {} }),
+}
+
+export const localAuthentication = {
+  SecurityLevel: { NONE: 0, SECRET: 1 },
+  getEnrolledLevelAsync: async () => Number(phone.passcode),
+  authenticateAsync: jest.fn(async () => {
+    await phone.whilePrompting?.()
+    return phone.authenticates ? { success: true } : { success: false, error: "user_cancel" }
+  }),
+}
+
+export const screenCapture = {
+  enableAppSwitcherProtectionAsync: jest.fn(async () => {}),
+  preventScreenCaptureAsync: jest.fn(async () => {}),
+}
+
+export function localModule(name, platform) {
+  if (name === "StoreBilling") return phone.billing
+  const exclude = async (uri) => void phone.excludedFromBackup.push(uri)
+  return name === "BackupExclusion" && platform === "ios" ? { exclude } : null
+}
