@@ -8,6 +8,7 @@ import { AppLock, AppLockContext } from "app/models/app-lock"
 import { AppStore, AppStoreContext } from "app/models/app-store"
 import { useOnce } from "app/models/use-query"
 import { DiaryNavigator } from "app/navigators/diary-navigator"
+import { Sheet } from "app/navigators/screens"
 import { LockCover } from "app/screens/start/lock-cover"
 import { OpenFailed, Opening } from "app/screens/start/opening"
 import { loadFonts } from "app/theme/load-fonts"
@@ -50,7 +51,7 @@ function Diary({ store }: { store: AppStore }): ReactElement {
   useEffect(() => store.watch(), [store])
   return (
     <AppStoreContext value={store}>
-      <DialogHost>
+      <DialogHost Sheet={Sheet}>
         <DiaryNavigator />
       </DialogHost>
     </AppStoreContext>

@@ -3,9 +3,10 @@ import { createContext, useContext } from "react"
 import { AppState } from "react-native"
 import { forgetLocale } from "app/i18n/format"
 import { readPreference, writePreference } from "app/platform/preferences"
-import { dayOf, localMoment, shiftDay } from "app/rules/days"
+import { dayOf, localMoment, monthOf, shiftDay } from "app/rules/days"
 import type { Day } from "app/rules/records"
 import { type Diary, openDiary } from "app/services/diary"
+import { type CalendarPage, readCalendarPage } from "./calendar-page"
 import type { Chores } from "./chores"
 
 /** What every screen shares. SQLite is the truth: this holds no records. */
@@ -19,6 +20,8 @@ export class AppStore {
   private constructor(
     readonly diary: Diary,
     public noticeSeen: boolean,
+    /** Read with the database, so that the first thing drawn is the Calendar with its dots. */
+    readonly firstPage: CalendarPage,
   ) {
     makeObservable<AppStore, "readClock">(this, {
       revision: observable,
@@ -32,7 +35,9 @@ export class AppStore {
 
   static async open(): Promise<AppStore> {
     const [noticeSeen, diary] = await Promise.all([readPreference("noticeSeen"), openDiary()])
-    return new AppStore(diary, !!noticeSeen)
+    const today = dayOf(Date.now())
+    const firstPage = await diary.db.read((sql) => readCalendarPage(sql, monthOf(today), today))
+    return new AppStore(diary, !!noticeSeen, firstPage)
   }
 
   /** Follows the database and the clock, until the result is called. */

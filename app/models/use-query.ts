@@ -33,9 +33,18 @@ export function useQuery<Data, Args extends unknown[]>(
   query: (sql: Sql, ...args: Args) => Promise<Data>,
   ...args: Args
 ): Loading<Data> {
+  return useSeededQuery(undefined, query, ...args)
+}
+
+/** As useQuery, given the answer that the query had before any write. */
+export function useSeededQuery<Data, Args extends unknown[]>(
+  seed: { args: Args; data: Data } | undefined,
+  query: (sql: Sql, ...args: Args) => Promise<Data>,
+  ...args: Args
+): Loading<Data> {
   const store = useAppStore()
-  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({})
-  const asked = useRef("")
+  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({ data: seed?.data })
+  const asked = useRef(seed && `0 ${JSON.stringify(seed.args)}`)
   const argsJson = JSON.stringify(args)
 
   useRevisions(

@@ -1,14 +1,16 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
-import type { ComponentType, ReactElement } from "react"
+import type { ComponentType, ReactElement, ReactNode } from "react"
+import { Platform, View } from "react-native"
 import { t } from "app/i18n/i18n"
 import { useAppStore } from "app/models/app-store"
-import { colours } from "app/theme/tokens"
-import { useAfterStart } from "./after-start"
+import { WelcomePage } from "app/screens/start/welcome-page"
+import { $fill, $invisible, colours } from "app/theme/tokens"
+
 import type { StackRoutes, TabRoutes } from "./routes"
-import { STACK_SCREENS, TAB_SCREENS, WelcomePage } from "./screens"
+import { STACK_SCREENS, TAB_SCREENS } from "./screens"
 import { TabPill } from "./tab-pill"
 
 const Stack = createNativeStackNavigator<StackRoutes>()
@@ -22,10 +24,19 @@ const TITLE = { formatter: () => t("appName") }
 const listed = <Name extends string>(screens: Record<Name, unknown>) =>
   Object.entries(screens) as [Name, ComponentType][]
 
+/** A browser keeps the tabs behind in its keyboard order, unless they are hidden. */
+function InFront({ children }: { children: ReactNode }): ReactElement {
+  const behind = !useIsFocused() && Platform.OS === "web"
+  return <View style={[$fill, behind && $invisible]}>{children}</View>
+}
+
 function Tabs(): ReactElement {
-  useAfterStart()
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabPill {...props} />}>
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      screenLayout={({ children }) => <InFront>{children}</InFront>}
+      tabBar={(props) => <TabPill {...props} />}
+    >
       {listed(TAB_SCREENS).map(([name, component]) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

@@ -1,53 +1,36 @@
+import type { ComponentProps, ComponentType } from "react"
 import { onDemand } from "app/components/on-demand"
 import { CalendarTab } from "app/screens/calendar/calendar-tab"
+import type * as Later from "./later"
 
-// Start-up runs the Calendar alone. Every other screen loads when it is wanted.
+function later<Name extends keyof typeof Later>(name: Name) {
+  type Props = ComponentProps<(typeof Later)[Name]> & object
+  return onDemand(async () => (await import("./later"))[name] as ComponentType<Props>)
+}
 
+/** Start-up runs the Calendar alone. */
 export const TAB_SCREENS = {
   Calendar: CalendarTab,
   Sessions: onDemand(async () => (await import("app/screens/sessions/sessions-tab")).SessionsTab),
-  Sketches: onDemand(async () => (await import("app/screens/sketches/sketches-tab")).SketchesTab),
-  Shelf: onDemand(async () => (await import("app/screens/shelf/shelf-tab")).ShelfTab),
-  Insights: onDemand(async () => (await import("app/screens/insights/insights-tab")).InsightsTab),
+  Sketches: later("Sketches"),
+  Shelf: later("Shelf"),
+  Insights: later("Insights"),
 }
 
 export const STACK_SCREENS = {
-  SessionEditor: onDemand(
-    async () => (await import("app/screens/editor/session-form")).SessionEditorPage,
-  ),
-  SessionDetail: onDemand(
-    async () => (await import("app/screens/sessions/session-detail")).SessionDetail,
-  ),
-  PhotoViewer: onDemand(
-    async () => (await import("app/screens/sessions/photo-viewer")).PhotoViewer,
-  ),
-  Share: onDemand(async () => (await import("app/screens/share/share-page")).SharePage),
-  SketchEditor: onDemand(
-    async () => (await import("app/screens/editor/sketch-form")).SketchEditorPage,
-  ),
-  ConvertedSketch: onDemand(
-    async () => (await import("app/screens/sketches/converted-sketch")).ConvertedSketch,
-  ),
-  Regimen: onDemand(async () => (await import("app/screens/regimen/regimen-page")).RegimenPage),
-  TreatmentEditor: onDemand(
-    async () => (await import("app/screens/regimen/treatment-editor")).TreatmentEditor,
-  ),
-  ProductEditor: onDemand(
-    async () => (await import("app/screens/shelf/product-editor")).ProductEditor,
-  ),
-  AdjustStock: onDemand(async () => (await import("app/screens/shelf/adjust-stock")).AdjustStock),
-  Settings: onDemand(async () => (await import("app/screens/settings/settings-page")).SettingsPage),
-  Export: onDemand(async () => (await import("app/screens/settings/export-page")).ExportPage),
-  Restore: onDemand(async () => (await import("app/screens/settings/restore-page")).RestorePage),
+  SessionEditor: later("SessionEditor"),
+  SessionDetail: later("SessionDetail"),
+  PhotoViewer: later("PhotoViewer"),
+  Share: later("Share"),
+  SketchEditor: later("SketchEditor"),
+  ConvertedSketch: later("ConvertedSketch"),
+  Regimen: later("Regimen"),
+  TreatmentEditor: later("TreatmentEditor"),
+  ProductEditor: later("ProductEditor"),
+  AdjustStock: later("AdjustStock"),
+  Settings: later("Settings"),
+  Export: later("Export"),
+  Restore: later("Restore"),
 }
 
-export const WelcomePage = onDemand(
-  async () => (await import("app/screens/start/welcome-page")).WelcomePage,
-)
-
-/** In the order that someone who has just opened the app is likely to want them. */
-export const WARMED_SCREENS = [
-  TAB_SCREENS.Sessions,
-  STACK_SCREENS.SessionEditor,
-  STACK_SCREENS.SessionDetail,
-]
+export const Sheet = later("Sheet")

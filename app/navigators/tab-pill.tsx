@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
-import type { ReactElement } from "react"
+import { type ReactElement, useCallback } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/app-text"
 import { Glyph, type GlyphName } from "app/components/glyph"
@@ -7,6 +7,7 @@ import { useKeyboardOpen } from "app/components/keyboard"
 import { Tappable } from "app/components/tappable"
 import { t } from "app/i18n/i18n"
 import { $centred, $column, $shadow, colours, fonts, radius, space } from "app/theme/tokens"
+import { useAfterStart } from "./after-start"
 import type { TabRoutes } from "./routes"
 
 const ICONS: Record<keyof TabRoutes, GlyphName> = {
@@ -18,6 +19,7 @@ const ICONS: Record<keyof TabRoutes, GlyphName> = {
 }
 
 export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
+  useAfterStart(useCallback(() => navigation.preload("Sessions"), [navigation]))
   if (useKeyboardOpen()) return null
   return (
     <View style={[$dock, { bottom: insets.bottom + space.sm }]}>

@@ -1,3 +1,4 @@
+import type { DecimalMark } from "app/rules/amounts"
 import type * as Phone from "./locale"
 
 type WithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } }
@@ -5,10 +6,14 @@ type WithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } }
 // expo-localization gives a browser neither the week's first day nor a currency.
 export const readLocale: typeof Phone.readLocale = () => {
   const languageTag = navigator.language.split("@")[0]
+  let mark: DecimalMark | undefined
   const locale: WithWeek = new Intl.Locale(languageTag)
   return {
     languageTag,
-    decimalMark: (1.5).toLocaleString(languageTag).includes(",") ? "," : ".",
+    // Loading number formats is slow, and the Calendar needs none.
+    get decimalMark() {
+      return (mark ??= (1.5).toLocaleString(languageTag).includes(",") ? "," : ".")
+    },
     weekStart: (locale.getWeekInfo?.().firstDay ?? 1) % 7,
   }
 }

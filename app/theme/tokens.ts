@@ -52,7 +52,8 @@ export const $wrapRow: ViewStyle = { ...$row, flexWrap: "wrap" }
 export const $stack: ViewStyle = { gap: space.xs }
 export const $centred: ViewStyle = { alignItems: "center", justifyContent: "center" }
 export const $overlay: ViewStyle = { position: "absolute", top: 0, right: 0, bottom: 0, left: 0 }
-export const $hidden: ViewStyle = { display: "none" }
+/** Keeps its place. `visibility` also takes it out of a browser's keyboard order. */
+export const $invisible = { opacity: 0, visibility: "hidden" } as ViewStyle
 export const $pressed: ViewStyle = { opacity: 0.6 }
 export const $disabled: ViewStyle = { opacity: 0.4 }
 export const $column: ViewStyle = { width: "100%", maxWidth: PAGE_WIDTH, alignSelf: "center" }

@@ -47,7 +47,7 @@ test("4. Stock use", async ({ user }) => {
 
 test("5. Stock reversal", async ({ user }) => {
   await logTwoOfTen(user)
-  await user.tap(user.all("session-row"))
+  await user.tap(user.sessions)
   await user.tap("Delete")
   await user.answer("Delete")
   await user.tab("Shelf")
@@ -98,7 +98,7 @@ test("8. Before/after share", async ({ user }) => {
     await imageFile("landscape.jpg", { width: 2400, height: 1800, colour: "#2030d0" }),
   )
   await user.save()
-  await user.tap(user.all("session-row"))
+  await user.tap(user.sessions)
   await user.tap("Share")
   await user.chip("Before and after")
   const preview = user.role("img", "Preview").and(user.page.locator('[src^="data:"]'))

@@ -34,15 +34,15 @@ test("a session with photos and points is logged, found after a restart, edited 
   await user.tap("Done")
   await expect(user.field("Amount")).toHaveValue("1.5")
   await user.save()
-  await expect(user.all("session-row")).toHaveCount(1)
+  await expect(user.sessions).toHaveCount(1)
 
   user = await launch()
   await expect(user.all(`day-${today()}`)).toHaveAccessibleName(/Needling logged/)
   await user.tab("Shelf")
   await expect(user.all("product-row")).toContainText("8.5 ml")
   await user.tab("Sessions")
-  await expect.poll(() => decodedWidths(user.all("session-row").locator("img"))).toEqual([300])
-  await user.tap(user.all("session-row"))
+  await expect.poll(() => decodedWidths(user.sessions.locator("img"))).toEqual([300])
+  await user.tap(user.sessions)
   await expect(user.all("photo")).toHaveText(["Before", "After"])
   await expect(user.text("12:05 AM")).toBeVisible()
   await expect(user.text("Calm <b>skin</b>")).toBeVisible()
@@ -65,7 +65,7 @@ test("a session with photos and points is logged, found after a restart, edited 
   await expect(user.all("product-row")).toContainText(/−2 ml.*Below zero/)
 
   await user.tab("Sessions")
-  await user.tap(user.all("session-row"))
+  await user.tap(user.sessions)
   await user.tap("Delete")
   await user.answer("Delete")
   await expect(user.text("No sessions yet")).toBeVisible()
@@ -86,7 +86,7 @@ test("from the Calendar: 12 points and 2 photos in 25 taps, a repeat in 6, a lat
   }
   const openLatest = async () => {
     await user.tab("Sessions")
-    await user.tap(user.all("session-row").first())
+    await user.tap(user.sessions.first())
   }
 
   const whole = await counted(async () => {
@@ -101,14 +101,14 @@ test("from the Calendar: 12 points and 2 photos in 25 taps, a repeat in 6, a lat
     await user.chooseFiles("Choose from library", await twoPhotos())
     await user.save()
   })
-  await expect(user.all("session-row")).toContainText("12 points · 2 photos")
+  await expect(user.sessions).toContainText("12 points · 2 photos")
 
   const repeat = await counted(async () => {
     await openLatest()
     await user.tap("Log again")
     await user.save()
   })
-  await expect(user.all("session-row")).toHaveText([/12 points(?! ·)/, /12 points · 2 photos/])
+  await expect(user.sessions).toHaveText([/12 points(?! ·)/, /12 points · 2 photos/])
 
   const late = await counted(async () => {
     await openLatest()
@@ -153,7 +153,7 @@ test("a page killed in mid-edit brings its draft back whole", async ({ launch })
   await expect(user.field("Amount")).toHaveValue("0.5")
   await expect.poll(() => decodedWidths(user.all("photo").locator("img"))).toEqual([300, 300])
   await user.save()
-  await expect(user.all("session-row")).toContainText("2 points · 2 photos")
+  await expect(user.sessions).toContainText("2 points · 2 photos")
   await expect(user.button(/Continue draft/)).toHaveCount(0)
 })
 
@@ -162,7 +162,7 @@ test("a double tap on Save logs one session", async ({ user, withSample }) => {
   await user.tap("Log session")
   await user.chip("Peel")
   await user.button("Save").evaluate((save) => [save.click(), save.click()])
-  await expect(user.all("session-row")).toHaveCount(1)
+  await expect(user.sessions).toHaveCount(1)
 })
 
 test("the list pages to its end, and is filtered and searched", async ({ user, withSample }) => {
@@ -175,19 +175,19 @@ test("the list pages to its end, and is filtered and searched", async ({ user, w
   await expect(async () => {
     await user.page.mouse.move(200, 500)
     await user.page.mouse.wheel(0, 1500)
-    await expect(user.all("session-row").filter({ hasNotText: "photos" })).toHaveCount(1, {
+    await expect(user.sessions.filter({ hasNotText: "photos" })).toHaveCount(1, {
       timeout: 300,
     })
   }).toPass({ intervals: [50] })
 
   await user.type("Search", "0% eclat_")
-  await expect(user.all("session-row")).toHaveCount(1)
+  await expect(user.sessions).toHaveCount(1)
   await user.chip(treatments.find(({ id }) => id !== sessions[0].treatmentId).name)
   await expect(user.text("No session matches")).toBeVisible()
   await user.tap("Clear search")
   await user.chip("Peel")
-  await expect(user.all("session-row").first()).toBeVisible()
-  await expect(user.all("session-row").filter({ hasNotText: "Peel" })).toHaveCount(0)
+  await expect(user.sessions.first()).toBeVisible()
+  await expect(user.sessions.filter({ hasNotText: "Peel" })).toHaveCount(0)
 })
 
 test("a second tab waits for the first, and then opens the same diary", async ({
@@ -200,5 +200,5 @@ test("a second tab waits for the first, and then opens the same diary", async ({
   await second.goto("/")
   await expect(second.getByText("close any other tab")).toBeVisible()
   await user.page.close()
-  await expect(second.getByTestId("session-row")).toBeVisible()
+  await expect(second.getByTestId("logged-row")).toBeVisible()
 })

@@ -170,7 +170,7 @@ test("the previous session's points are a faint overlay that takes no touch and 
   await expect(points(user)).toHaveCount(1)
   await user.tap("Done")
   await user.save()
-  await expect(user.all("session-row").filter({ hasText: /· 1 point(?!s)/ })).toHaveCount(1)
+  await expect(user.sessions.filter({ hasText: /· 1 point(?!s)/ })).toHaveCount(1)
 })
 
 test("left and right are the person's own", async ({ user }) => {

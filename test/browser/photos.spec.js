@@ -61,7 +61,7 @@ test("photos are retagged, redated and removed, and the viewer swipes and pinche
   await user.answer("Done")
   await user.save()
   await user.tab("Sessions")
-  await user.tap(user.all("session-row"))
+  await user.tap(user.sessions)
   await expect(user.all("photo")).toHaveText(["Before", "After · Day 14"])
 
   await user.tap(user.all("photo").first())

@@ -27,7 +27,7 @@ test("a diary is exported, deleted, and restored on a new phone to the same reco
   await newPhone.tap("Restore from backup")
   await newPhone.chooseFiles("Choose file", first.path)
   await newPhone.tap("Replace diary")
-  await expect(newPhone.all("session-row")).toHaveCount(1)
+  await expect(newPhone.sessions).toHaveCount(1)
   const second = await exportDiary(await launch())
   expect(second.records).toEqual(first.records)
   expect({ ...second.entries, "diary.json": null }).toEqual({
@@ -42,7 +42,7 @@ test("a restore shows both diaries first, and a bad file or a change of mind alt
 }) => {
   await withSample({ sessions: 3 })
   const { path } = await exportDiary(user)
-  await user.tap(user.all("session-row"))
+  await user.tap(user.sessions)
   await user.tap("Delete")
   await user.answer("Delete")
   await user.tap("Settings")
@@ -67,7 +67,7 @@ test("a restore shows both diaries first, and a bad file or a change of mind alt
   await user.chooseFiles("Choose file", path)
   await user.tap("Replace diary")
   await user.tab("Sessions")
-  await expect(user.all("session-row")).toHaveCount(3)
+  await expect(user.sessions).toHaveCount(3)
   expect(await storedFiles(user.page, "photos")).toHaveLength(12)
 })
 
@@ -79,7 +79,7 @@ test("a shared map is large, and carries its legend and sides but no notes", asy
     sessions: 1,
     change: ({ sessions }) => (sessions[0].maps[0].points[0].note = sessions[0].notes = "private"),
   })
-  await user.tap(user.all("session-row"))
+  await user.tap(user.sessions)
   const drawn = user.page.getByTestId("snapshot").filter({ hasText: "Your" }).textContent()
   await user.tap("Share")
   expect(await drawn).toMatch(/Your left.*Sample \w+ · [\d.]+ \w+ · points 1–8/)
@@ -100,7 +100,7 @@ test("Insights' sliders follow a finger", async ({ user, withSample }) => {
   const slideLeft = async (slider) => {
     await slider.evaluate((node) => node.scrollIntoView({ block: "center" }))
     const { x, y } = await user.centreOf(slider)
-    await user.slide([{ x, y }], [{ x: (await slider.boundingBox()).x + 1, y }])
+    await user.slide([{ x, y }], [{ x: (await slider.boundingBox()).x + 1, y }], { hold: 200 })
     await expect(slider).toHaveAttribute("aria-valuenow", "0")
   }
   await user.tab("Insights")

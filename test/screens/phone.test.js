@@ -239,7 +239,7 @@ test("a database that will not open is offered raw, and opens on a later try", a
   expect([phone.shared[0].bytes.equals(broken), photoFiles().length]).toEqual([true, 2])
   writeFileSync(path, whole)
   await press("Try again")
-  expect(await screen.findByTestId("session-row")).toBeOnTheScreen()
+  expect(await screen.findByTestId("logged-row")).toBeOnTheScreen()
 })
 
 test("a new phone restores from the first-run screen, and gets its reminders back", async () => {
@@ -258,6 +258,6 @@ test("a new phone restores from the first-run screen, and gets its reminders bac
   await press("Restore from backup")
   await press("Choose file")
   await press("Replace diary")
-  expect(await screen.findByTestId("session-row")).toHaveTextContent(/Needling.*1 photo/)
+  expect(await screen.findByTestId("logged-row")).toHaveTextContent(/Needling.*1 photo/)
   await waitFor(() => expect(phone.notifications.size).toBe(1))
 })

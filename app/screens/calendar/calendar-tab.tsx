@@ -11,7 +11,7 @@ import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useAppStore } from "app/models/app-store"
 import { type CalendarPage, readCalendarPage } from "app/models/calendar-page"
-import { useQuery } from "app/models/use-query"
+import { useSeededQuery } from "app/models/use-query"
 import type { TabProps } from "app/navigators/routes"
 import { newId } from "app/platform/ids"
 import { monthOf } from "app/rules/days"
@@ -30,7 +30,7 @@ export const CalendarTab = observer(function CalendarTab({
   route,
   navigation,
 }: TabProps<"Calendar">) {
-  const { today } = useAppStore()
+  const { today, firstPage } = useAppStore()
   const { newSession } = useStartEditor()
   // A reminder's tap arrives as new params, and replaces what the user had picked.
   const [picked, setPicked] = useState<{ day?: Day; month?: string; under?: object }>({})
@@ -39,7 +39,8 @@ export const CalendarTab = observer(function CalendarTab({
   const day = view.day ?? today
   const month = view.month ?? monthOf(day)
 
-  const { data: page, error, retry } = useQuery(readCalendarPage, month, day)
+  const seed = { args: [firstPage.month, firstPage.day] as [string, Day], data: firstPage }
+  const { data: page, error, retry } = useSeededQuery(seed, readCalendarPage, month, day)
   const overdue = page?.due.filter((item) => isOverdue(item.day, today)) ?? []
   const away = day !== today || month !== monthOf(today)
 
@@ -96,7 +97,7 @@ export const CalendarTab = observer(function CalendarTab({
           )}
         </>
       ) : (
-        error && <Pending error={error} retry={retry} />
+        <Pending error={error} retry={retry} />
       )}
     </TabPage>
   )

@@ -10,7 +10,7 @@ import { pointPlace } from "app/i18n/map-words"
 import type { MapEditor } from "app/models/map-editor"
 import { pointProblems } from "app/rules/draft-maps"
 import type { Product } from "app/rules/records"
-import { $centred, $fill, $overlay, $row, colours, space } from "app/theme/tokens"
+import { $centred, $fill, $invisible, $overlay, $row, colours, space } from "app/theme/tokens"
 import { ProductAmountFields } from "./product-amount-fields"
 
 interface PointPanelProps {
@@ -31,7 +31,7 @@ export const PointPanel = observer(function PointPanel({ map, products, onList }
   const problem = problems.note ?? map.problem
   const title =
     selected && dotted(map.points.indexOf(selected) + 1, pointPlace(map.now.outline, selected))
-  const unseen = !selected && $unseen
+  const unseen = !selected && $invisible
   return (
     <View style={$fields}>
       <View>
@@ -84,8 +84,6 @@ export const PointPanel = observer(function PointPanel({ map, products, onList }
 })
 
 const $fields: ViewStyle = { gap: space.xs }
-// A browser also takes hidden fields out of its tab order.
-const $unseen = { opacity: 0, visibility: "hidden" } as ViewStyle
 const $lastLine: ViewStyle = { ...$row, gap: 0 }
 const $note: TextStyle = { minHeight: 44 }
 const $hint: ViewStyle = { ...$overlay, ...$centred, backgroundColor: colours.page }

@@ -1,5 +1,5 @@
 import { observer } from "mobx-react-lite"
-import { useState } from "react"
+import { useEffect, useState } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/app-text"
 import { ChipGroup } from "app/components/chips"
@@ -22,8 +22,10 @@ import { $column, $row, space } from "app/theme/tokens"
 
 export const SessionsTab = observer(function SessionsTab() {
   const { newSession } = useStartEditor()
-  const { diary } = useAppStore()
-  const [pages] = useState(() => new SessionPages(diary.db))
+  const store = useAppStore()
+  const [pages] = useState(() => new SessionPages(store.diary.db))
+  // This tab is mounted ahead of its first visit.
+  useEffect(() => pages.follow(store.revision), [pages, store])
   useRevisions(pages.follow)
   const { shownFilter, treatments, rows } = pages
 

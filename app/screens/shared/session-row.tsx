@@ -23,7 +23,7 @@ export const SessionRow = memo(function SessionRow({ session, treatment, inDay }
   const { id, coverFileName, pointCount, photoCount } = session
   return (
     <RowCard
-      testID="session-row"
+      testID={inDay ? "logged-row" : "session-row"}
       leading={
         coverFileName ? (
           <StoredPhoto fileName={coverFileName} style={$thumbnail} />

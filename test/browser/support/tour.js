@@ -43,8 +43,8 @@ export async function tourFull(user, look) {
   }
   await look("calendar")
   await user.tab("Sessions")
-  await see(user.all("session-row"), "sessions")
-  await user.tap(user.all("session-row").first())
+  await see(user.sessions, "sessions")
+  await user.tap(user.sessions.first())
   await see(user.all("map-point"), "detail")
   await user.tap(user.all("photo").first())
   await see(user.button("Next photo"), "viewer")

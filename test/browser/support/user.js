@@ -31,6 +31,10 @@ export class User {
       .and(this.page.locator(':not([aria-hidden="true"] *)'))
       .filter({ visible: true })
   }
+  /** The sessions listed in front, on the Calendar or in the Sessions tab. */
+  get sessions() {
+    return this.all(/^(session|logged)-row$/)
+  }
   get sheet() {
     return this.page.getByRole("dialog")
   }
