@@ -4,7 +4,7 @@ import { readdirSync, readFileSync } from "node:fs"
 import { runTool } from "./run.mjs"
 
 const OUT = "build/phones"
-const PRESENT = ["Add your first treatment", "StoreBilling", "BackupExclusion"]
+const PRESENT = ["Add your first treatment", "StoreBilling", "DiaryPrivacy"]
 const ABSENT = [
   "stand-in-order",
   "The stand-in store refused",

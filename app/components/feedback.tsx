@@ -3,6 +3,7 @@ import { ActivityIndicator, type TextStyle, View, type ViewStyle } from "react-n
 import { t } from "app/i18n/i18n"
 import { $centred, $fill, $row, $stack, colours, radius, space } from "app/theme/tokens"
 import { ActionButton } from "./action-button"
+import { useAnnouncement } from "./announce"
 import { AppText } from "./app-text"
 import { Glyph, type GlyphName } from "./glyph"
 import { Badge, Panel } from "./surfaces"
@@ -15,6 +16,7 @@ interface CalloutProps {
 }
 
 export function Callout({ text, tone = "error", children }: CalloutProps): ReactElement | null {
+  useAnnouncement(tone !== "info" && text)
   if (!text) return null
   const { icon, ink, ground } = TONES[tone]
   return (

@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from "react-native"
 import { $fill, $inputBox, $inputText, $row, colours, radius, space } from "app/theme/tokens"
+import { useAnnouncement } from "./announce"
 import { AppText, TextGrowth } from "./app-text"
 import { Glyph, type GlyphName } from "./glyph"
 import { Tappable } from "./tappable"
@@ -37,6 +38,7 @@ export function FieldFrame(props: FieldProps & { children: ReactNode }): ReactEl
 }
 
 export function FieldError({ text }: { text: string }): ReactElement {
+  useAnnouncement(text)
   return (
     <AppText role="alert" preset="quiet" colour={colours.error}>
       {text}

@@ -1,5 +1,5 @@
 import { type RefObject, useEffect, useRef, useState } from "react"
-import { Keyboard, type ScrollView, type ScrollViewProps, TextInput } from "react-native"
+import { Keyboard, type ScrollView, type ScrollViewProps, TextInput, type View } from "react-native"
 import { space } from "app/theme/tokens"
 
 export function useKeyboardOpen(): boolean {
@@ -20,16 +20,20 @@ interface FocusInView {
 /** When the keyboard shrinks a scroll view, brings the focused field back into it. */
 export function useFocusInView(): FocusInView {
   const scroller = useRef<ScrollView>(null)
+  const content = useRef<View>(null)
   const scrolled = useRef(0)
+  const frameHeight = useRef(0)
 
   function reveal() {
-    const frame = scroller.current?.getNativeScrollRef()
-    frame?.measureInWindow((_left, frameTop, _width, frameHeight) => {
-      TextInput.State.currentlyFocusedInput()?.measureInWindow((_x, top, _w, height) => {
-        const hidden = top + height + space.lg - (frameTop + frameHeight)
-        if (hidden > 0) scroller.current?.scrollTo({ y: scrolled.current + hidden })
-      })
-    })
+    if (!content.current) return
+    // Measuring fails, harmlessly, for a field on another page.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      content.current,
+      (_x, top, _width, height) => {
+        const y = top + height + space.lg - frameHeight.current
+        if (y > scrolled.current) scroller.current?.scrollTo({ y })
+      },
+    )
   }
 
   useEffect(() => {
@@ -40,10 +44,14 @@ export function useFocusInView(): FocusInView {
   return {
     scrollProps: {
       ref: scroller,
+      innerViewRef: content as RefObject<View>,
       scrollEventThrottle: 50,
       onScroll: (event) => (scrolled.current = event.nativeEvent.contentOffset.y),
       // Android resizes the page only after it has announced the keyboard.
-      onLayout: () => Keyboard.isVisible() && reveal(),
+      onLayout(event) {
+        frameHeight.current = event.nativeEvent.layout.height
+        if (Keyboard.isVisible()) reveal()
+      },
     },
     scrollToTop: () => scroller.current?.scrollTo({ y: 0, animated: false }),
   }

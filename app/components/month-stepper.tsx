@@ -3,7 +3,7 @@ import { type TextStyle, View } from "react-native"
 import { formatMonth } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { shiftMonth } from "app/rules/month-grid"
-import { $row } from "app/theme/tokens"
+import { $fill, $row } from "app/theme/tokens"
 import { AppText } from "./app-text"
 import { IconButton } from "./icon-button"
 
@@ -19,12 +19,14 @@ export function MonthStepper({ month, shownMonth, onChange }: MonthStepperProps)
   return (
     <View style={$row}>
       <IconButton icon="chevron-left" label={t("calendar.previous")} onPress={step(-1)} />
-      <AppText preset="section" aria-live="polite" style={$month}>
-        {formatMonth(shownMonth)}
-      </AppText>
+      <View aria-live="polite" style={$fill}>
+        <AppText preset="section" style={$month}>
+          {formatMonth(shownMonth)}
+        </AppText>
+      </View>
       <IconButton icon="chevron-right" label={t("calendar.next")} onPress={step(1)} />
     </View>
   )
 }
 
-const $month: TextStyle = { flex: 1, textAlign: "center" }
+const $month: TextStyle = { textAlign: "center" }

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from "react"
 import { View, type ViewStyle } from "react-native"
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler"
+import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
 import type { Size } from "app/rules/photos"
 import { $centred, $shadow, colours, radius } from "app/theme/tokens"
@@ -21,7 +21,7 @@ interface ScrubberProps {
 
 const THUMB = 36
 
-/** A slider whose thumb uncovers one picture over another. */
+/** A slider whose thumb uncovers one picture over another. Its gesture root must enclose any scroll view. */
 export function Scrubber(props: ScrubberProps): ReactElement {
   const { size, label, valueText, value, steps, onChange, revealed, children } = props
   const { width } = size
@@ -53,32 +53,30 @@ export function Scrubber(props: ScrubberProps): ReactElement {
   }))
 
   return (
-    <GestureHandlerRootView style={size}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          role="slider"
-          aria-label={label}
-          aria-valuemin={0}
-          aria-valuemax={steps}
-          aria-valuenow={value}
-          aria-valuetext={valueText}
-          accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-          onAccessibilityAction={({ nativeEvent }) =>
-            stepTo(value + (nativeEvent.actionName === "increment" ? 1 : -1))
-          }
-          style={size}
-        >
-          <View style={[$layer, size]}>{children}</View>
-          <Animated.View style={[$layer, { height: size.height }, uncovered]}>
-            <View style={size}>{revealed}</View>
-          </Animated.View>
-          <Animated.View style={[$thumb, { top: (size.height - THUMB) / 2 }, thumb]}>
-            <Glyph name="code" size={20} colour={colours.card} />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={steps}
+        aria-valuenow={value}
+        aria-valuetext={valueText}
+        accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
+        onAccessibilityAction={({ nativeEvent }) =>
+          stepTo(value + (nativeEvent.actionName === "increment" ? 1 : -1))
+        }
+        style={size}
+      >
+        <View style={[$layer, size]}>{children}</View>
+        <Animated.View style={[$layer, { height: size.height }, uncovered]}>
+          <View style={size}>{revealed}</View>
+        </Animated.View>
+        <Animated.View style={[$thumb, { top: (size.height - THUMB) / 2 }, thumb]}>
+          <Glyph name="code" size={20} colour={colours.card} />
+        </Animated.View>
+      </View>
+    </GestureDetector>
   )
 }
 

@@ -2,8 +2,13 @@ import { makeAutoObservable, runInAction } from "mobx"
 import { createContext, useContext } from "react"
 import { AppState, type AppStateStatus, Platform } from "react-native"
 import { t } from "app/i18n/i18n"
-import { confirmOwner, hideFromAppSwitcher, type OwnerCheck } from "app/platform/device-lock"
-import { ownPromptIsOpen } from "app/platform/own-prompts"
+import {
+  closeShareSheet,
+  confirmOwner,
+  hideFromAppSwitcher,
+  type OwnerCheck,
+} from "app/platform/device-lock"
+import { forgetOwnPrompts, ownPromptIsOpen } from "app/platform/own-prompts"
 import { readPreference, writePreference } from "app/platform/preferences"
 
 // Past this, whoever returns from our picker or share sheet may be someone else.
@@ -23,6 +28,7 @@ export class AppLock {
   }
 
   static async open(): Promise<AppLock> {
+    forgetOwnPrompts()
     return new AppLock(!!(await readPreference("lockEnabled")))
   }
 
@@ -63,6 +69,7 @@ export class AppLock {
       const forPrompt = Platform.OS === "android" && ownPromptIsOpen()
       if (forPrompt) this.leftForPromptAt ??= Date.now()
       else this.locked = this.enabled
+      if (this.locked) void closeShareSheet()
     }
     if (state !== "active" || !wasInBackground) return
 

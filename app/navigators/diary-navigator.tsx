@@ -18,6 +18,8 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.page } }
 const NO_HEADER = { headerShown: false }
+// From iOS 26 a swipe anywhere would go back, and so would dragging a point to the right.
+const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false }
 // A browser's history would keep a title that named the screen.
 const TITLE = { formatter: () => t("appName") }
 
@@ -48,7 +50,7 @@ export const DiaryNavigator = observer(function DiaryNavigator() {
   const { noticeSeen } = useAppStore()
   return (
     <NavigationContainer theme={THEME} documentTitle={TITLE}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {noticeSeen ? (
           <Stack.Screen name="Tabs" component={Tabs} />
         ) : (

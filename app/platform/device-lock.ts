@@ -1,6 +1,8 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from "expo-local-authentication"
 import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from "expo-screen-capture"
 import { Platform } from "react-native"
+import { newId } from "./ids"
+import { iosPrivacy } from "./ios-privacy"
 import { duringOwnPrompt } from "./own-prompts"
 
 export type OwnerCheck = "confirmed" | "refused" | "noPasscode" | "needsPhone"
@@ -15,5 +17,12 @@ export async function confirmOwner(promptMessage: string): Promise<OwnerCheck> {
 
 /** Android can blank its app switcher only by refusing screenshots as well. */
 export function hideFromAppSwitcher(): Promise<void> {
-  return Platform.OS === "ios" ? enableAppSwitcherProtectionAsync(1) : preventScreenCaptureAsync()
+  if (Platform.OS === "ios") return enableAppSwitcherProtectionAsync(1)
+  // The library skips a key that it has seen, even if Android has since rebuilt the window.
+  return preventScreenCaptureAsync(newId())
+}
+
+/** iOS shows its share sheet above the lock's cover, where anyone could still use it. */
+export async function closeShareSheet(): Promise<void> {
+  await iosPrivacy()?.closeShareSheet()
 }

@@ -1,22 +1,16 @@
-import { requireOptionalNativeModule } from "expo"
 import { Directory, File, Paths } from "expo-file-system"
+import { iosPrivacy } from "./ios-privacy"
 
 export const DATABASE_NAME = "diary.db"
 
 const databaseFolder = () => new Directory(Paths.document, "SQLite")
 export const photoFolder = (): Directory => new Directory(Paths.document, "photos")
 
-interface BackupExclusion {
-  exclude(folderUri: string): Promise<void>
-}
-
 /** Readies the diary's folders, before the database opens. */
 export async function claimDiary(): Promise<void> {
-  // Android has no such module: its manifest turns backup off.
-  const iCloud = requireOptionalNativeModule<BackupExclusion>("BackupExclusion")
   for (const folder of [databaseFolder(), photoFolder()]) {
     folder.create({ idempotent: true })
-    await iCloud?.exclude(folder.uri)
+    await iosPrivacy()?.excludeFromBackup(folder.uri)
   }
 }
 

@@ -18,7 +18,9 @@ async function createChannel(): Promise<void> {
 }
 
 export async function readNotificationPermission(): Promise<NotificationPermission> {
-  return (await Notifications.getPermissionsAsync()).status
+  // Android says "denied" before it has ever asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync()
+  return granted ? "granted" : canAskAgain ? "undetermined" : "denied"
 }
 
 export async function askNotificationPermission(): Promise<NotificationPermission> {

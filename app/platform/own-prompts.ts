@@ -1,15 +1,21 @@
-let openPrompts = 0
+const openPrompts = new Set<object>()
 
 /** Marks a picker, share sheet or system dialog of ours, which Android reports as leaving. */
 export async function duringOwnPrompt<T>(prompt: () => Promise<T>): Promise<T> {
-  openPrompts += 1
+  const token = {}
+  openPrompts.add(token)
   try {
     return await prompt()
   } finally {
-    openPrompts -= 1
+    openPrompts.delete(token)
   }
 }
 
 export function ownPromptIsOpen(): boolean {
-  return openPrompts > 0
+  return openPrompts.size > 0
+}
+
+/** A prompt never answers once Android has rebuilt the app's screen behind it. */
+export function forgetOwnPrompts(): void {
+  openPrompts.clear()
 }

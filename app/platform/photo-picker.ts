@@ -1,4 +1,4 @@
-import { File } from "expo-file-system"
+import { Directory, File, Paths } from "expo-file-system"
 import * as Picker from "expo-image-picker"
 import { duringOwnPrompt } from "./own-prompts"
 
@@ -15,19 +15,19 @@ export interface PickedImage {
 
 const OPTIONS: Picker.ImagePickerOptions = { mediaTypes: ["images"], exif: true, quality: 1 }
 
-function pickedImages(result: Picker.ImagePickerResult): PickedImage[] {
-  return (result.assets ?? []).map((asset) => {
-    const file = new File(asset.uri)
-    return {
-      uri: asset.uri,
-      name: asset.fileName ?? file.name,
-      bytes: asset.fileSize ?? file.size,
-      readExif: async () => asset.exif,
-      discard() {
-        if (file.exists) file.delete()
-      },
-    }
-  })
+function pickedImage(
+  asset: Pick<Picker.ImagePickerAsset, "uri" | "fileName" | "fileSize" | "exif">,
+): PickedImage {
+  const file = new File(asset.uri)
+  return {
+    uri: asset.uri,
+    name: asset.fileName ?? file.name,
+    bytes: asset.fileSize ?? file.size,
+    readExif: async () => asset.exif,
+    discard() {
+      if (file.exists) file.delete()
+    },
+  }
 }
 
 async function launch(source: PhotoSource, room: number) {
@@ -46,15 +46,23 @@ export async function pickImages(
 ): Promise<PickedImage[] | "denied"> {
   try {
     const result = await duringOwnPrompt(() => launch(source, room))
-    return result === "denied" ? result : pickedImages(result)
+    return result === "denied" ? result : (result.assets ?? []).map(pickedImage)
   } catch (error) {
     if (/PERMISSION/.test((error as { code?: string }).code ?? "")) return "denied"
     throw error
   }
 }
 
-/** What the picker returned after Android had closed the app behind it. Given only once. */
+/** What the picker delivered to an app that was closed before it could take it in. */
 export async function takeStrandedImages(): Promise<PickedImage[]> {
   const result = await Picker.getPendingResultAsync()
-  return result && "canceled" in result ? pickedImages(result) : []
+  if (result && "canceled" in result) return (result.assets ?? []).map(pickedImage)
+  // A killed process gets no result, but the files are there. A cancelled shot's file is empty.
+  const copies = new Directory(Paths.cache, "ImagePicker")
+  return copies.exists
+    ? copies
+        .list()
+        .filter((file) => file.size)
+        .map(({ uri }) => pickedImage({ uri }))
+    : []
 }

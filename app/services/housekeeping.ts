@@ -1,6 +1,6 @@
 import { readDraft } from "app/db/drafts"
-import { takeStrandedImages } from "app/platform/photo-picker"
-import { readPreference, writePreference } from "app/platform/preferences"
+import { type PickedImage, takeStrandedImages } from "app/platform/photo-picker"
+import { type PhotoDestination, readPreference, writePreference } from "app/platform/preferences"
 import { sweepScratch } from "app/platform/scratch"
 import type { SessionDraft } from "app/rules/drafts"
 import { withPhoto } from "app/rules/session-drafts"
@@ -10,21 +10,28 @@ import { importPhoto } from "./photo-import"
 import { releasePhotos } from "./photo-sweep"
 import { addLatePhoto } from "./sessions"
 
-/** Takes in the photos that arrived after Android had closed the app behind its camera. */
+async function rescue(
+  diary: Diary,
+  image: PickedImage,
+  destination: PhotoDestination,
+): Promise<void> {
+  const photo = await importPhoto(diary, image, destination.tag)
+  if ("sessionId" in destination) return addLatePhoto(diary, destination.sessionId, photo)
+  const draft = await diary.db.read((sql) => readDraft<SessionDraft>(sql, destination.draftKey))
+  if (draft) await keepDraft(diary, withPhoto(draft, photo, Date.now()))
+  return releasePhotos(diary, [photo.fileName])
+}
+
+/** Takes in the photos that the app was closed on, as Android does behind its camera. */
 async function rescueStrandedPhotos(diary: Diary): Promise<void> {
   const destination = await readPreference("photoDestination")
   if (!destination) return
+  const failures: unknown[] = []
   for (const image of await takeStrandedImages()) {
-    const photo = await importPhoto(diary, image, destination.tag)
-    if ("sessionId" in destination) {
-      await addLatePhoto(diary, destination.sessionId, photo)
-      continue
-    }
-    const draft = await diary.db.read((sql) => readDraft<SessionDraft>(sql, destination.draftKey))
-    if (draft) await keepDraft(diary, withPhoto(draft, photo, Date.now()))
-    await releasePhotos(diary, [photo.fileName])
+    await rescue(diary, image, destination).catch((error) => failures.push(error))
   }
   await writePreference("photoDestination", null)
+  if (failures.length) throw failures[0]
 }
 
 /** Finishes what the last run left undone. Rejects only if a stranded photo could not be kept. */

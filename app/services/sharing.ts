@@ -1,12 +1,17 @@
 import { readRawDatabase } from "app/platform/diary-home"
+import { newId } from "app/platform/ids"
 import { readPhotoFile } from "app/platform/photo-files"
 import { writeScratchFile } from "app/platform/scratch"
 import { openShareSheet } from "app/platform/share-sheet"
 import { Refusal } from "app/rules/problem"
 
-// The name travels with the image, so it says nothing.
+// The name travels with the image, so it says nothing. It is fresh each time, or an app that
+// reads its attachment late would get the next image instead.
 async function shareJpeg(bytes: Uint8Array<ArrayBuffer>): Promise<void> {
-  await openShareSheet(await writeScratchFile("image.jpg", (write) => write(bytes)), "jpeg")
+  await openShareSheet(
+    await writeScratchFile(`image-${newId().slice(0, 8)}.jpg`, (write) => write(bytes)),
+    "jpeg",
+  )
 }
 
 /** A stored photo has no metadata, so it goes as it is. */

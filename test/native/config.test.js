@@ -107,7 +107,7 @@ function checkIos({ read, linked }) {
   ])
   expect(plist).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/)
   expect(read("TreatmentDiary/TreatmentDiary.entitlements")).not.toContain("<key>")
-  expect(linked).toHaveProperty("backup-exclusion")
+  expect(linked).toHaveProperty("diary-privacy")
 }
 
 test("a release asks for no more than it needs, and links no billing without a product", () => {

@@ -177,7 +177,7 @@ test("8. Before/after share", async () => {
   await press("Share")
   expect(phone.shared).toEqual([
     {
-      uri: expect.stringMatching(/cache\/Scratch\/image.jpg$/),
+      uri: expect.stringMatching(/cache\/Scratch\/image-\w+.jpg$/),
       mimeType: "image/jpeg",
       UTI: "public.jpeg",
       bytes: composite,

@@ -23,6 +23,7 @@ import {
 import { exportBytes, offerFile } from "test/support/backups"
 import { setClock } from "test/support/clock"
 import { addTreatment, importedPhoto, logSession, photoFiles, photoPath } from "test/support/diary"
+import { closeShareSheet } from "test/support/fakes/devices"
 import { tapListeners } from "test/support/fakes/notifications"
 import { phone } from "test/support/phone"
 
@@ -71,10 +72,24 @@ describe("privacy", () => {
 
     phone.authenticates = false
     await setAppState("background", "active")
-    expect(diaryShows()).toBe(false)
+    expect([diaryShows(), closeShareSheet.mock.calls.length]).toEqual([false, ANDROID ? 0 : 1])
     phone.authenticates = true
     await press("Unlock")
     expect(screen.getByLabelText("Notes")).toHaveDisplayValue("half written")
+  })
+
+  test("a screen that Android rebuilt behind a picker is covered and locked as before", async () => {
+    await writePreference("lockEnabled", true)
+    await launchWithTreatment()
+    await press("Log session")
+    phone.whilePrompting = () => new Promise(() => {})
+    await press("Take photo")
+    phone.whilePrompting = null
+    await launch()
+    expect(new Set(preventScreenCaptureAsync.mock.calls.flat()).size).toBe(ANDROID ? 2 : 0)
+    phone.authenticates = false
+    await setAppState("background", "active")
+    expect(diaryShows()).toBe(false)
   })
 
   test("a removed passcode does not lock the owner out", async () => {

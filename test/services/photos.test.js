@@ -102,31 +102,36 @@ test("a late photo is dated today, and shows its day", async () => {
   expect(captions).toEqual(["After · Day 14", "After · 1 day before"])
 })
 
-describe("when Android closes the app behind its camera", () => {
-  async function closeBehindCamera(intake) {
-    await new Promise((opened) => {
-      phone.whilePrompting = () => new Promise(opened)
-      void intake.add("camera")
+describe.each(["screen", "process"])(
+  "when Android ends the app's %s behind its camera",
+  (ended) => {
+    async function closeBehindCamera(intake) {
+      await new Promise((opened) => {
+        phone.whilePrompting = () => new Promise(opened)
+        void intake.add("camera")
+      })
+      phone.kill()
+      const shot = await pickerAsset()
+      if (ended === "screen") phone.strandedAssets.push(shot)
+      else await pickerAsset({ bytes: "" })
+      diary = await openDiary()
+      await tidyAfterStart(diary)
+    }
+
+    test("the photo reaches the draft, even of an untouched form", async () => {
+      await closeBehindCamera((await SessionEditor.open(diary, { date: "2027-03-01" })).intake)
+      const { draft } = await SessionEditor.open(diary, {})
+      expect(draft).toMatchObject({ fields: { date: "2027-03-01" }, photos: [{ tag: "before" }] })
+      expect([photoFiles().length, cachedFiles()]).toEqual([2, []])
     })
-    phone.kill()
-    phone.strandedAssets.push(await pickerAsset())
-    diary = await openDiary()
-    await tidyAfterStart(diary)
-  }
 
-  test("the photo reaches the draft, even of an untouched form", async () => {
-    await closeBehindCamera((await SessionEditor.open(diary, { date: "2027-03-01" })).intake)
-    const { draft } = await SessionEditor.open(diary, {})
-    expect(draft).toMatchObject({ fields: { date: "2027-03-01" }, photos: [{ tag: "before" }] })
-    expect([photoFiles().length, cachedFiles()]).toEqual([2, []])
-  })
-
-  test("a late photo reaches its session", async () => {
-    const { id } = await logSession(diary, { treatmentId })
-    await closeBehindCamera(lateIntake(diary, id))
-    expect((await loadSession(diary, id)).photos).toMatchObject([{ tag: "after" }])
-  })
-})
+    test("a late photo reaches its session", async () => {
+      const { id } = await logSession(diary, { treatmentId })
+      await closeBehindCamera(lateIntake(diary, id))
+      expect((await loadSession(diary, id)).photos).toMatchObject([{ tag: "after" }])
+    })
+  },
+)
 
 test("a deleted session leaves no file, and no trace of its text in the database", async () => {
   const database = () =>

@@ -18,11 +18,16 @@ describe.each(readdirSync("test/fixtures"))("%s", (format) => {
     const diary = await openDiary()
     await sweepPhotos(diary)
     expect(await contents(diary)).toMatchObject(expected)
-    expect(await diary.db.read((sql) => listSessionPage(sql, { search: "ROTUNG lot-7 creme" }, 9))).toHaveLength(1)
+    expect(
+      await diary.db.read((sql) => listSessionPage(sql, { search: "ROTUNG lot-7 creme" }, 9)),
+    ).toHaveLength(1)
 
     const drafted = await (await SessionEditor.open(diary, {})).save()
     expect(drafted).toMatchObject({ notes: "Unfinished", usages: [{ amount: 250 }] })
-    expect(await inspectImage(photoBytes(drafted.photos[0].fileName))).toMatchObject({ width: 12, height: 16 })
+    expect(await inspectImage(photoBytes(drafted.photos[0].fileName))).toMatchObject({
+      width: 12,
+      height: 16,
+    })
     expect(await quantities(diary)).toEqual({ Crème: 9.25, Vial: 2.8 })
   })
 

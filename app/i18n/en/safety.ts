@@ -18,7 +18,7 @@ export const safety = {
     notifications: "Notifications",
     granted: "On",
     denied: "Off",
-    undetermined: "Not asked yet",
+    undetermined: "Off. Tap to allow.",
     needsPhone: "Needs a phone",
     restorePurchase: "Restore purchase",
     licences:

@@ -1,5 +1,6 @@
 import { observer } from "mobx-react-lite"
 import { type ComponentType, type ReactElement, useState } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { ChipGroup } from "app/components/chips"
 import { Pending } from "app/components/feedback"
 import { t } from "app/i18n/i18n"
@@ -28,15 +29,17 @@ export const InsightsTab = observer(function InsightsTab() {
   const { data: chores, ...pending } = useOnce(() => store.chores())
   const purchases = chores?.purchases
   return (
-    <TabPage title={t("tab.Insights")}>
-      {purchases?.unlocked === undefined ? (
-        <Pending {...pending} />
-      ) : purchases.unlocked ? (
-        <Unlocked />
-      ) : (
-        <UnlockView purchases={purchases} />
-      )}
-    </TabPage>
+    <GestureHandlerRootView>
+      <TabPage title={t("tab.Insights")}>
+        {purchases?.unlocked === undefined ? (
+          <Pending {...pending} />
+        ) : purchases.unlocked ? (
+          <Unlocked />
+        ) : (
+          <UnlockView purchases={purchases} />
+        )}
+      </TabPage>
+    </GestureHandlerRootView>
   )
 })
 

@@ -130,7 +130,9 @@ function ReminderFields({ control }: { control: Control<TreatmentFields> }): Rea
   return (
     <>
       <SwitchRow label={t("reminder.switch")} value={on} onChange={turn} />
-      {on && permission === "denied" && <SettingsLink label={t("reminder.off")} />}
+      {on && (permission === "denied" || permission === "undetermined") && (
+        <SettingsLink label={t("reminder.off")} />
+      )}
       {on && permission === "needsPhone" && <Callout tone="info" text={t("reminder.needsPhone")} />}
       {(on || !time) && (
         <FormMoment control={control} name="reminderTime" mode="time" label={t("reminder.time")} />

@@ -54,8 +54,12 @@ export const screenCapture = {
   preventScreenCaptureAsync: jest.fn(async () => {}),
 }
 
+export const closeShareSheet = jest.fn(async () => {})
+
 export function localModule(name, platform) {
   if (name === "StoreBilling") return phone.billing
-  const exclude = async (uri) => void phone.excludedFromBackup.push(uri)
-  return name === "BackupExclusion" && platform === "ios" ? { exclude } : null
+  const excludeFromBackup = async (uri) => void phone.excludedFromBackup.push(uri)
+  return name === "DiaryPrivacy" && platform === "ios"
+    ? { excludeFromBackup, closeShareSheet }
+    : null
 }

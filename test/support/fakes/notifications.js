@@ -8,7 +8,10 @@ export const tapListeners = new Set()
 export const setNotificationChannelAsync = jest.fn(async () => {})
 export const setNotificationHandler = jest.fn()
 export const dismissAllNotificationsAsync = jest.fn(async () => {})
-export const getPermissionsAsync = async () => ({ status: phone.notificationStatus })
+export const getPermissionsAsync = async () => ({
+  granted: phone.notificationStatus === "granted",
+  canAskAgain: phone.notificationStatus === "undetermined",
+})
 export const requestPermissionsAsync = jest.fn(async () => ({
   status: (phone.notificationStatus = phone.notificationAnswer),
 }))
