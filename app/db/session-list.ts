@@ -24,7 +24,7 @@ export const SESSION_ORDER = [
   sessions.id,
 ]
 
-export const NEWEST_FIRST = SESSION_ORDER.map((column) => desc(column))
+const NEWEST_FIRST = SESSION_ORDER.map((column) => desc(column))
 
 function olderThan({ localDate, performedAt, createdAt, id }: SessionCursor): SQL {
   return raw`${SESSION_ORDER} < ${[localDate, performedAt, createdAt, id]}`

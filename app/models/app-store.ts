@@ -60,7 +60,12 @@ export class AppStore {
 
   /** What runs beside the screens. It starts on first use, which is after the first screen shows. */
   chores(): Promise<Chores> {
-    return (this.startedChores ??= import("./chores").then(({ startChores }) => startChores(this)))
+    return (this.startedChores ??= import("./chores")
+      .then(({ startChores }) => startChores(this))
+      .catch((error) => {
+        this.startedChores = undefined
+        throw error
+      }))
   }
 
   reload(): void {

@@ -4,8 +4,9 @@ import { describeError, describeProblem } from "app/i18n/describe"
 import type { PhotoSource, PickedImage } from "app/platform/photo-picker"
 import type { DraftPhoto } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
-import { Refusal } from "app/rules/problem"
+import { refuseIf } from "app/rules/problem"
 import type { PhotoTag } from "app/rules/records"
+import { checkPhotoCount } from "app/rules/session-drafts"
 import type { Diary } from "app/services/diary"
 import { importPhoto, pickPhotos } from "app/services/photo-import"
 import { addLatePhoto } from "app/services/sessions"
@@ -26,7 +27,8 @@ export class PhotoIntake {
   total = 0
   denied: PhotoSource | null = null
   messages: string[] = []
-  private picking = false
+  /** iOS closes its picker well before it hands the photos over. */
+  picking = false
 
   constructor(
     private readonly diary: Diary,
@@ -40,6 +42,10 @@ export class PhotoIntake {
     return this.total - this.done
   }
 
+  get busy(): boolean {
+    return this.picking || this.waiting > 0
+  }
+
   setTag(tag: PhotoTag): void {
     this.tag = tag
   }
@@ -50,7 +56,7 @@ export class PhotoIntake {
     const { tag, receiver } = this
     try {
       const room = await this.room()
-      if (!room) throw new Refusal({ code: "tooManyPhotos", values: { limit } })
+      refuseIf(checkPhotoCount(limit - room + 1))
       const pick = () => pickPhotos(source, room, { ...receiver.destination, tag })
       const picked = await (receiver.aroundPicker?.(pick) ?? pick())
       if (picked === "denied") runInAction(() => (this.denied = source))

@@ -8,9 +8,9 @@ import { deviceLocale } from "app/i18n/format"
 import { newId } from "app/platform/ids"
 import { draftTotals } from "app/rules/draft-maps"
 import { draftKey, type DraftLine, type DraftPhoto, type SessionDraft } from "app/rules/drafts"
-import { type MapTotal, productUnitKey } from "app/rules/map-totals"
+import { type MapTotal } from "app/rules/map-totals"
 import { Refusal } from "app/rules/problem"
-import type { Day, ProductUnit, Session } from "app/rules/records"
+import type { Day, Product, ProductUnit, Session } from "app/rules/records"
 import {
   blankSessionDraft,
   conversionOfSketch,
@@ -19,7 +19,7 @@ import {
   withLatePhotos,
   withPhoto,
 } from "app/rules/session-drafts"
-import { blankLine, editLine, shownLines } from "app/rules/usage-lines"
+import { blankLine, editLine, overdrawnProducts, sameKey, shownLines } from "app/rules/usage-lines"
 import type { Diary } from "app/services/diary"
 import { draftTools } from "app/services/draft-tools"
 import { releasePhotos } from "app/services/photo-sweep"
@@ -92,7 +92,16 @@ export class SessionEditor extends DraftKeeper<SessionDraft> {
   }
 
   override get busy(): boolean {
-    return this.intake.waiting > 0
+    return this.intake.busy
+  }
+
+  overdrawn(products: Map<string, Product>): Product[] {
+    return overdrawnProducts(
+      this.lines,
+      this.stored?.usages ?? [],
+      products,
+      deviceLocale().decimalMark,
+    )
   }
 
   addLine(): void {
@@ -101,12 +110,13 @@ export class SessionEditor extends DraftKeeper<SessionDraft> {
 
   /** With null, removes the line. */
   changeLine(id: string, change: Partial<DraftLine> | null): void {
-    this.update(editLine(this.draft, this.lines, id, change, newId))
+    this.update(editLine(this.draft, this.totals, id, change, draftTools()))
   }
 
   bringBackLine(total: ProductUnit): void {
-    const others = (removed: ProductUnit) => productUnitKey(removed) !== productUnitKey(total)
-    this.update({ removedLines: this.draft.removedLines.filter(others) })
+    this.update({
+      removedLines: this.draft.removedLines.filter((removed) => !sameKey(total)(removed)),
+    })
   }
 
   changePhoto(id: string, change: Partial<DraftPhoto>): void {
@@ -120,8 +130,13 @@ export class SessionEditor extends DraftKeeper<SessionDraft> {
     await releasePhotos(this.diary, [fileName])
   }
 
+  /** Waits for photos. If one of them then fails, the form stays, so that the user hears of it. */
   save(): Promise<Session> {
-    return this.end(() => saveSession(this.diary, this.draft))
+    const known = this.intake.messages.length
+    return this.end(async () => {
+      if (this.intake.messages.length > known) throw new Refusal({ code: "photoNotAdded" })
+      return saveSession(this.diary, this.draft)
+    })
   }
 
   delete(): Promise<void> {

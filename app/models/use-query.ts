@@ -43,7 +43,9 @@ export function useSeededQuery<Data, Args extends unknown[]>(
   ...args: Args
 ): Loading<Data> {
   const store = useAppStore()
-  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({ data: seed?.data })
+  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({
+    data: store.revision ? undefined : seed?.data,
+  })
   const asked = useRef(seed && `0 ${JSON.stringify(seed.args)}`)
   const argsJson = JSON.stringify(args)
 

@@ -22,6 +22,7 @@ export function useAfterStart(preloadSessions: () => void): void {
       const chores = await store.chores()
       if (!mounted) return
       if (chores.rescueError) toast(chores.rescueError)
+      chores.rescueError = undefined
       stopListening = chores.onReminderTap((day) =>
         navigation.navigate("Tabs", { screen: "Calendar", params: { day } }, { pop: true }),
       )

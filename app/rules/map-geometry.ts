@@ -1,7 +1,7 @@
 import type { Size } from "./photos"
 
 export const OUTLINE_BOX: Size = { width: 600, height: 800 }
-export const MAX_ZOOM = 6
+const MAX_ZOOM = 6
 
 export interface Position {
   x: number

@@ -17,6 +17,7 @@ export type ProblemCode =
   | "tooManyPoints"
   | "tooManyPhotos"
   | "photosLeftOut"
+  | "photoNotAdded"
   | "notAnImage"
   | "imageFormat"
   | "imageTooLarge"

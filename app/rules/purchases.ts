@@ -8,6 +8,8 @@ export interface Entitlement {
   verifiedAt: Instant | null
 }
 
+export const LOCKED = { insightsUnlocked: false, orderId: null, verifiedAt: null }
+
 export interface StorePurchase {
   orderId: string
   /** What the store needs to finish the purchase. */
@@ -26,5 +28,5 @@ export function applyPurchases(
   if (paid)
     return { ...entitlement, insightsUnlocked: true, orderId: paid.orderId, verifiedAt: now }
   if (!purchases.some(({ state }) => state === "revoked")) return entitlement
-  return { ...entitlement, insightsUnlocked: false, orderId: null, verifiedAt: null }
+  return { ...entitlement, ...LOCKED }
 }

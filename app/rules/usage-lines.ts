@@ -1,9 +1,10 @@
 import { amountText, type DecimalMark, parseAmount } from "./amounts"
+import type { DraftTools } from "./draft-maps"
 import type { DraftLine } from "./drafts"
 import { LIMITS } from "./limits"
 import { type MapTotal, productUnitKey } from "./map-totals"
 import { accepted, type Problem, refuseIf } from "./problem"
-import type { Product, ProductUnit, ProductUsage, Thousandths } from "./records"
+import type { Product, ProductUnit, ProductUsage } from "./records"
 import { stockChanges } from "./stock"
 import { checkLength } from "./text"
 
@@ -14,7 +15,7 @@ export interface LineState {
 
 export type LineProblems = Partial<Record<"productId" | "amount" | "taken" | "batch", Problem>>
 
-const sameKey = (a: Parameters<typeof productUnitKey>[0]) => (b: typeof a) =>
+export const sameKey = (a: Parameters<typeof productUnitKey>[0]) => (b: typeof a) =>
   productUnitKey(a) === productUnitKey(b)
 
 export function blankLine(id: string): DraftLine {
@@ -30,6 +31,11 @@ export function totalsWithoutLine(lines: DraftLine[], totals: MapTotal[]): MapTo
   return totals.filter((total) => total.amount > 0 && !lines.some(sameKey(total)))
 }
 
+/** What was taken from the Shelf was entered for one amount, and is asked again for another. */
+function withAmount(line: DraftLine, amount: string): DraftLine {
+  return amount === line.amount ? line : { ...line, amount, taken: "" }
+}
+
 /** The lines on screen: the user's own, with the map's totals filled in around them. */
 export function shownLines(state: LineState, totals: MapTotal[], mark: DecimalMark): DraftLine[] {
   const fromMap = totalsWithoutLine(state.lines, totals)
@@ -41,31 +47,27 @@ export function shownLines(state: LineState, totals: MapTotal[], mark: DecimalMa
   return [...state.lines, ...fromMap].flatMap((line) => {
     if (line.source === "typed") return line
     const total = totalFor(line, totals)
-    if (total) return { ...line, amount: amountText(total.amount, mark) }
+    if (total) return withAmount(line, amountText(total.amount, mark))
     return line.source === "blank" ? { ...line, amount: "" } : []
   })
 }
 
-/** Changes one line, or with null removes it. `shown` is what shownLines gave. */
+/** Changes one line, or with null removes it. */
 export function editLine(
   state: LineState,
-  shown: DraftLine[],
+  totals: MapTotal[],
   id: string,
   change: Partial<DraftLine> | null,
-  newId: () => string,
+  tools: DraftTools,
 ): LineState {
+  const shown = shownLines(state, totals, tools.decimalMark)
   const before = shown.find((line) => line.id === id)
   if (!before) return state
-  const after = change && { ...before, ...change }
+  const after = change && { ...withAmount(before, change.amount ?? before.amount), ...change }
   const left = !after || !sameKey(before)(after)
-  if (after && left) {
-    // The map's line for the old product may come back, under the id that it had.
-    after.id = before.source === "map" ? newId() : before.id
-    after.taken = ""
-  }
-  if (after && !change.source && ("amount" in change || (left && before.source === "map"))) {
-    after.source = "typed"
-  }
+  // The map's line for the old product may come back, under the id that this one had.
+  if (after && left) Object.assign(after, { id: tools.newId(), taken: "" })
+  if (after && ("amount" in change || (left && before.source === "map"))) after.source = "typed"
 
   const edited = shown.flatMap((line) => (line.id === id ? (after ?? []) : line))
   const lines = edited.map((line): DraftLine => {
@@ -73,8 +75,8 @@ export function editLine(
     if (!twinned || line.source === "typed") return line
     return { ...line, source: "typed" }
   })
-  const { productId, unit } = before
-  const removed = left && productId && unit && before.amount ? [{ productId, unit }] : []
+  const total = left && totalFor(before, totals)
+  const removed = total ? [{ productId: total.productId, unit: total.unit }] : []
   const removedLines = [...state.removedLines, ...removed].filter(
     (key) => !lines.some(sameKey(key)),
   )
@@ -107,21 +109,24 @@ function takenText(line: DraftLine, product: Product | undefined): string {
   return asksTaken(line, product) ? line.taken : line.amount
 }
 
-/** What saving would leave on the Shelf. `saved` is what the session has taken already. */
-export function quantityAfter(
-  product: Product,
+/** The products that saving takes from and leaves below zero, each with the quantity left. */
+export function overdrawnProducts(
   lines: DraftLine[],
   saved: ProductUsage[],
+  products: Map<string, Product>,
   mark: DecimalMark,
-): Thousandths {
-  const takings = lines
-    .filter((line) => line.productId === product.id)
-    .map((line) => ({
-      productId: product.id,
-      taken: parseAmount(takenText(line, product), mark).value ?? 0,
-    }))
-  const change = stockChanges(saved, takings).find(({ productId }) => productId === product.id)
-  return product.quantity + (change?.delta ?? 0)
+): Product[] {
+  const takings = lines.flatMap((line) => {
+    const product = products.get(line.productId ?? "")
+    return product
+      ? { productId: product.id, taken: parseAmount(takenText(line, product), mark).value ?? 0 }
+      : []
+  })
+  return stockChanges(saved, takings).flatMap(({ productId, delta }) => {
+    const product = products.get(productId)!
+    const quantity = product.quantity + delta
+    return delta < 0 && quantity < 0 ? { ...product, quantity } : []
+  })
 }
 
 export function toUsage(

@@ -12,8 +12,8 @@ import { createQueue } from "app/utils/queue"
 import type { Diary } from "./diary"
 import { releasePhotos, reservePhotoNames } from "./photo-sweep"
 
-// A decoded photo can take hundreds of megabytes.
-const oneAtATime = createQueue()
+/** One at a time, since a decoded photo can take hundreds of megabytes. */
+export const inImportQueue = createQueue()
 
 export async function pickPhotos(
   source: PhotoSource,
@@ -60,7 +60,7 @@ async function storeImage(picked: PickedImage, fileName: string) {
  * releases it. A photo without a capture time comes back undated.
  */
 export function importPhoto(diary: Diary, picked: PickedImage, tag: PhotoTag): Promise<DraftPhoto> {
-  return oneAtATime(async () => {
+  return inImportQueue(async () => {
     const reserved: string[] = []
     try {
       reserved.push(...(await reservePhotoNames(diary, 1)))

@@ -24,10 +24,18 @@ export async function sweepPhotos({ db, heldPhotos }: Diary): Promise<void> {
     return loose.filter((name) => !spared.has(name) && !heldPhotos.has(name))
   })
   if (!orphans.length) return
+  const removed: string[] = []
+  const failures: unknown[] = []
   for (const fileName of orphans) {
-    for (const name of photoFileNames({ fileName })) await removePhotoFile(name)
+    try {
+      for (const name of photoFileNames({ fileName })) await removePhotoFile(name)
+      removed.push(fileName)
+    } catch (error) {
+      failures.push(error)
+    }
   }
-  await db.writeQuietly((sql) => unmarkLoose(sql, orphans))
+  await db.writeQuietly((sql) => unmarkLoose(sql, removed))
+  if (failures.length) throw failures[0]
 }
 
 /** Lets go of reserved names, then sweeps. Never fails: what is left waits for the next sweep. */

@@ -4,7 +4,7 @@ import { isOffline } from "app/platform/network"
 import { duringOwnPrompt } from "app/platform/own-prompts"
 import { readPreference, writePreference } from "app/platform/preferences"
 import { type ProblemCode, Refusal } from "app/rules/problem"
-import { applyPurchases, type Entitlement, type StorePurchase } from "app/rules/purchases"
+import { applyPurchases, type Entitlement, LOCKED, type StorePurchase } from "app/rules/purchases"
 import { createQueue } from "app/utils/queue"
 
 export interface PurchaseService {
@@ -25,8 +25,8 @@ const oneAtATime = createQueue()
 function changeEntitlement(change: (stored: Entitlement) => Entitlement): Promise<Entitlement> {
   return oneAtATime(async () => {
     const stored = await readPreference("entitlement")
-    const locked = { insightsUnlocked: false, orderId: null, verifiedAt: null }
-    const entitlement = change(stored ?? { installId: newId(), ...locked })
+
+    const entitlement = change(stored ?? { installId: newId(), ...LOCKED })
     if (entitlement !== stored) await writePreference("entitlement", entitlement)
     return entitlement
   })

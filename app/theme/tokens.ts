@@ -35,7 +35,7 @@ export const space = { hair: 2, tiny: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32, 
 export const radius = { control: 8, row: 12, bar: 24, round: 999 } as const
 
 export const TOUCH_TARGET = 44
-export const PAGE_WIDTH = 640
+const PAGE_WIDTH = 640
 /** What a tab's content leaves free at its foot, above the safe area. */
 export const TAB_BAR_CLEARANCE = 96
 

@@ -114,6 +114,31 @@ test("Insights' sliders follow a finger", async ({ user, withSample }) => {
   await expect(faint).toHaveCount(0)
 })
 
+test("Insights lets go of a session that is deleted", async ({ user, withSample }) => {
+  await withSample({
+    sessions: 2,
+    unlocked: true,
+    change: ({ sessions }) => sessions.forEach(({ maps }) => (maps[0].baseOutline = "face-front")),
+  })
+  const deleteLatest = async () => {
+    await user.tab("Sessions")
+    await user.tap(user.sessions.first())
+    await user.tap("Delete")
+    await user.answer("Delete")
+    await user.tab("Insights")
+  }
+  await user.tab("Insights")
+  await user.chip("Map history")
+  await user.tap(user.page.getByRole("switch").last())
+  await expect(user.all("map-point").first()).toBeVisible()
+  await deleteLatest()
+  await expect(user.text("Choose a session below.")).toBeVisible()
+  await user.chip("Compare")
+  await user.tap(user.all("photo").last())
+  await deleteLatest()
+  await expect(user.text("Log two photos to compare")).toBeVisible()
+})
+
 test.describe("in Germany", () => {
   test.use({ locale: "de-DE", reducedMotion: "reduce" })
 

@@ -161,6 +161,25 @@ describe("drafts", () => {
     expect((await editor.save()).photos).toMatchObject([{ tag: "before", localDate: "2027-02-01" }])
   })
 
+  test("saving waits for a picker that has closed but not yet answered", async () => {
+    const editor = await SessionEditor.open(diary, {})
+    phone.pickerAssets.push(await pickerAsset())
+    phone.whilePrompting = () => new Promise((answer) => setTimeout(answer, 100))
+    void editor.intake.add("library")
+    expect((await editor.save()).photos).toHaveLength(1)
+    await editor.close()
+    expect(await drafts()).toEqual([])
+  })
+
+  test("a photo that fails while a save waits for it keeps the form open", async () => {
+    const editor = await SessionEditor.open(diary, {})
+    phone.fault = { at: /file write/, message: "No space left on device" }
+    await pickInto(editor)
+    await expect(editor.save()).rejects.toMatchObject(refusal("photoNotAdded"))
+    expect(editor.intake.messages[0]).toMatch(/storage is full/)
+    expect((await editor.save()).photos).toEqual([])
+  })
+
   test("discarding an edit leaves the session as it was, and removes only the new files", async () => {
     const stored = await logSession(diary, {
       treatmentId,

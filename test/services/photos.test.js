@@ -6,6 +6,7 @@ import { photoCaption } from "app/components/photo-tiles"
 import { lateIntake } from "app/models/photo-intake"
 import { SessionEditor } from "app/models/session-editor"
 import { thumbnailName } from "app/rules/photos"
+import { deleteAllData } from "app/services/delete-all"
 import { openDiary } from "app/services/diary"
 import { tidyAfterStart } from "app/services/housekeeping"
 import { deleteSession } from "app/services/sessions"
@@ -132,6 +133,15 @@ describe.each(["screen", "process"])(
     })
   },
 )
+
+test("a photo in mid-import does not outlive the deletion of all data", async () => {
+  const intake = lateIntake(diary, (await logSession(diary, { treatmentId })).id)
+  phone.pickerAssets.push(await pickerAsset({ width: 2000, height: 2000 }), await pickerAsset())
+  await intake.add("library")
+  await deleteAllData(diary)
+  await when(() => !intake.busy)
+  expect([photoFiles(), cachedFiles()]).toEqual([[], []])
+})
 
 test("a deleted session leaves no file, and no trace of its text in the database", async () => {
   const database = () =>

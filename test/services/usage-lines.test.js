@@ -93,3 +93,33 @@ test("a product chosen before the map was drawn takes the map's total, and an em
   editor.addLine()
   expect((await editor.save()).usages).toMatchObject([{ amount: 1000, followsMap: true }])
 })
+
+test("a line that changed product never shares its id with the map's line that returns", async () => {
+  addPoint({ productId: A, amount: "1" })
+  changeLine(0, { amount: "2" })
+  changeLine(0, { productId: B, unit: "ml" })
+  editor.bringBackLine(editor.totals[0])
+  changeLine(1, { batch: "L1" })
+  await editor.save()
+  expect(await quantities(diary)).toEqual({ A: 9, B: 8 })
+})
+
+test("what was taken from the Shelf is asked again when its amount changes", async () => {
+  addPoint({ productId: A, amount: "20", unit: "units" })
+  changeLine(0, { taken: "0.2" })
+  await saveAndReopen()
+  expect(editor.lines[0].taken).toBe("0.2")
+  addPoint()
+  expect(editor.lines).toMatchObject([{ amount: "40", taken: "" }])
+  changeLine(0, { taken: "0.4" })
+  changeLine(0, { amount: "50" })
+  expect(editor.lines[0].taken).toBe("")
+})
+
+test("a product picked by mistake does not block its later map total", () => {
+  editor.addLine()
+  changeLine(0, { productId: A, unit: "ml", amount: "2" })
+  changeLine(0, { productId: B })
+  addPoint({ productId: A, amount: "1" })
+  expect(lines()).toEqual(["B 2 ml", "A 1 ml"])
+})

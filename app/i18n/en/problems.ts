@@ -22,6 +22,8 @@ export const problem = {
     one: "1 photo was left out. A session holds at most %{limit}.",
     other: "%{count} photos were left out. A session holds at most %{limit}.",
   },
+  photoNotAdded:
+    "Not saved yet, because a photo could not be added. Save again to go on without it.",
   notAnImage: "“%{name}” is not an image that can be read.",
   imageFormat: "“%{name}” is in the %{format} format, which this device cannot read.",
   imageTooLarge: "“%{name}” is larger than %{limit} MB.",

@@ -52,6 +52,8 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
 
   usePreventRemove(mapOpen || editor.busy || !!keepError, async ({ data }) => {
     if (mapOpen) return setMapOpen(false)
+    // A save that is waiting for photos leaves by itself.
+    if (task.busy && !editor.ended) return
     await editor.settle()
     const body = !editor.ended && editor.keepError
     const verb = t("action.discard")

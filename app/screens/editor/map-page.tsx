@@ -92,23 +92,22 @@ export const MapPage = observer(function MapPage({ map, products, moment, onDone
               </View>
             </SideScroller>
           </View>
-          {fillable > 0 ? (
+          {fillable > 0 && (
             <Chip
               icon="done-all"
               label={t("map.fillEmpty", { count: fillable })}
               onPress={() => map.fillEmpty()}
             />
-          ) : (
-            previous && (
-              <Chip
-                role="switch"
-                icon="history"
-                chosen={overlaid}
-                label={formatDay(previous.date)}
-                aria-label={t("map.previous", { date: formatDay(previous.date) })}
-                onPress={() => setOverlaid(!overlaid)}
-              />
-            )
+          )}
+          {previous && (
+            <Chip
+              role="switch"
+              icon="history"
+              chosen={overlaid}
+              label={formatDay(previous.date)}
+              aria-label={t("map.previous", { date: formatDay(previous.date) })}
+              onPress={() => setOverlaid(!overlaid)}
+            />
           )}
         </View>
       )}

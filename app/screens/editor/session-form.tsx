@@ -11,9 +11,9 @@ import { useOnce, useQuery } from "app/models/use-query"
 import { type StackProps, useStack } from "app/navigators/routes"
 
 import type { SessionFields } from "app/rules/drafts"
-import type { Session } from "app/rules/records"
+
 import { sessionFieldProblems } from "app/rules/session-drafts"
-import { stockChanges } from "app/rules/stock"
+
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { space } from "app/theme/tokens"
@@ -55,19 +55,14 @@ function SessionForm({ title, editor, catalogue }: SessionFormProps): ReactEleme
   })
   const { control } = form
 
-  function savedMessage({ usages }: Session): string {
-    const names = stockChanges(stored?.usages ?? [], usages).flatMap(({ productId, delta }) => {
-      const product = products.get(productId)
-      return product && delta < 0 && product.quantity + delta < 0 ? product.name : []
-    })
-    return names.length
-      ? t("session.savedBelowZero", { names: names.join(", ") })
-      : t("session.saved")
-  }
-
   async function save() {
     setTriedSaving(true)
-    toast(savedMessage(await editor.save()))
+    const names = editor
+      .overdrawn(products)
+      .map(({ name }) => name)
+      .join(", ")
+    await editor.save()
+    toast(names ? t("session.savedBelowZero", { names }) : t("session.saved"))
     if (stored) navigation.goBack()
     else navigation.popToTop()
   }

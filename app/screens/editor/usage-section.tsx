@@ -17,7 +17,6 @@ import {
   asksTaken,
   isUntouched,
   lineProblems,
-  quantityAfter,
   totalFor,
   totalsWithoutLine,
 } from "app/rules/usage-lines"
@@ -62,8 +61,7 @@ const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftL
   const problems =
     showProblems && !isUntouched(line) ? lineProblems(line, product, decimalMark) : {}
   const total = totalFor(line, editor.totals)
-  const left =
-    product && quantityAfter(product, editor.lines, editor.stored?.usages ?? [], decimalMark)
+  const short = editor.overdrawn(products).find(({ id }) => id === line.productId)
   const change = (edit: Partial<DraftLine> | null) => editor.changeLine(line.id, edit)
 
   return (
@@ -100,10 +98,10 @@ const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftL
         />
         <IconButton icon="delete-outline" label={t("usage.remove")} onPress={() => change(null)} />
       </View>
-      {product && left! < 0 && (
+      {short && (
         <Callout
           tone="warning"
-          text={t("usage.belowZero", { amount: formatAmount(left!, product.unit) })}
+          text={t("usage.belowZero", { amount: formatAmount(short.quantity, short.unit) })}
         />
       )}
     </Panel>

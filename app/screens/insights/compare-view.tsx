@@ -7,9 +7,11 @@ import { Measured } from "app/components/measured"
 import { PhotoTiles } from "app/components/photo-tiles"
 import { Scrubber } from "app/components/scrubber"
 import { StoredPhoto } from "app/components/stored-photo"
+import { readPhotoPair } from "app/db/insights"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { Catalogue } from "app/models/catalogue"
+import { useQuery } from "app/models/use-query"
 import { useSessionBrowser } from "app/models/use-session-browser"
 import { fittedSize } from "app/rules/map-geometry"
 import type { Size } from "app/rules/photos"
@@ -25,15 +27,10 @@ export function CompareView({ treatments }: Catalogue): ReactElement {
   const browser = useSessionBrowser({ withPhotos: true })
   const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>("sideBySide")
   const [slot, setSlot] = useState(0)
-  const [chosen, setChosen] = useState<Photo[]>()
-  if (!browser.data) return <Pending {...browser} />
-
-  const latest = [...browser.data.sessions].reverse().flatMap((session) => session.photos)
-  const pair = chosen ?? latest.slice(-2)
-  if (pair.length < 2 && !browser.upTo)
-    return <NothingHere icon="compare" body={t("compare.empty")} />
-  // From here on the pair stays, wherever the list below is taken.
-  if (!chosen) setChosen(pair)
+  const [picked, setPicked] = useState<string[]>([])
+  const { data: pair, ...pending } = useQuery(readPhotoPair, picked)
+  if (!pair) return <Pending {...pending} />
+  if (pair.length < 2) return <NothingHere icon="compare" body={t("compare.empty")} />
 
   return (
     <>
@@ -76,7 +73,7 @@ export function CompareView({ treatments }: Catalogue): ReactElement {
               sessionDate={session.localDate}
               choice={{ label: sessionLabel(session, treatments), chosenId: pair[slot].id }}
               onPress={(photo) =>
-                setChosen(pair.map((old, index) => (index === slot ? photo : old)))
+                setPicked(pair.map((old, index) => (index === slot ? photo : old).id))
               }
             />
           </>

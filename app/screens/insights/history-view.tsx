@@ -10,8 +10,10 @@ import { WIDEST_DRAWING } from "app/components/map/map-record"
 import { Measured } from "app/components/measured"
 import { Scrubber } from "app/components/scrubber"
 import { Panel, Section } from "app/components/surfaces"
+import { readSessions } from "app/db/sessions"
 import { t } from "app/i18n/i18n"
 import type { Catalogue } from "app/models/catalogue"
+import { useQuery } from "app/models/use-query"
 import { useSessionBrowser } from "app/models/use-session-browser"
 import { productOrder } from "app/rules/map-totals"
 import { type Outline, OUTLINES, type Session } from "app/rules/records"
@@ -36,24 +38,23 @@ export function HistoryView(catalogue: Catalogue): ReactElement {
 
 type HistoryProps = Catalogue & { outline: Outline }
 
-const oldestFirst = (a: Session, b: Session) =>
-  a.localDate.localeCompare(b.localDate) || a.performedAt - b.performedAt
-
 function History(props: HistoryProps): ReactElement {
   const browser = useSessionBrowser({ withOutline: props.outline })
-  const [picked, setPicked] = useState<Session[]>()
+  const [picked, setPicked] = useState<string[]>()
+  const latest = browser.data?.sessions ?? []
+  // Until the user picks, the sessions listed below are the ones shown.
+  const ids = picked ?? latest.map(({ id }) => id)
+  const { data: reread } = useQuery(readSessions, ids)
   if (!browser.data) return <Pending {...browser} />
-  if (!browser.data.sessions.length && !picked)
+  if (!latest.length && !browser.upTo)
     return <NothingHere icon="history" body={t("history.empty")} />
-  // The latest few are chosen at first, and stay chosen wherever the list is taken.
-  const chosen = picked ?? browser.data.sessions
-  if (!picked) setPicked(chosen)
 
-  const others = (session: Session) => chosen.filter(({ id }) => id !== session.id)
+  const chosen = picked ? (reread ?? []) : [...latest].reverse()
+  const others = (session: Session) => ids.filter((id) => id !== session.id)
   return (
     <>
       {chosen.length ? (
-        <Overlay key={chosen.length} sessions={[...chosen].sort(oldestFirst)} {...props} />
+        <Overlay key={chosen.length} sessions={chosen} {...props} />
       ) : (
         <NothingHere icon="history" body={t("history.noneChosen")} />
       )}
@@ -62,8 +63,8 @@ function History(props: HistoryProps): ReactElement {
           {(session) => (
             <SwitchRow
               label={sessionLabel(session, props.treatments)}
-              value={others(session).length < chosen.length}
-              onChange={(on) => setPicked([...others(session), ...(on ? [session] : [])])}
+              value={ids.includes(session.id)}
+              onChange={(on) => setPicked([...others(session), ...(on ? [session.id] : [])])}
             />
           )}
         </SessionPicker>

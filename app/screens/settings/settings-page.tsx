@@ -21,7 +21,9 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
   const store = useAppStore()
   const lock = useAppLock()
   const dialogs = useDialogs()
-  const task = useTask()
+  // Each has its own task, so that a slow store never swallows a confirmed deletion.
+  const [locking, restoring, deleting] = [useTask(), useTask(), useTask()]
+  const error = deleting.error ?? restoring.error ?? locking.error
   const lastExport = useLastExportText()
   const [permission, askPermission] = useNotificationPermission()
 
@@ -38,7 +40,7 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
   async function deleteAll() {
     const question = { title: t("settings.deleteAllTitle"), body: t("settings.deleteAllBody") }
     if (!(await dialogs.confirm({ ...question, verb: t("action.delete") }))) return
-    await task.run(async () => {
+    await deleting.run(async () => {
       await deleteAllData(store.diary)
       dialogs.toast(t("settings.deletedAll"))
       navigation.reset({ routes: [{ name: "Tabs" }] })
@@ -49,7 +51,7 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
   return (
     <StackPage
       title={t("settings.title")}
-      footer={task.busy ? <Pending /> : task.error && <Callout text={task.error} />}
+      footer={deleting.busy || restoring.busy ? <Pending /> : error && <Callout text={error} />}
     >
       <Section title={t("settings.general")}>
         <Panel>
@@ -69,12 +71,12 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
             label={t("lock.title")}
             hint={t("lock.hint")}
             value={lock.enabled}
-            onChange={(on) => task.run(() => setLock(on))}
+            onChange={(on) => locking.run(() => setLock(on))}
           />
           <MenuRow
             icon="shopping-bag"
             label={t("settings.restorePurchase")}
-            onPress={() => task.run(restorePurchase)}
+            onPress={() => restoring.run(restorePurchase)}
           />
         </Panel>
       </Section>

@@ -37,7 +37,10 @@ export function SharePage({ route }: StackProps<"Share">): ReactElement {
 }
 
 function firstPair({ photos }: Session): Photo[] {
-  const before = photos.find(({ tag }) => tag === "before") ?? photos[0]
+  const before =
+    photos.find(({ tag }) => tag === "before") ??
+    photos.find(({ tag }) => tag === "other") ??
+    photos[0]
   const others = photos.filter((photo) => photo !== before)
   return [before, others.filter(({ tag }) => tag === "after").at(-1) ?? others[0]]
 }

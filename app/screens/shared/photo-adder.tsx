@@ -1,8 +1,11 @@
+import { when } from "mobx"
 import { observer } from "mobx-react-lite"
+import { useEffect } from "react"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/action-button"
 import { AppText } from "app/components/app-text"
 import { ChipGroup, type Choice } from "app/components/chips"
+import { useDialogs } from "app/components/dialogs/dialogs"
 import { Callout, ProgressBar } from "app/components/feedback"
 import { t } from "app/i18n/i18n"
 import type { PhotoIntake } from "app/models/photo-intake"
@@ -16,6 +19,19 @@ export function tagChoices(): Choice<PhotoTag>[] {
 
 export const PhotoAdder = observer(function PhotoAdder({ intake }: { intake: PhotoIntake }) {
   const { done, total, denied } = intake
+  const { toast } = useDialogs()
+  // An import outlives its screen, and its failures must still be told.
+  useEffect(
+    () => () => {
+      const known = intake.messages.length
+      void when(() => !intake.busy).then(() => {
+        const unseen = intake.messages.slice(known)
+        if (unseen.length) toast(unseen.join("\n"))
+      })
+    },
+    [intake, toast],
+  )
+
   return (
     <>
       <View style={$wrapRow}>
@@ -43,9 +59,9 @@ export const PhotoAdder = observer(function PhotoAdder({ intake }: { intake: Pho
           onPress={() => intake.add("library")}
         />
       </View>
-      {total > 0 && (
+      {intake.busy && (
         <ProgressBar
-          label={t("photo.importing", { number: done + 1, total })}
+          label={total ? t("photo.importing", { number: done + 1, total }) : t("photo.picking")}
           {...{ done, total }}
         />
       )}

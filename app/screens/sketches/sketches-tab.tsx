@@ -49,6 +49,10 @@ export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement 
         renderRow={({ id, status, treatmentId, plannedDate, pointCount }) => {
           const treatment = data?.treatments.get(treatmentId ?? "")
           const converted = status === "converted"
+          // Its session is half written. A change to the sketch now would never reach it.
+          const converting = data?.drafts.some(
+            (draft) => draft.kind === "session" && draft.isNew && draft.sourceSketchId === id,
+          )
           return (
             <RowCard
               testID="sketch-row"
@@ -56,11 +60,14 @@ export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement 
               title={treatment?.name ?? t("sketch.title")}
               detail={dotted(
                 converted && t("sketch.converted"),
+                converting && t("sketch.converting"),
                 plannedText(plannedDate),
                 t("count.points", { count: pointCount }),
               )}
               onPress={() =>
-                navigation.navigate(converted ? "ConvertedSketch" : "SketchEditor", { id })
+                converting
+                  ? navigation.navigate("SessionEditor", {})
+                  : navigation.navigate(converted ? "ConvertedSketch" : "SketchEditor", { id })
               }
             />
           )

@@ -37,6 +37,7 @@ export async function prepareExport({ db }: Diary, job: Job): Promise<PreparedEx
       missingPhotos = await writeArchive(source, write, step)
     })
   })
-  await writePreference("lastExportAt", Date.now())
+  // The file matters more than the note of its date.
+  await writePreference("lastExportAt", Date.now()).catch(() => undefined)
   return { file, missingPhotos }
 }
