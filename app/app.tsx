@@ -4,6 +4,7 @@ import { type ReactElement, useEffect } from "react"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { CrashGuard } from "app/components/crash-guard"
 import { DialogHost } from "app/components/dialogs/dialog-host"
+import { TapShield } from "app/components/tap-shield"
 import { AppLock, AppLockContext } from "app/models/app-lock"
 import { AppStore, AppStoreContext } from "app/models/app-store"
 import { useOnce } from "app/models/use-query"
@@ -51,9 +52,11 @@ function Diary({ store }: { store: AppStore }): ReactElement {
   useEffect(() => store.watch(), [store])
   return (
     <AppStoreContext value={store}>
-      <DialogHost Sheet={Sheet}>
-        <DiaryNavigator />
-      </DialogHost>
+      <TapShield>
+        <DialogHost Sheet={Sheet}>
+          <DiaryNavigator />
+        </DialogHost>
+      </TapShield>
     </AppStoreContext>
   )
 }

@@ -22,7 +22,7 @@ interface ChipProps extends TappableProps {
 export function Chip({ label, chosen, colour, icon, ...rest }: ChipProps): ReactElement {
   const ink = chosen ? colours.card : icon ? colours.action : colours.text
   return (
-    <Tappable aria-checked={chosen} style={[$chip, chosen && $chosen]} {...rest}>
+    <Tappable repeatable aria-checked={chosen} style={[$chip, chosen && $chosen]} {...rest}>
       {icon && <Glyph name={icon} size={18} colour={ink} />}
       {colour && <View style={[$swatch, { backgroundColor: colour }]} />}
       <AppText preset="small" colour={ink}>

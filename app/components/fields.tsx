@@ -105,6 +105,7 @@ export interface SwitchRowProps {
 export function SwitchRow({ icon, label, hint, value, onChange }: SwitchRowProps): ReactElement {
   return (
     <Tappable
+      repeatable
       role="switch"
       aria-label={label}
       aria-checked={value}

@@ -24,7 +24,7 @@ export class MapEditor {
   past: Snapshot[] = []
   future: Snapshot[] = []
   problem: Problem | undefined = undefined
-  /** True once a save has failed over a point. */
+  /** True from a save that failed over a point until the next change. */
   showsEveryProblem = false
   /** The field being typed in. Its keystrokes undo as one change. */
   private typingIn: string | null = null
@@ -137,7 +137,14 @@ export class MapEditor {
   }
 
   private travel(past: Snapshot[], now: Snapshot, future: Snapshot[]): void {
-    Object.assign(this, { past, now, future, typingIn: null, problem: undefined })
+    Object.assign(this, {
+      past,
+      now,
+      future,
+      typingIn: null,
+      problem: undefined,
+      showsEveryProblem: false,
+    })
     this.onChange(now.maps)
   }
 }

@@ -19,6 +19,7 @@ export function useAfterStart(preloadSessions: () => void): void {
 
     async function begin() {
       await breathe()
+      if (!mounted) return
       const chores = await store.chores()
       if (!mounted) return
       if (chores.rescueError) toast(chores.rescueError)

@@ -31,6 +31,7 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps): React
           return (
             <Tappable
               key={route.key}
+              repeatable
               role="tab"
               aria-label={t(`tab.${name}`)}
               aria-selected={active}

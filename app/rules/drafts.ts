@@ -32,7 +32,7 @@ export interface DraftLine {
 }
 
 export interface DraftPhoto extends Omit<Photo, "takenAt" | "localDate"> {
-  /** Both are null while the photo follows its new session's date. */
+  /** Both are null while the photo follows its session's date. */
   takenAt: Instant | null
   localDate: Day | null
 }

@@ -1,5 +1,7 @@
 import { checkDay, localMoment } from "./days"
+import type { Problem } from "./problem"
 import type { Day, Instant } from "./records"
+import { canLogOn } from "./session-time"
 
 export const JPEG_QUALITY = 0.9
 
@@ -27,6 +29,10 @@ export function shrinkTo({ width, height }: Size, longestSide: number): Size {
   const scale = Math.min(1, longestSide / Math.max(width, height))
   const scaled = (side: number) => Math.max(1, Math.round(side * scale))
   return { width: scaled(width), height: scaled(height) }
+}
+
+export function checkPhotoDay(day: Day, today: Day): Problem | undefined {
+  return checkDay(day) ?? (canLogOn(day, today) ? undefined : { code: "photoInFuture" })
 }
 
 /** Reads EXIF's "2022:08:14 14:12:31". Without an offset it counts as this device's time. */

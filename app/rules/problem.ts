@@ -17,6 +17,7 @@ export type ProblemCode =
   | "tooManyPoints"
   | "tooManyPhotos"
   | "photosLeftOut"
+  | "photoInFuture"
   | "photoNotAdded"
   | "notAnImage"
   | "imageFormat"

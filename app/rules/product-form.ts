@@ -64,7 +64,7 @@ function readAmounts(
   return {
     quantity,
     lowThreshold: read(fields.lowThreshold),
-    pricePaid: read(fields.pricePaid),
+    pricePaid: read(fields.pricePaid.replace(/^\s*\p{Sc}|\p{Sc}\s*$/u, "")),
     purchasedQuantity: startsAsOpening
       ? { value: quantity.value ?? null }
       : read(fields.purchasedQuantity),

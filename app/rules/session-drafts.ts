@@ -37,7 +37,12 @@ export function draftOfSession(session: Session, { decimalMark }: DraftTools): S
     maps: toDraftMaps(session.maps, decimalMark),
     lines: session.usages.map((usage) => toDraftLine(usage, decimalMark)),
     removedLines,
-    photos,
+    // A photo that took its date from the session goes on following it.
+    photos: photos.map((photo) =>
+      photo.takenAt === session.performedAt && photo.localDate === localDate
+        ? { ...photo, takenAt: null, localDate: null }
+        : photo,
+    ),
     seenPhotoIds: photos.map((photo) => photo.id),
     sourceSketchId,
   }

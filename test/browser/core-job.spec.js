@@ -165,6 +165,31 @@ test("a double tap on Save logs one session", async ({ user, withSample }) => {
   await expect(user.sessions).toHaveCount(1)
 })
 
+test("the second half of a double tap never saves, deletes or adds a point", async ({
+  user,
+  withSample,
+}) => {
+  await withSample({ sessions: 1 })
+  async function doubleTap(name) {
+    await user.button(name).tap({ trial: true })
+    const at = await user.centreOf(user.button(name))
+    await user.tapAt(at)
+    await user.page.waitForTimeout(200)
+    await user.tapAt(at)
+    await user.page.waitForTimeout(600)
+  }
+  await user.tap(user.sessions)
+  await user.all("map-point").first().waitFor()
+  const count = await user.all("map-point").count()
+  await doubleTap("Delete")
+  await user.answer("Cancel")
+  await doubleTap("Log again")
+  await doubleTap("Map")
+  await expect(user.all("map-point")).toHaveCount(count)
+  await doubleTap("Done")
+  await expect(user.role("heading", "New session")).toBeVisible()
+})
+
 test("the list pages to its end, and is filtered and searched", async ({ user, withSample }) => {
   const { sessions, treatments } = await withSample({
     sessions: 90,

@@ -18,6 +18,7 @@ async function openMap(user, withSample) {
   await user.chip("Microneedling")
   await user.tap("Map")
   await user.all("map-canvas").waitFor()
+  await user.page.getByTestId("tap-shield").waitFor({ state: "detached" })
 }
 
 test.beforeEach(({ user, withSample }) => openMap(user, withSample))
@@ -144,7 +145,10 @@ test("products take their own colours, and an unreadable amount is pointed out",
   await user.addPoints([[0.4, 0.3]])
   await user.setProduct("Sample serum", "1")
   await user.addPoints([[0.6, 0.3]])
-  await user.setProduct("Sample cream", "1,250")
+  await user.tap(/^Product: /)
+  await user.answer("Sample cream")
+  await expect(user.field("Amount"), "1 ml is not 1 g").toHaveValue("")
+  await user.type("Amount", "1,250")
   await expect(user.text("Do you mean 1.25 or 1250?")).toBeVisible()
   await expect(user.text("Sample serum · 1 ml")).toBeVisible()
   const colours = await points(user).evaluateAll((list) =>

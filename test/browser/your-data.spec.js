@@ -139,6 +139,33 @@ test("Insights lets go of a session that is deleted", async ({ user, withSample 
   await expect(user.text("Log two photos to compare")).toBeVisible()
 })
 
+test("archiving keeps a form's changes, is marked in a repeat, and can be undone", async ({
+  user,
+  withSample,
+}) => {
+  const { sessions, treatments, products } = await withSample({ sessions: 1 })
+  const treatment = treatments.find(({ id }) => id === sessions[0].treatmentId).name
+  const product = products.find(({ id }) => id === sessions[0].usages[0].productId).name
+  await user.tab("Shelf")
+  await user.tap(new RegExp(`^${product}`))
+  await user.tap("Delete")
+  await user.answer("Archive")
+  await user.tap("Settings")
+  await user.tap("Regimen")
+  await user.tap(new RegExp(`^${treatment}`))
+  await user.type("Every (days)", "21")
+  await user.tap("Archive")
+  await expect(user.all("treatment-row").last()).toContainText(`${treatment}Every 21 days`)
+  await user.tap(`Bring back ${treatment}`)
+  await expect(user.role("heading", "Archived")).toHaveCount(0)
+  await user.tap("Back")
+  await user.tap("Back")
+  await user.tab("Sessions")
+  await user.tap(user.sessions)
+  await user.tap("Log again")
+  await expect(user.all("usage-line").first()).toContainText(`${product} (archived)`)
+})
+
 test.describe("in Germany", () => {
   test.use({ locale: "de-DE", reducedMotion: "reduce" })
 

@@ -127,7 +127,7 @@ test("6. Sketch conversion", async () => {
   await see("New session")
   await see("Face front · 5 points")
   await press("Save")
-  await see("No sketches")
+  await see("No sketches to show")
   await press("Show converted", "switch")
   await press(/Converted/)
   await press("Open its session")

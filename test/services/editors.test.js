@@ -13,6 +13,7 @@ import {
   addProduct,
   addTreatment,
   allRecords,
+  editSession,
   faceMap,
   importedPhoto,
   line,
@@ -178,6 +179,14 @@ describe("drafts", () => {
     await expect(editor.save()).rejects.toMatchObject(refusal("photoNotAdded"))
     expect(editor.intake.messages[0]).toMatch(/storage is full/)
     expect((await editor.save()).photos).toEqual([])
+  })
+
+  test("a corrected date takes along the photos that had no date of their own", async () => {
+    const exif = { DateTimeOriginal: "2027:02:02 10:00:00" }
+    const photos = [await importedPhoto(diary), await importedPhoto(diary, "after", { exif })]
+    const { id } = await logSession(diary, { treatmentId, date: "2027-02-02", photos })
+    const edited = await editSession(diary, id, { date: "2027-02-04" })
+    expect(edited.photos.map(({ localDate }) => localDate)).toEqual(["2027-02-04", "2027-02-02"])
   })
 
   test("discarding an edit leaves the session as it was, and removes only the new files", async () => {

@@ -106,7 +106,7 @@ test("the purchased quantity starts as the opening one, and restocks leave it al
   await expect(addProduct(diary, { quantity: "0", pricePaid: "5" })).rejects.toMatchObject(
     refusal("purchasedQuantityNeeded"),
   )
-  await adjustStock(diary, await addProduct(diary, { pricePaid: "180.00" }), "restock", 5000)
+  await adjustStock(diary, await addProduct(diary, { pricePaid: "$180.00" }), "restock", 5000)
   expect(await firstProduct()).toMatchObject({
     pricePaid: 180_000,
     purchasedQuantity: 10_000,

@@ -30,6 +30,12 @@ beforeEach(() => {
   BackHandler.addEventListener = listenIn(listeners.back)
 })
 
+// What the last app left running must end before the next test gets a new phone.
+afterEach(async () => {
+  if (!screen.isDetached) screen.unmount()
+  await settle(100)
+})
+
 /** Lets the database, and whatever reloads from it, catch up. */
 export const settle = (ms = 30) => act(() => new Promise((wake) => setTimeout(wake, ms)))
 

@@ -2,7 +2,9 @@ export const common = {
   appName: "Treatment Diary",
   action: {
     back: "Back",
-    bringBack: "Bring back %{name}",
+    archive: "Archive",
+    bringBack: "Bring back",
+    bringBackNamed: "Bring back %{name}",
     cancel: "Cancel",
     close: "Close",
     continue: "Continue",
@@ -37,6 +39,7 @@ export const common = {
   },
   state: {
     archived: "Archived",
+    archivedName: "%{name} (archived)",
     loading: "Loading",
   },
   unsaved: {

@@ -35,6 +35,7 @@ export const diary = {
     mapTotal: "Map total: %{amount}",
     leftOut: "%{name} is left out. Map total: %{amount}",
     useTotal: "Use map total",
+    archived: "This product is archived. Saving takes from it, unless you choose another.",
     belowZero: "This takes the Shelf below zero, to %{amount}. You can still save.",
   },
   draft: {
@@ -127,7 +128,7 @@ export const diary = {
     sessionGone: "Its session has been deleted.",
     deleteTitle: "Delete this sketch?",
     deleteBody: "Its points and notes go for good.",
-    emptyTitle: "No sketches",
+    emptyTitle: "No sketches to show",
     emptyBody: "A sketch is a plan. It stays off the calendar and leaves the Shelf alone.",
   },
   share: {

@@ -22,6 +22,7 @@ export const problem = {
     one: "1 photo was left out. A session holds at most %{limit}.",
     other: "%{count} photos were left out. A session holds at most %{limit}.",
   },
+  photoInFuture: "A photo can be dated at most one day ahead.",
   photoNotAdded:
     "Not saved yet, because a photo could not be added. Save again to go on without it.",
   notAnImage: "“%{name}” is not an image that can be read.",
@@ -29,7 +30,7 @@ export const problem = {
   imageTooLarge: "“%{name}” is larger than %{limit} MB.",
   newerDatabase: "A newer version of the app wrote this diary. Update the app to open it.",
   frequencyRange: "Enter a whole number of days, from 1 to %{limit}.",
-  nameTaken: "“%{name}” is already on the Shelf.",
+  nameTaken: "“%{name}” is already on the Shelf. Give one of them another name.",
   unitFixed: "The unit is fixed, because this product has been used.",
   purchasedQuantityNeeded: "A price needs the quantity that it bought, above zero.",
   currencyInvalid: "Use the currency's three-letter code.",

@@ -96,6 +96,7 @@ function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProp
   const shownDue = due.slice(0, MOST_DOTS - shownLogged.length)
   return (
     <Tappable
+      repeatable
       testID={`day-${day}`}
       aria-label={name.filter(Boolean).join(", ")}
       onPress={onPress}

@@ -7,7 +7,7 @@ import { TextGrowth } from "app/components/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { Callout } from "app/components/feedback"
 import type { PageHandle } from "app/components/page"
-import { describeProblem } from "app/i18n/describe"
+
 import { deviceLocale } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useAppStore } from "app/models/app-store"
@@ -66,7 +66,6 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
     if (!invalid) return editor.ended ? undefined : act()
     editor.map.showInvalid(invalid.outline, invalid.id)
     setMapOpen(true)
-    dialogs.toast(describeProblem(invalid.problem))
   }
   const submit = (act: () => Promise<void>) =>
     task.run(

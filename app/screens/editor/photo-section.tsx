@@ -11,11 +11,12 @@ import { StoredPhoto } from "app/components/stored-photo"
 import { Section } from "app/components/surfaces"
 import { describeProblem } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/app-store"
 import type { SessionEditor } from "app/models/session-editor"
-import { checkDay, localMoment } from "app/rules/days"
+import { localMoment } from "app/rules/days"
 import type { DraftPhoto } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
-import { shrinkTo } from "app/rules/photos"
+import { checkPhotoDay, shrinkTo } from "app/rules/photos"
 import { PhotoAdder, tagChoices } from "app/screens/shared/photo-adder"
 import { radius } from "app/theme/tokens"
 
@@ -47,11 +48,12 @@ interface PhotoDetailsProps {
 const PhotoDetails = observer(function PhotoDetails({ editor, id, onDone }: PhotoDetailsProps) {
   const photo = editor.draft.photos.find((candidate) => candidate.id === id)
   const [day, setDay] = useState(photo?.localDate ?? editor.draft.fields.date)
+  const { today } = useAppStore()
   if (!photo) return null
 
   function correctDate(localDate: string) {
     setDay(localDate)
-    if (!checkDay(localDate))
+    if (!checkPhotoDay(localDate, today))
       editor.changePhoto(id, { localDate, takenAt: localMoment(localDate).getTime() })
   }
   function remove(unwanted: DraftPhoto) {
@@ -74,7 +76,7 @@ const PhotoDetails = observer(function PhotoDetails({ editor, id, onDone }: Phot
         mode="date"
         label={t("photo.date")}
         value={day}
-        error={describeProblem(checkDay(day))}
+        error={describeProblem(checkPhotoDay(day, today))}
         onChange={correctDate}
       />
       <ActionButton preset="primary" label={t("action.done")} onPress={() => onDone()} />

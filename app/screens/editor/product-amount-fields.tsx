@@ -8,7 +8,7 @@ import { t } from "app/i18n/i18n"
 import { choosable } from "app/models/catalogue"
 import type { Problem } from "app/rules/problem"
 import type { Product, Unit } from "app/rules/records"
-import { unitChoices } from "app/screens/shared/choices"
+import { markedName, unitChoices } from "app/screens/shared/choices"
 import { $stack, space } from "app/theme/tokens"
 import { useNewRecord } from "./use-new-record"
 
@@ -32,20 +32,27 @@ export function ProductAmountFields(props: ProductAmountFieldsProps): ReactEleme
   const { value, products, problems, forPoint, onChange } = props
   const dialogs = useDialogs()
   const newProduct = useNewRecord("ProductEditor", products)
-  const take = (product: Product | null) =>
-    onChange({ productId: product?.id ?? null, unit: product?.unit ?? null })
+  const current = products.get(value.productId ?? "")
+  function take(product: Product | null) {
+    // A number typed for one unit was never meant for another.
+    const stale = value.amount && value.unit && product && product.unit !== value.unit
+    onChange({
+      productId: product?.id ?? null,
+      unit: product?.unit ?? null,
+      ...(stale && { amount: "" }),
+    })
+  }
 
   async function chooseProduct() {
     const choices: MenuChoice<Product | "new" | null>[] = [
       ...choosable(products, value.productId).map((product) => ({
         value: product,
-        label: product.name,
+        label: markedName(product),
         detail: dotted(product.brand, formatAmount(product.quantity, product.unit)),
       })),
       ...(forPoint ? [{ value: null, label: t("map.noProduct") }] : []),
       { value: "new", label: t("shelf.add"), icon: "add" },
     ]
-    const current = products.get(value.productId ?? "")
     const choice = await dialogs.choose(t("field.product"), choices, current)
     if (choice === "new") newProduct(take)
     else if (choice !== undefined && choice !== current) take(choice)
@@ -63,7 +70,7 @@ export function ProductAmountFields(props: ProductAmountFieldsProps): ReactEleme
         <SelectField
           compact
           label={t("field.product")}
-          value={products.get(value.productId ?? "")?.name ?? t("usage.choose")}
+          value={current ? markedName(current) : t("usage.choose")}
           onPress={chooseProduct}
           style={forPoint ? $product : $wholeLine}
         />

@@ -96,8 +96,17 @@ const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftL
           onChangeText={(batch) => change({ batch })}
           style={$fill}
         />
-        <IconButton icon="delete-outline" label={t("usage.remove")} onPress={() => change(null)} />
+        <IconButton
+          repeatable={false}
+          icon="delete-outline"
+          label={t("usage.remove")}
+          onPress={() => change(null)}
+        />
       </View>
+      <Callout
+        tone="warning"
+        text={product?.archived && editor.draft.isNew && t("usage.archived")}
+      />
       {short && (
         <Callout
           tone="warning"

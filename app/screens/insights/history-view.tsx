@@ -88,6 +88,9 @@ function Overlay({
   const label = sessionLabel(sessions[index], treatments)
   return (
     <Panel>
+      <AppText preset="label" numberOfLines={1}>
+        {label}
+      </AppText>
       <Measured>
         {({ width }) => (
           <>
@@ -112,7 +115,7 @@ function Overlay({
           </>
         )}
       </Measured>
-      <AppText preset="label">{label}</AppText>
+
       <MapLegend {...{ points, order, products }} />
       <AppText preset="quiet">{t("history.key")}</AppText>
     </Panel>

@@ -12,21 +12,26 @@ import { useQuery } from "app/models/use-query"
 import { useTask } from "app/models/use-task"
 import type { StackProps } from "app/navigators/routes"
 import { newId } from "app/platform/ids"
-import { nextDueDate, type TreatmentStatus } from "app/rules/due-dates"
+import { isOverdue, nextDueDate, type TreatmentStatus } from "app/rules/due-dates"
+import type { Day } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { TreatmentBadge } from "app/screens/shared/treatment-badge"
 import { moveTreatment, setTreatmentArchived } from "app/services/treatments"
 import { $stack } from "app/theme/tokens"
 
-function scheduleText(treatment: TreatmentStatus): string {
+function scheduleText(treatment: TreatmentStatus, today: Day): string {
   const due = nextDueDate(treatment)
   const every = t("regimen.every", { count: treatment.frequencyDays })
   if (treatment.archived) return every
-  return `${every}\n${due ? t("regimen.nextDue", { date: formatDay(due) }) : t("regimen.untracked")}`
+  if (!due) return `${every}\n${t("regimen.untracked")}`
+  const when = t(isOverdue(due, today) ? "calendar.overdueSince" : "regimen.nextDue", {
+    date: formatDay(due),
+  })
+  return `${every}\n${when}`
 }
 
 export function RegimenPage({ navigation }: StackProps<"Regimen">): ReactElement {
-  const { diary } = useAppStore()
+  const { diary, today } = useAppStore()
   const task = useTask()
   const loading = useQuery(listTreatments)
   if (!loading.data) return <WaitingPage title={t("regimen.title")} loading={loading} />
@@ -40,7 +45,7 @@ export function RegimenPage({ navigation }: StackProps<"Regimen">): ReactElement
       testID="treatment-row"
       leading={<TreatmentBadge treatment={treatment} />}
       title={treatment.name}
-      detail={scheduleText(treatment)}
+      detail={scheduleText(treatment, today)}
       trailing={trailing}
       onPress={() => edit(treatment.id)}
     />
@@ -81,9 +86,10 @@ export function RegimenPage({ navigation }: StackProps<"Regimen">): ReactElement
           {archived.map((treatment) =>
             row(
               treatment,
-              <IconButton
-                icon="unarchive"
-                label={t("action.bringBack", { name: treatment.name })}
+              <ActionButton
+                preset="plain"
+                label={t("action.bringBack")}
+                aria-label={t("action.bringBackNamed", { name: treatment.name })}
                 onPress={() => task.run(() => setTreatmentArchived(diary, treatment.id, false))}
               />,
             ),

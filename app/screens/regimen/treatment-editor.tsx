@@ -61,7 +61,7 @@ function TreatmentForm({ id, all }: { id: string; all: TreatmentStatus[] }): Rea
   const { control } = form
 
   const archive: Ending = {
-    label: t("regimen.archive"),
+    label: t("action.archive"),
     act: () => setTreatmentArchived(diary, id, true),
   }
   const remove: Ending = {
@@ -69,6 +69,7 @@ function TreatmentForm({ id, all }: { id: string; all: TreatmentStatus[] }): Rea
     question: {
       title: t("regimen.deleteTitle"),
       body: t(lastSession ? "regimen.deleteArchives" : "regimen.deleteBody"),
+      verb: t(lastSession ? "action.archive" : "action.delete"),
     },
     act: () => deleteTreatment(diary, id),
   }

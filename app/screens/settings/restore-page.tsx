@@ -73,11 +73,11 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
         <JobFooter job={job} label={t("restore.working")}>
           <Callout text={cause && t("restore.unchanged", { cause })} />
           {staged && present ? (
+            // Replace is never here, where a late tap on the check's own Cancel would land.
             <ActionButton
-              preset={wouldLose ? "destructive" : "primary"}
-              label={t("restore.replace")}
-              busy={replacing.busy}
-              onPress={() => replace(staged)}
+              label={t("action.cancel")}
+              disabled={replacing.busy}
+              onPress={() => setStaged(undefined)}
             />
           ) : (
             <ActionButton preset="primary" label={t("restore.choose")} onPress={choose} />
@@ -104,6 +104,12 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
               onPress={() => navigation.navigate("Export")}
             />
           </Callout>
+          <ActionButton
+            preset={wouldLose ? "destructive" : "primary"}
+            label={t("restore.replace")}
+            busy={replacing.busy}
+            onPress={() => replace(staged)}
+          />
         </>
       ) : (
         <AppText>{t("restore.body")}</AppText>

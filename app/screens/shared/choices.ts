@@ -2,8 +2,16 @@ import type { Choice } from "app/components/chips"
 import { t } from "app/i18n/i18n"
 import { type Treatment, type Unit, UNITS } from "app/rules/records"
 
+export function markedName({ name, archived }: { name: string; archived: boolean }): string {
+  return archived ? t("state.archivedName", { name }) : name
+}
+
 export function treatmentChoices(treatments: Iterable<Treatment>): Choice<string | null>[] {
-  return [...treatments].map(({ id, name, colour }) => ({ value: id, label: name, colour }))
+  return [...treatments].map((treatment) => ({
+    value: treatment.id,
+    label: markedName(treatment),
+    colour: treatment.colour,
+  }))
 }
 
 export function unitChoices(): Choice<Unit>[] {

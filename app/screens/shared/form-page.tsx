@@ -11,8 +11,8 @@ import { StackPage } from "./pages"
 
 export interface Ending {
   label: string
-  /** Asked first, for an ending that cannot be undone. */
-  question?: { title: string; body: string }
+  /** Asked first, for an ending that drops the form. Any other saves it first. */
+  question?: { title: string; body: string; verb: string }
   act(): Promise<void>
 }
 
@@ -51,10 +51,11 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
     ended.current = true
     navigation.goBack()
   }
-  const save = () => task.run(form.handleSubmit((fields) => endWith(() => onSave(fields))))
-  const end = async ({ label, question, act }: Ending) => {
-    if (!question || (await dialogs.confirm({ ...question, verb: label })))
-      await task.run(() => endWith(act))
+  const saveAnd = (act?: () => Promise<void>) =>
+    task.run(form.handleSubmit((fields) => endWith(() => onSave(fields).then(act))))
+  async function end({ question, act }: Ending) {
+    if (!question) await saveAnd(act)
+    else if (await dialogs.confirm(question)) await task.run(() => endWith(act))
   }
 
   return (
@@ -63,7 +64,12 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
       footer={
         <>
           <Callout text={task.error ?? (Object.keys(errors).length > 0 && t("error.fixFields"))} />
-          <ActionButton preset="primary" label={t("action.save")} busy={task.busy} onPress={save} />
+          <ActionButton
+            preset="primary"
+            label={t("action.save")}
+            busy={task.busy}
+            onPress={() => saveAnd()}
+          />
         </>
       }
     >

@@ -65,6 +65,7 @@ function ProductForm({ id, products, used, currency }: ProductFormProps): ReactE
     question: {
       title: t("shelf.deleteTitle"),
       body: t(used ? "shelf.deleteArchives" : "shelf.deleteBody"),
+      verb: t(used ? "action.archive" : "action.delete"),
     },
     act: () => deleteProduct(diary, id),
   }
@@ -88,7 +89,13 @@ function ProductForm({ id, products, used, currency }: ProductFormProps): ReactE
       <FormInput {...decimal} name="quantity" label={t("shelf.quantity")} />
       <FormInput {...decimal} name="lowThreshold" label={t("shelf.threshold")} />
       <View style={$price}>
-        <FormInput {...decimal} name="pricePaid" label={t("shelf.price")} style={$fill} />
+        <FormInput
+          {...decimal}
+          name="pricePaid"
+          label={t("shelf.price")}
+          hint={used ? t("shelf.priceHint") : undefined}
+          style={$fill}
+        />
         <FormInput
           control={control}
           name="currency"

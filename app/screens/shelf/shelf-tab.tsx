@@ -3,7 +3,7 @@ import type { ViewStyle } from "react-native"
 import { ActionButton } from "app/components/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { NothingHere, Pending } from "app/components/feedback"
-import { IconButton } from "app/components/icon-button"
+
 import { Badge, RowCard } from "app/components/surfaces"
 import { listProducts } from "app/db/products"
 import { describeError } from "app/i18n/describe"
@@ -65,9 +65,11 @@ function ProductRow({ product }: { product: Product }): ReactElement {
       onPress={() => navigation.navigate("ProductEditor", { id })}
       trailing={
         archived ? (
-          <IconButton
-            icon="unarchive"
-            label={t("action.bringBack", { name })}
+          <ActionButton
+            preset="plain"
+            style={$adjust}
+            label={t("action.bringBack")}
+            aria-label={t("action.bringBackNamed", { name })}
             onPress={bringBack}
           />
         ) : (

@@ -116,6 +116,7 @@ export class User {
     await this.page.touchscreen.tap(x, y)
   }
   async addPoints(fractions) {
+    await this.page.getByTestId("tap-shield").waitFor({ state: "detached" })
     for (const [x, y] of fractions) {
       const at = await this.onMap(x, y)
       const count = await this.all("map-point").count()
