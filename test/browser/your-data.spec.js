@@ -100,7 +100,7 @@ test("Insights' sliders follow a finger", async ({ user, withSample }) => {
   const slideLeft = async (slider) => {
     await slider.evaluate((node) => node.scrollIntoView({ block: "center" }))
     const { x, y } = await user.centreOf(slider)
-    await user.slide([{ x, y }], [{ x: (await slider.boundingBox()).x + 1, y }], { hold: 200 })
+    await user.slide([{ x, y }], [{ x: (await slider.boundingBox()).x + 1, y }])
     await expect(slider).toHaveAttribute("aria-valuenow", "0")
   }
   await user.tab("Insights")

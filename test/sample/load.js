@@ -63,7 +63,8 @@ export async function loadIntoBrowser(page, url, records, { unlocked = false } =
   await page.evaluate(
     async ({ source, pictures, files, entitlement }) => {
       if (entitlement) localStorage.setItem("entitlement", JSON.stringify(entitlement))
-      const worker = new Worker(URL.createObjectURL(new Blob([source])))
+      // Held by the window, or a long job would be garbage-collected before it reports.
+      const worker = (window.loader = new Worker(URL.createObjectURL(new Blob([source]))))
       worker.postMessage({ database: await new Blob(window.pieces).arrayBuffer(), pictures, files })
       const outcome = await new Promise(
         (resolve) => (worker.onmessage = ({ data }) => resolve(data)),

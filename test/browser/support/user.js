@@ -94,7 +94,8 @@ export class User {
       Array.from({ length: 9 }, (_, step) =>
         from.map((finger, index) => between(finger, to[index], step)),
       ),
-      options,
+      // Lifting in motion would be a fling, and Chromium swallows the tap that stops one.
+      { hold: 150, ...options },
     )
   }
   pinch({ x, y }, fromGap, toGap) {
