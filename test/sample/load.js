@@ -5,6 +5,9 @@ import { photoFileNames } from "app/rules/photos"
 import { runStatement } from "test/support/run-statement"
 import { drawPhotos, photoIndex } from "./photos"
 
+// Chromium stalls on many more files than this in one go. Older photos keep only their rows.
+const SESSIONS_WITH_FILES = 2100
+
 async function databaseBytes(records) {
   const sqlite = new Sqlite(":memory:")
   const database = await Database.open({
@@ -59,7 +62,10 @@ export async function loadIntoBrowser(page, url, records, { unlocked = false } =
       piece,
     )
 
-  const names = records.sessions.flatMap((session) => session.photos).flatMap(photoFileNames)
+  const names = records.sessions
+    .slice(-SESSIONS_WITH_FILES)
+    .flatMap((session) => session.photos)
+    .flatMap(photoFileNames)
   await page.evaluate(
     async ({ source, pictures, files, entitlement }) => {
       if (entitlement) localStorage.setItem("entitlement", JSON.stringify(entitlement))
