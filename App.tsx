@@ -1,6 +1,7 @@
 import "@expo/metro-runtime"
 import { preventAutoHideAsync } from "expo-splash-screen"
+import { startApp } from "./app/app"
 
 void preventAutoHideAsync()
 
-export { DiaryApp as default } from "./app/app"
+export default startApp()

@@ -1,17 +1,16 @@
-/** zip.js can import() a codec by its address. We never ask it to, and Hermes cannot parse that. */
-const withoutZipCodecImport = ({ template }) => ({
+/** zip.js calls import() only for features that we never use, and Hermes cannot parse one call. */
+const withoutZipImports = ({ template }) => ({
   visitor: {
     Import(path, { filename }) {
-      const computed = path.parent.arguments[0].type !== "StringLiteral"
-      if (!computed || !filename?.includes("@zip.js")) return
-      path.parentPath.replaceWith(template.expression.ast`Promise.reject(new Error("No codec"))`)
+      if (!filename?.includes("@zip.js")) return
+      path.parentPath.replaceWith(template.expression.ast`Promise.reject(new Error("Not bundled"))`)
     },
   },
 })
 
 module.exports = {
   presets: ["babel-preset-expo"],
-  plugins: [withoutZipCodecImport],
+  plugins: [withoutZipImports],
   // Jest has no bundler to load import() for it.
   env: { test: { plugins: ["@babel/plugin-transform-dynamic-import"] } },
 }

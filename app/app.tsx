@@ -1,6 +1,6 @@
 import { hide as hideSplash } from "expo-splash-screen"
 import { StatusBar } from "expo-status-bar"
-import { type ReactElement, useEffect } from "react"
+import { type ComponentType, type ReactElement, useEffect } from "react"
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context"
 import { CrashGuard } from "app/components/crash-guard"
 import { DialogHost } from "app/components/dialogs/dialog-host"
@@ -13,11 +13,32 @@ import { Sheet } from "app/navigators/screens"
 import { LockCover } from "app/screens/start/lock-cover"
 import { OpenFailed, Opening } from "app/screens/start/opening"
 import { loadFonts } from "app/theme/load-fonts"
+import { headStart } from "app/utils/head-start"
+import { warmUp } from "./warm-up"
 
-export function DiaryApp(): ReactElement {
-  const fonts = useOnce(() => loadFonts().then(() => true))
-  const lock = useOnce(AppLock.open)
-  const store = useOnce(AppStore.open)
+interface Openers {
+  openStore(): Promise<AppStore>
+  openLock(): Promise<AppLock>
+  openFonts(): Promise<true>
+}
+
+/** What waits on the system is asked for first, before React has loaded. */
+export function startApp(): ComponentType {
+  const openers = {
+    openStore: headStart(AppStore.open),
+    openLock: headStart(AppLock.open),
+    openFonts: headStart(() => loadFonts().then(() => true as const)),
+  }
+  void warmUp()
+  return function App() {
+    return <DiaryApp {...openers} />
+  }
+}
+
+function DiaryApp({ openStore, openLock, openFonts }: Openers): ReactElement {
+  const fonts = useOnce(openFonts)
+  const lock = useOnce(openLock)
+  const store = useOnce(openStore)
   // Without its fonts the diary is plainer, but still whole.
   const ready = !!(fonts.data ?? fonts.error)
   const shown = ready && !!(lock.error ?? (lock.data && (store.data ?? store.error)))

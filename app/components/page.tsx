@@ -54,12 +54,7 @@ export function Page(props: PageProps): ReactElement {
           <TextGrowth value={1.3}>
             <View style={[$header, !!onBack && $headerWithBack]}>
               {onBack && <IconButton icon="arrow-back" label={t("action.back")} onPress={onBack} />}
-              <AppText
-                preset="title"
-                numberOfLines={2}
-
-                style={[$fill, onBack && $stackTitle]}
-              >
+              <AppText preset="title" numberOfLines={2} style={[$fill, onBack && $stackTitle]}>
                 {title}
               </AppText>
               {actions}

@@ -17,7 +17,9 @@ type KeysOf<Tree> = {
 
 export type TextKey = KeysOf<typeof en>
 
-const i18n = new I18n({ en })
+const i18n = new I18n()
+// The constructor would copy every string, at start-up.
+i18n.translations = { en }
 
 // One pass, so that a name which looks like a placeholder stays text.
 i18n.interpolate = (_i18n, text, values) => text.replace(/%\{(\w+)\}/g, (_, key) => values[key])

@@ -8,7 +8,6 @@ import { t } from "app/i18n/i18n"
 import { useAppStore } from "app/models/app-store"
 import { WelcomePage } from "app/screens/start/welcome-page"
 import { $fill, $invisible, colours } from "app/theme/tokens"
-
 import type { StackRoutes, TabRoutes } from "./routes"
 import { STACK_SCREENS, TAB_SCREENS } from "./screens"
 import { TabPill } from "./tab-pill"
@@ -17,7 +16,8 @@ const Stack = createNativeStackNavigator<StackRoutes>()
 const Tab = createBottomTabNavigator<TabRoutes>()
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colours.page } }
-const NO_HEADER = { headerShown: false }
+// The library's header is loaded even when hidden, unless another is given.
+const NO_HEADER = { headerShown: false, header: () => null }
 // From iOS 26 a swipe anywhere would go back, and so would dragging a point to the right.
 const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false }
 // A browser's history would keep a title that named the screen.

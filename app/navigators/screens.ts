@@ -11,7 +11,7 @@ function later<Name extends keyof typeof Later>(name: Name) {
 /** Start-up runs the Calendar alone. */
 export const TAB_SCREENS = {
   Calendar: CalendarTab,
-  Sessions: onDemand(async () => (await import("app/screens/sessions/sessions-tab")).SessionsTab),
+  Sessions: later("Sessions"),
   Sketches: later("Sketches"),
   Shelf: later("Shelf"),
   Insights: later("Insights"),

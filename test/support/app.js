@@ -4,7 +4,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from "@testing-lib
 import { AppState, BackHandler, Platform } from "react-native"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { setUpTests } from "react-native-reanimated"
-import { DiaryApp } from "app/app"
+import { startApp } from "app/app"
 import { openDiary } from "app/services/diary"
 import { phone } from "./phone"
 
@@ -51,7 +51,8 @@ export async function launch(sign = "Next month") {
   if (!screen.isDetached) screen.unmount()
   await settle()
   phone.kill()
-  render(<DiaryApp />)
+  const App = startApp()
+  render(<App />)
   if (sign) await find("button", sign)
 }
 

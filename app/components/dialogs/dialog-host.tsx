@@ -2,7 +2,6 @@ import { type ComponentType, type ReactElement, type ReactNode, useEffect, useSt
 import { AccessibilityInfo, Keyboard, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "app/components/app-text"
-
 import { $fill, $shadow, colours, radius, space, TAB_BAR_CLEARANCE } from "app/theme/tokens"
 import { type Close, createDialogs, DialogContext } from "./dialogs"
 import type { SheetProps } from "./sheet"

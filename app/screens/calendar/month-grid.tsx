@@ -7,7 +7,7 @@ import { t } from "app/i18n/i18n"
 import type { CalendarPage } from "app/models/calendar-page"
 import { monthWeeks } from "app/rules/month-grid"
 import type { Day, Treatment } from "app/rules/records"
-import { $centred, $fill, $row, colours, fonts, radius, space } from "app/theme/tokens"
+import { $fill, $row, colours, fonts, radius, space } from "app/theme/tokens"
 
 interface MonthGridProps {
   page: CalendarPage
@@ -109,14 +109,16 @@ function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProp
       >
         {Number(day.slice(8))}
       </AppText>
-      <View style={$dots}>
-        {shownLogged.map(({ id, colour }) => (
-          <Dot key={id} colour={colour} filled />
-        ))}
-        {shownDue.map(({ id, colour }) => (
-          <Dot key={`due ${id}`} colour={colour} />
-        ))}
-      </View>
+      {logged.length + due.length > 0 && (
+        <View style={$dots}>
+          {shownLogged.map(({ id, colour }) => (
+            <Dot key={id} colour={colour} filled />
+          ))}
+          {shownDue.map(({ id, colour }) => (
+            <Dot key={`due ${id}`} colour={colour} />
+          ))}
+        </View>
+      )}
     </Tappable>
   )
 }
@@ -127,7 +129,14 @@ function Dot({ colour, filled }: { colour: string; filled?: boolean }): ReactEle
 
 const $week: ViewStyle = { flexDirection: "row" }
 const $weekday: TextStyle = { flex: 1, textAlign: "center", paddingVertical: space.tiny }
-const $cell: ViewStyle = { ...$centred, flex: 1, minWidth: 0, minHeight: 48, gap: space.hair }
+const $cell: ViewStyle = {
+  alignItems: "center",
+  flex: 1,
+  minWidth: 0,
+  minHeight: 48,
+  paddingTop: 3,
+  gap: space.hair,
+}
 const $date: TextStyle = {
   minWidth: 32,
   lineHeight: 32,

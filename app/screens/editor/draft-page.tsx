@@ -7,7 +7,6 @@ import { TextGrowth } from "app/components/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { Callout } from "app/components/feedback"
 import type { PageHandle } from "app/components/page"
-
 import { deviceLocale } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useAppStore } from "app/models/app-store"

@@ -9,11 +9,8 @@ import { type Catalogue, readCatalogue } from "app/models/catalogue"
 import { SessionEditor } from "app/models/session-editor"
 import { useOnce, useQuery } from "app/models/use-query"
 import { type StackProps, useStack } from "app/navigators/routes"
-
 import type { SessionFields } from "app/rules/drafts"
-
 import { sessionFieldProblems } from "app/rules/session-drafts"
-
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { space } from "app/theme/tokens"

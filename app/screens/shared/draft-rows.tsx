@@ -1,9 +1,7 @@
 import type { ReactElement } from "react"
 import { Badge, RowCard } from "app/components/surfaces"
-
 import { t } from "app/i18n/i18n"
 import { useStack } from "app/navigators/routes"
-
 import { type Draft, draftKey } from "app/rules/drafts"
 import type { Treatment } from "app/rules/records"
 import { draftSummary } from "./draft-summary"

@@ -3,7 +3,6 @@ import type { ViewStyle } from "react-native"
 import { ActionButton } from "app/components/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { NothingHere, Pending } from "app/components/feedback"
-
 import { Badge, RowCard } from "app/components/surfaces"
 import { listProducts } from "app/db/products"
 import { describeError } from "app/i18n/describe"
