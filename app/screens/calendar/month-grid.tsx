@@ -104,7 +104,7 @@ function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProp
     >
       <AppText
         maxFontSizeMultiplier={1.2}
-        colour={isSelected ? colours.card : undefined}
+
         style={[$date, isToday && $today, isSelected && $selected]}
       >
         {Number(day.slice(8))}
@@ -137,16 +137,16 @@ const $cell: ViewStyle = {
   paddingTop: 3,
   gap: space.hair,
 }
-const $date: TextStyle = {
+const $date: TextStyle = { lineHeight: 32 }
+const $today: TextStyle = {
   minWidth: 32,
-  lineHeight: 32,
-  flexShrink: 0,
   textAlign: "center",
+  fontFamily: fonts.bold,
   overflow: "hidden",
   borderRadius: radius.round,
+  backgroundColor: colours.actionTint,
 }
-const $today: TextStyle = { fontFamily: fonts.bold, backgroundColor: colours.actionTint }
-const $selected: TextStyle = { fontFamily: fonts.bold, backgroundColor: colours.action }
+const $selected: TextStyle = { ...$today, color: colours.card, backgroundColor: colours.action }
 const $dots: ViewStyle = { flexDirection: "row", height: 8, gap: space.hair }
 const $dot: ViewStyle = { width: 8, height: 8, borderWidth: 1.5, borderRadius: radius.round }
 const $key: ViewStyle = { ...$row, justifyContent: "center", paddingTop: space.tiny }
