@@ -14,6 +14,13 @@ const BLOCKED = [
   "READ_MEDIA_IMAGES",
 ]
 
+const FONTS = [
+  ...["400Regular", "500Medium", "700Bold"].map(
+    (weight) => `@expo-google-fonts/space-grotesk/${weight}/SpaceGrotesk_${weight}.ttf`,
+  ),
+  "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf",
+].map((file) => `./node_modules/${file}`)
+
 const config: ExpoConfig = {
   name: "Treatment Diary",
   slug: "aesthetic-treatment-diary",
@@ -57,6 +64,7 @@ const config: ExpoConfig = {
     ],
     ["expo-local-authentication", { faceIDPermission: "Unlocks your diary." }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: PAGE }],
+    ["expo-font", { fonts: FONTS }],
     "expo-localization",
   ],
 }

@@ -10,9 +10,10 @@ import { AppStore, AppStoreContext } from "app/models/app-store"
 import { useOnce } from "app/models/use-query"
 import { DiaryNavigator } from "app/navigators/diary-navigator"
 import { Sheet } from "app/navigators/screens"
+import { loadFonts } from "app/platform/fonts"
 import { LockCover } from "app/screens/start/lock-cover"
 import { OpenFailed, Opening } from "app/screens/start/opening"
-import { loadFonts } from "app/theme/load-fonts"
+
 import { headStart } from "app/utils/head-start"
 import { warmUp } from "./warm-up"
 

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from "react-native"
+import { Platform, type TextStyle, type ViewStyle } from "react-native"
 
 export const colours = {
   page: "#F4F2F1",
@@ -39,12 +39,14 @@ const PAGE_WIDTH = 640
 /** What a tab's content leaves free at its foot, above the safe area. */
 export const TAB_BAR_CLEARANCE = 96
 
+// Android knows an embedded font by its file's name, and iOS by its PostScript name.
+const ANDROID = Platform.OS === "android"
 export const fonts = {
-  regular: "SpaceGrotesk-Regular",
-  medium: "SpaceGrotesk-Medium",
-  bold: "SpaceGrotesk-Bold",
-  icons: "MaterialIcons",
-} as const
+  regular: ANDROID ? "SpaceGrotesk_400Regular" : "SpaceGrotesk-Regular",
+  medium: ANDROID ? "SpaceGrotesk_500Medium" : "SpaceGrotesk-Medium",
+  bold: ANDROID ? "SpaceGrotesk_700Bold" : "SpaceGrotesk-Bold",
+  icons: ANDROID ? "MaterialIcons" : "MaterialIcons-Regular",
+}
 
 export const $fill = { flex: 1 }
 export const $row: ViewStyle = { flexDirection: "row", alignItems: "center", gap: space.xs }

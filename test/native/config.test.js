@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs"
 import { tmpdir } from "node:os"
 import { join, resolve } from "node:path"
 import { Platform } from "react-native"
+import { fonts } from "app/theme/tokens"
 
 // Generates this preset's native project as a release would, outside the checkout.
 // That writes text files from Expo's template, and needs no SDK.
@@ -91,6 +92,8 @@ function checkAndroid({ read, linked }) {
     "WRITE_EXTERNAL_STORAGE",
   ])
   expect(manifest).toContain('android:allowBackup="false"')
+  for (const family of Object.values(fonts))
+    expect(read(`app/src/main/assets/fonts/${family}.ttf`)).not.toBe("")
   expect(permissionsIn(read("app/src/debug/AndroidManifest.xml"))).toContainEqual({
     name: "INTERNET",
     removed: false,
@@ -105,6 +108,13 @@ function checkIos({ read, linked }) {
     "NSPhotoLibraryAddUsageDescription",
     "NSPhotoLibraryUsageDescription",
   ])
+  const project = read("TreatmentDiary.xcodeproj/project.pbxproj")
+  const embedded = plist
+    .match(/\w+\.ttf/g)
+    .map((file) => read(new RegExp(`path = "([^"]*${file})"`).exec(project)[1]))
+  // A font's name table spells its PostScript name in UTF-16.
+  const names = embedded.join().replaceAll("\0", "")
+  for (const family of Object.values(fonts)) expect(names.includes(family)).toBe(true)
   expect(plist).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/)
   expect(read("TreatmentDiary/TreatmentDiary.entitlements")).not.toContain("<key>")
   expect(linked).toHaveProperty("diary-privacy")
