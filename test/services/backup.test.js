@@ -171,6 +171,11 @@ describe("a backup of one session", () => {
     ["empty", () => new Uint8Array(), /not a ZIP/],
     ["not a ZIP", () => entries["diary.json"], /not a ZIP/],
     ["some other ZIP", () => zipSync({ "a.txt": strToU8("a") }), /not a diary backup/],
+    [
+      "numbered with text",
+      () => withJson((edited) => Object.assign(edited, { version: "1" })),
+      /invalid value at version/,
+    ],
     ["another app's diary", () => withText('{"entries":[]}'), /not a diary backup/],
     [
       "two backups",

@@ -151,10 +151,8 @@ export const RECORD_SCHEMAS = {
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS
 
-export const HEADER_SCHEMA = z.object({
-  format: z.literal(FORMAT.format),
-  version: z.int().check(z.gte(1)),
-})
+export const HEADER_SCHEMA = z.object({ format: z.literal(FORMAT.format) })
+export const VERSION_SCHEMA = z.object({ version: z.int().check(z.gte(1)) })
 
 export const DIARY_SCHEMA = z.object({
   exportedAt: instant,

@@ -2,7 +2,7 @@ import * as z from "zod/mini"
 import { checkIntegrity } from "app/rules/integrity"
 import { Refusal, refuseIf } from "app/rules/problem"
 import type { DiaryRecords, Instant } from "app/rules/records"
-import { DIARY_SCHEMA, FORMAT, HEADER_SCHEMA } from "./format"
+import { DIARY_SCHEMA, FORMAT, HEADER_SCHEMA, VERSION_SCHEMA } from "./format"
 
 function parseJson(bytes: Uint8Array): unknown {
   try {
@@ -12,18 +12,21 @@ function parseJson(bytes: Uint8Array): unknown {
   }
 }
 
+function parseFields<Fields>(schema: z.ZodMiniType<Fields>, json: unknown): Fields {
+  const parsed = schema.safeParse(json)
+  if (parsed.success) return parsed.data
+  const path = z.core.toDotPath(parsed.error.issues[0].path)
+  throw new Refusal({ code: "backupInvalid", values: { path } })
+}
+
 /** Refuses, naming the cause, anything that is not a whole and consistent diary. */
 export function parseDiary(bytes: Uint8Array): DiaryRecords & { exportedAt: Instant } {
   const json = parseJson(bytes)
-  const header = HEADER_SCHEMA.safeParse(json)
-  if (!header.success) throw new Refusal({ code: "backupNoDiary" })
-  if (header.data.version > FORMAT.version) throw new Refusal({ code: "backupNewer" })
+  if (!HEADER_SCHEMA.safeParse(json).success) throw new Refusal({ code: "backupNoDiary" })
+  const { version } = parseFields(VERSION_SCHEMA, json)
+  if (version > FORMAT.version) throw new Refusal({ code: "backupNewer" })
 
-  const diary = DIARY_SCHEMA.safeParse(json)
-  if (!diary.success) {
-    const path = z.core.toDotPath(diary.error.issues[0].path)
-    throw new Refusal({ code: "backupInvalid", values: { path } })
-  }
-  refuseIf(checkIntegrity(diary.data))
-  return diary.data
+  const diary = parseFields(DIARY_SCHEMA, json)
+  refuseIf(checkIntegrity(diary))
+  return diary
 }
