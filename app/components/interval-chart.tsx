@@ -11,7 +11,9 @@ interface IntervalChartProps {
 }
 
 const HEIGHT = 200
-const TOP = 20
+const TOP = 4
+/** Under the bars, where the target line cannot cross them. */
+const LABEL_ROOM = 20
 
 export function IntervalChart({ days, target, width, label }: IntervalChartProps): ReactElement {
   const slot = width / days.length
@@ -20,7 +22,7 @@ export function IntervalChart({ days, target, width, label }: IntervalChartProps
   const level = topOf(target)
   return (
     <View accessible role="img" aria-label={label}>
-      <Svg width={width} height={HEIGHT + 1}>
+      <Svg width={width} height={HEIGHT + LABEL_ROOM}>
         <Line x1={0} x2={width} y1={HEIGHT} y2={HEIGHT} stroke={colours.divider} />
         <Line
           x1={2}
@@ -45,7 +47,7 @@ export function IntervalChart({ days, target, width, label }: IntervalChartProps
               />
               <SvgText
                 x={middle}
-                y={top - 6}
+                y={HEIGHT + LABEL_ROOM - 4}
                 textAnchor="middle"
                 fontSize={12}
                 fontFamily={fonts.medium}

@@ -110,3 +110,31 @@ for (const { name, viewport, axe, change, doubled } of WINDOWS) {
     })
   })
 }
+
+/** Resolves to each height at which the next sheet's title is seen, until it has come to rest. */
+function watchSheet() {
+  const heights = new Set()
+  let stillFrames = 0
+  return new Promise((resolve) => {
+    function look() {
+      const title = document.querySelector("[role=dialog] [role=heading], [role=dialog] h1")
+      const top = title?.getBoundingClientRect().top
+      if (top < innerHeight) {
+        stillFrames = heights.has(top) ? stillFrames + 1 : 0
+        heights.add(top)
+      }
+      if (stillFrames > 30) resolve([...heights])
+      else requestAnimationFrame(look)
+    }
+    look()
+  })
+}
+
+test("with reduced motion a sheet appears in place", async ({ user }) => {
+  await user.page.emulateMedia({ reducedMotion: "reduce" })
+  await user.begin()
+  await user.tap("Settings")
+  const heights = user.page.evaluate(watchSheet)
+  await user.tap(/^Delete all data/)
+  expect(await heights).toHaveLength(1)
+})

@@ -36,6 +36,8 @@ export function Sheet({ title, children, onDismiss }: SheetProps): ReactElement 
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onDismiss}
+        // A flattened view would never hear VoiceOver's escape.
+        collapsable={false}
         style={$fill}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={$scrim} />
