@@ -150,7 +150,7 @@ test("products take their own colours, and an unreadable amount is pointed out",
   await expect(user.field("Amount"), "1 ml is not 1 g").toHaveValue("")
   await user.type("Amount", "1,250")
   await expect(user.text("Do you mean 1.25 or 1250?")).toBeVisible()
-  await expect(user.text("Sample serum · 1 ml")).toBeVisible()
+  await expect(user.text("1 ml · Sample serum")).toBeVisible()
   const colours = await points(user).evaluateAll((list) =>
     list.map((point) => getComputedStyle(point).backgroundColor),
   )

@@ -14,7 +14,7 @@ interface MapLegendProps {
   products: Map<string, Product>
   /** A fixed enlargement, for an image. */
   scale?: number
-  /** Leaves out the numbers, where the panel names each point. */
+  /** For a narrow strip: no point numbers, and the amount first, so that the edge never cuts it. */
   brief?: boolean
 }
 
@@ -33,6 +33,8 @@ export function MapLegend({
       count: pointNumbers.length,
       numbers: numberRanges(pointNumbers),
     })
+    const name = products.get(productId)?.name
+    const used = amount > 0 && formatAmount(amount, unit)
     const swatch = {
       width: 12 * by,
       height: 12 * by,
@@ -46,11 +48,7 @@ export function MapLegend({
           allowFontScaling={!scale && !brief}
           style={{ fontSize: 14 * by, lineHeight: 21 * by }}
         >
-          {dotted(
-            products.get(productId)?.name,
-            amount > 0 && formatAmount(amount, unit),
-            !brief && numbers,
-          )}
+          {brief ? dotted(used, name) : dotted(name, used, numbers)}
         </AppText>
       </View>
     )

@@ -118,6 +118,9 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
   )
 }
 
+/** Any larger, and three columns would break their words on a small phone. */
+const TABLE_GROWTH = 1.3
+
 function Comparison({ backup, present }: Record<"backup" | "present", RecordCounts>): ReactElement {
   const shown = (value: number | string | null) =>
     typeof value === "string" ? formatDay(value) : String(value ?? "–")
@@ -130,11 +133,16 @@ function Comparison({ backup, present }: Record<"backup" | "present", RecordCoun
     <Panel>
       {[["", t("restore.backup"), t("restore.present")], ...rows].map(([kind, ...values]) => (
         <View key={kind} accessible testID="comparison-row" style={$row}>
-          <AppText preset="quiet" style={$kind}>
+          <AppText preset="quiet" maxFontSizeMultiplier={TABLE_GROWTH} style={$kind}>
             {kind}
           </AppText>
           {values.map((value, column) => (
-            <AppText key={column} preset="small" style={$value}>
+            <AppText
+              key={column}
+              preset="small"
+              maxFontSizeMultiplier={TABLE_GROWTH}
+              style={$value}
+            >
               {value}
             </AppText>
           ))}
@@ -144,5 +152,5 @@ function Comparison({ backup, present }: Record<"backup" | "present", RecordCoun
   )
 }
 
-const $kind: TextStyle = { flex: 1 }
+const $kind: TextStyle = { flex: 1.6 }
 const $value: TextStyle = { flex: 1, textAlign: "right" }
