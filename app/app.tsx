@@ -13,7 +13,6 @@ import { Sheet } from "app/navigators/screens"
 import { loadFonts } from "app/platform/fonts"
 import { LockCover } from "app/screens/start/lock-cover"
 import { OpenFailed, Opening } from "app/screens/start/opening"
-
 import { headStart } from "app/utils/head-start"
 import { warmUp } from "./warm-up"
 

@@ -104,7 +104,6 @@ function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProp
     >
       <AppText
         maxFontSizeMultiplier={1.2}
-
         style={[$date, isToday && $today, isSelected && $selected]}
       >
         {Number(day.slice(8))}
