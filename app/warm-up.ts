@@ -1,6 +1,6 @@
 import { BottomTabView } from "@react-navigation/bottom-tabs"
 import { NativeStackView } from "@react-navigation/native-stack"
-import { useFocusInView } from "app/components/keyboard"
+import { useFocusInView } from "app/platform/keyboard"
 import { treatments } from "app/db/schema"
 import { formatMonth } from "app/i18n/format"
 import { t } from "app/i18n/i18n"

@@ -1,6 +1,6 @@
 import { type ComponentType, type ReactElement, useEffect, useState } from "react"
 import { describeError } from "app/i18n/describe"
-import { Pending } from "./feedback"
+import { Pending } from "app/components/layout/feedback"
 
 export type OnDemand<Props> = ((props: Props) => ReactElement | null) & { load(): Promise<void> }
 

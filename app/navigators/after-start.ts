@@ -1,7 +1,7 @@
 import { useEffect } from "react"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { describeError } from "app/i18n/describe"
-import { useAppStore } from "app/models/app-store"
+import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "./routes"
 import { STACK_SCREENS, TAB_SCREENS } from "./screens"
 

@@ -8,8 +8,8 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack"
-import type { SessionStart } from "app/models/session-editor"
-import type { SketchStart } from "app/models/sketch-editor"
+import type { SessionStart } from "app/models/editors/session-editor"
+import type { SketchStart } from "app/models/editors/sketch-editor"
 import type { DraftPhoto } from "app/rules/drafts"
 import type { Day } from "app/rules/records"
 

@@ -1,7 +1,7 @@
 import { cpSync, readdirSync, readFileSync } from "node:fs"
 import { join } from "node:path"
 import { listSessionPage } from "app/db/session-list"
-import { SessionEditor } from "app/models/session-editor"
+import { SessionEditor } from "app/models/editors/session-editor"
 import { openDiary } from "app/services/diary"
 import { sweepPhotos } from "app/services/photo-sweep"
 import { contents, restoreBytes } from "test/support/backups"

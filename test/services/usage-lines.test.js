@@ -1,4 +1,4 @@
-import { SessionEditor } from "app/models/session-editor"
+import { SessionEditor } from "app/models/editors/session-editor"
 import { openDiary } from "app/services/diary"
 import { addProduct, addTreatment, quantities } from "test/support/diary"
 

@@ -1,7 +1,7 @@
 import { type ComponentType, type ReactElement, type ReactNode, useEffect, useState } from "react"
 import { AccessibilityInfo, Keyboard, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { AppText } from "app/components/app-text"
+import { AppText } from "app/components/basics/app-text"
 import { $fill, $shadow, colours, radius, space, TAB_BAR_CLEARANCE } from "app/theme/tokens"
 import { type Close, createDialogs, DialogContext } from "./dialogs"
 import type { SheetProps } from "./sheet"

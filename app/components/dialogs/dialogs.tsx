@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, useContext } from "react"
-import { ActionButton } from "app/components/action-button"
-import { AppText } from "app/components/app-text"
-import type { Choice } from "app/components/chips"
-import type { GlyphName } from "app/components/glyph"
-import { MenuRow } from "app/components/surfaces"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText } from "app/components/basics/app-text"
+import type { Choice } from "app/components/basics/chips"
+import type { GlyphName } from "app/components/basics/glyph"
+import { MenuRow } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
 
 export type Close<Result> = (result?: Result) => void

@@ -1,6 +1,6 @@
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler"
 import { makeMutable } from "react-native-reanimated"
-import type { Zoom } from "app/components/zoom"
+import type { Zoom } from "app/components/gestures/zoom"
 import {
   dragged,
   isInBox,

@@ -9,8 +9,8 @@ import {
 import { View, type ViewStyle } from "react-native"
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler"
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated"
-import { useZoom } from "app/components/zoom"
-import { MagnifiedLayer, StretchedLayer } from "app/components/zoom-layers"
+import { useZoom } from "app/components/gestures/zoom"
+import { MagnifiedLayer, StretchedLayer } from "app/components/gestures/zoom-layers"
 import {
   fittedSize,
   OUTLINE_BOX,

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
-import { AppText } from "app/components/app-text"
+import { AppText } from "app/components/basics/app-text"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { mapTotals, type MeasuredPoint, numberRanges, productUnitKey } from "app/rules/map-totals"

@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement, type ReactNode } from "react"
-import { ActionButton } from "app/components/action-button"
-import { MomentField } from "app/components/moment-field"
-import { Panel } from "app/components/surfaces"
+import { ActionButton } from "app/components/basics/action-button"
+import { MomentField } from "app/components/forms/moment-field"
+import { Panel } from "app/components/layout/surfaces"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import type { SessionBrowser } from "app/models/use-session-browser"
+import type { SessionBrowser } from "app/models/hooks/use-session-browser"
 import type { Session, Treatment } from "app/rules/records"
 
 interface SessionPickerProps {

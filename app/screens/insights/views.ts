@@ -1,4 +1,4 @@
-import type { GlyphName } from "app/components/glyph"
+import type { GlyphName } from "app/components/basics/glyph"
 
 export const VIEW_ICONS = {
   monthly: "calendar-month",

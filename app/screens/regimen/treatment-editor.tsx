@@ -1,20 +1,20 @@
 import type { ReactElement } from "react"
 import { type Control, useController, useForm, useWatch } from "react-hook-form"
-import { Callout } from "app/components/feedback"
-import { SwitchRow } from "app/components/fields"
+import { Callout } from "app/components/layout/feedback"
+import { SwitchRow } from "app/components/forms/fields"
 import {
   FormChips,
   FormInput,
   FormMoment,
   FormSwitch,
   ruleResolver,
-} from "app/components/form-fields"
+} from "app/components/forms/form-fields"
 import { listTreatments } from "app/db/treatments"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/app-store"
-import { useNotificationPermission } from "app/models/use-notification-permission"
-import { useOnce } from "app/models/use-query"
+import { useAppStore } from "app/models/stores/app-store"
+import { useNotificationPermission } from "app/models/hooks/use-notification-permission"
+import { useOnce } from "app/models/hooks/use-query"
 import type { StackProps } from "app/navigators/routes"
 import { dayOf } from "app/rules/days"
 import type { TreatmentStatus } from "app/rules/due-dates"

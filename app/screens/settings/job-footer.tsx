@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
-import { ActionButton } from "app/components/action-button"
-import { ProgressBar } from "app/components/feedback"
+import { ActionButton } from "app/components/basics/action-button"
+import { ProgressBar } from "app/components/layout/feedback"
 import { t } from "app/i18n/i18n"
-import type { useJob } from "app/models/use-job"
+import type { useJob } from "app/models/hooks/use-job"
 
 interface JobFooterProps {
   job: ReturnType<typeof useJob>

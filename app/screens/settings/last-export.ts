@@ -1,6 +1,6 @@
 import { formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useQuery } from "app/models/use-query"
+import { useQuery } from "app/models/hooks/use-query"
 import { readPreference } from "app/platform/preferences"
 import { clockTimeOf, dayOf } from "app/rules/days"
 

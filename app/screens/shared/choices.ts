@@ -1,4 +1,4 @@
-import type { Choice } from "app/components/chips"
+import type { Choice } from "app/components/basics/chips"
 import { t } from "app/i18n/i18n"
 import { type Treatment, type Unit, UNITS } from "app/rules/records"
 

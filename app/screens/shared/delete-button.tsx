@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
-import { ActionButton } from "app/components/action-button"
+import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { Callout } from "app/components/feedback"
+import { Callout } from "app/components/layout/feedback"
 import { t } from "app/i18n/i18n"
-import { useTask } from "app/models/use-task"
+import { useTask } from "app/models/hooks/use-task"
 import { useStack } from "app/navigators/routes"
 
 interface DeleteButtonProps {

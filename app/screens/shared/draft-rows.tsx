@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { Badge, RowCard } from "app/components/surfaces"
+import { Badge, RowCard } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
 import { useStack } from "app/navigators/routes"
 import { type Draft, draftKey } from "app/rules/drafts"

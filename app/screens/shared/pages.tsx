@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
-import { Pending } from "app/components/feedback"
-import { IconButton } from "app/components/icon-button"
-import { Page, type PageProps } from "app/components/page"
+import { Pending } from "app/components/layout/feedback"
+import { IconButton } from "app/components/basics/icon-button"
+import { Page, type PageProps } from "app/components/layout/page"
 import { t } from "app/i18n/i18n"
-import type { Loading } from "app/models/use-query"
+import type { Loading } from "app/models/hooks/use-query"
 import { useStack } from "app/navigators/routes"
 
 interface TabPageProps extends PageProps {

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps } from "@shopify/flash-list"
 import type { ReactElement, ReactNode } from "react"
 import { View, type ViewStyle } from "react-native"
-import { useTabBarClearance } from "app/components/page"
+import { useTabBarClearance } from "app/components/layout/page"
 import { $column, space } from "app/theme/tokens"
 
 interface RowListProps<Row> extends Pick<

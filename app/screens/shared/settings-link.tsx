@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react"
-import { ActionButton } from "app/components/action-button"
-import { AppText } from "app/components/app-text"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText } from "app/components/basics/app-text"
 import { t } from "app/i18n/i18n"
 import { openSystemSettings } from "app/platform/system-settings"
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
-import type { GlyphName } from "app/components/glyph"
-import { Badge } from "app/components/surfaces"
+import type { GlyphName } from "app/components/basics/glyph"
+import { Badge } from "app/components/layout/surfaces"
 import type { Category, Treatment } from "app/rules/records"
 
 const ICONS: Record<Category, GlyphName> = {

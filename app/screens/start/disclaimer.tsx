@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
-import { AppText } from "app/components/app-text"
-import { Badge, Panel } from "app/components/surfaces"
+import { AppText } from "app/components/basics/app-text"
+import { Badge, Panel } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
 import { $fill, space } from "app/theme/tokens"
 

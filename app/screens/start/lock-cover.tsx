@@ -1,11 +1,11 @@
 import { observer } from "mobx-react-lite"
 import { type ReactNode, useEffect } from "react"
 import { Keyboard, View, type ViewStyle } from "react-native"
-import { ActionButton } from "app/components/action-button"
-import { AppText } from "app/components/app-text"
-import { Glyph } from "app/components/glyph"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText } from "app/components/basics/app-text"
+import { Glyph } from "app/components/basics/glyph"
 import { t } from "app/i18n/i18n"
-import { useAppLock } from "app/models/app-lock"
+import { useAppLock } from "app/models/stores/app-lock"
 import { $centred, $fill, $overlay, colours, space } from "app/theme/tokens"
 
 /** The diary stays mounted under its cover, so a form survives the lock. */

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from "react"
-import { ActionButton } from "app/components/action-button"
-import { AppText } from "app/components/app-text"
-import { Callout } from "app/components/feedback"
-import { Page } from "app/components/page"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText } from "app/components/basics/app-text"
+import { Callout } from "app/components/layout/feedback"
+import { Page } from "app/components/layout/page"
 import { t } from "app/i18n/i18n"
-import type { Loading } from "app/models/use-query"
-import { useTask } from "app/models/use-task"
+import type { Loading } from "app/models/hooks/use-query"
+import { useTask } from "app/models/hooks/use-task"
 import { shareRawDatabase } from "app/services/sharing"
 
 const PATIENCE_MS = 2000

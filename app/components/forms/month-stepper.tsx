@@ -4,8 +4,8 @@ import { formatMonth } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { shiftMonth } from "app/rules/month-grid"
 import { $fill, $row } from "app/theme/tokens"
-import { AppText } from "./app-text"
-import { IconButton } from "./icon-button"
+import { AppText } from "app/components/basics/app-text"
+import { IconButton } from "app/components/basics/icon-button"
 
 interface MonthStepperProps {
   month: string

@@ -6,10 +6,10 @@ import { checkDay, daysBetween } from "app/rules/days"
 import type { DraftPhoto } from "app/rules/drafts"
 import type { Day } from "app/rules/records"
 import { $row, $wrapRow, colours, radius, space } from "app/theme/tokens"
-import { AppText } from "./app-text"
-import { Glyph } from "./glyph"
+import { AppText } from "app/components/basics/app-text"
+import { Glyph } from "app/components/basics/glyph"
 import { StoredPhoto } from "./stored-photo"
-import { Tappable } from "./tappable"
+import { Tappable } from "app/components/basics/tappable"
 
 /** "After · Day 14" */
 export function photoCaption(photo: DraftPhoto, sessionDate: Day): string {

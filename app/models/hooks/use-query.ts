@@ -3,7 +3,7 @@ import { reaction } from "mobx"
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react"
 import type { Sql } from "app/db/database"
 import { describeError } from "app/i18n/describe"
-import { useAppStore } from "./app-store"
+import { useAppStore } from "app/models/stores/app-store"
 
 export interface Loading<Data> {
   /** The last result, also while the next is on its way. */

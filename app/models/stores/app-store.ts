@@ -6,7 +6,7 @@ import { readPreference, writePreference } from "app/platform/preferences"
 import { dayOf, localMoment, monthOf, shiftDay } from "app/rules/days"
 import type { Day } from "app/rules/records"
 import { type Diary, openDiary } from "app/services/diary"
-import { type CalendarPage, readCalendarPage } from "./calendar-page"
+import { type CalendarPage, readCalendarPage } from "app/models/queries/calendar-page"
 import type { Chores } from "./chores"
 
 /** What every screen shares. SQLite is the truth: this holds no records. */

@@ -4,9 +4,9 @@ import { t } from "app/i18n/i18n"
 import { MomentInput, type MomentInputProps } from "app/platform/moment-input"
 import { dayOf } from "app/rules/days"
 import { $fill, $row } from "app/theme/tokens"
-import { ActionButton } from "./action-button"
+import { ActionButton } from "app/components/basics/action-button"
 import { FieldFrame, type FieldProps } from "./fields"
-import { IconButton } from "./icon-button"
+import { IconButton } from "app/components/basics/icon-button"
 
 export interface MomentFieldProps extends FieldProps, Pick<MomentInputProps, "mode" | "onChange"> {
   value: string | null

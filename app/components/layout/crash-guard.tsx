@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from "react"
 import { describeError } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
-import { AppText } from "./app-text"
+import { AppText } from "app/components/basics/app-text"
 import { Pending } from "./feedback"
 import { Page } from "./page"
 

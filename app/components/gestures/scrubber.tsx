@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
 import type { Size } from "app/rules/photos"
 import { $centred, $shadow, colours, radius } from "app/theme/tokens"
-import { Glyph } from "./glyph"
+import { Glyph } from "app/components/basics/glyph"
 
 interface ScrubberProps {
   size: Size

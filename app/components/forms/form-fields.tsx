@@ -9,7 +9,7 @@ import {
 } from "react-hook-form"
 import { describeProblem } from "app/i18n/describe"
 import type { Problem } from "app/rules/problem"
-import { ChipGroup, type ChipGroupProps } from "./chips"
+import { ChipGroup, type ChipGroupProps } from "app/components/basics/chips"
 import {
   FieldFrame,
   type FieldProps,

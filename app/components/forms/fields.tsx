@@ -8,10 +8,10 @@ import {
   type ViewStyle,
 } from "react-native"
 import { $fill, $inputBox, $inputText, $row, colours, radius, space } from "app/theme/tokens"
-import { useAnnouncement } from "./announce"
-import { AppText, TextGrowth } from "./app-text"
-import { Glyph, type GlyphName } from "./glyph"
-import { Tappable } from "./tappable"
+import { useAnnouncement } from "app/components/basics/announce"
+import { AppText, TextGrowth } from "app/components/basics/app-text"
+import { Glyph, type GlyphName } from "app/components/basics/glyph"
+import { Tappable } from "app/components/basics/tappable"
 
 export interface FieldProps {
   label: string

@@ -5,7 +5,7 @@ import { t } from "app/i18n/i18n"
 import { openPhotoUri, releasePhotoUri } from "app/platform/photo-files"
 import { thumbnailName } from "app/rules/photos"
 import { $centred, colours } from "app/theme/tokens"
-import { Glyph } from "./glyph"
+import { Glyph } from "app/components/basics/glyph"
 
 interface StoredPhotoProps {
   fileName: string

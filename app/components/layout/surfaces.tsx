@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
 import { type TextStyle, View, type ViewProps, type ViewStyle } from "react-native"
 import { $centred, $fill, $row, $stack, $wrapRow, colours, radius, space } from "app/theme/tokens"
-import { AppText } from "./app-text"
-import { Glyph, type GlyphName } from "./glyph"
-import { Tappable } from "./tappable"
+import { AppText } from "app/components/basics/app-text"
+import { Glyph, type GlyphName } from "app/components/basics/glyph"
+import { Tappable } from "app/components/basics/tappable"
 
 export function Panel({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[$panel, style]} {...rest} />

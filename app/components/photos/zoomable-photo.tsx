@@ -10,8 +10,8 @@ import { fittedSize, toFraction } from "app/rules/map-geometry"
 import type { Size } from "app/rules/photos"
 import { $fill } from "app/theme/tokens"
 import { StoredPhoto } from "./stored-photo"
-import { useZoom, type Zoom } from "./zoom"
-import { MagnifiedLayer } from "./zoom-layers"
+import { useZoom, type Zoom } from "app/components/gestures/zoom"
+import { MagnifiedLayer } from "app/components/gestures/zoom-layers"
 
 interface ZoomablePhotoProps {
   photo: Size & { fileName: string }

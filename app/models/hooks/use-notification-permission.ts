@@ -6,7 +6,7 @@ import {
   readNotificationPermission,
 } from "app/platform/notifications"
 import { mendReminders } from "app/services/reminders"
-import { useAppStore } from "./app-store"
+import { useAppStore } from "app/models/stores/app-store"
 
 /** The permission, read again on each return from the system's settings, and a way to ask for it. */
 export function useNotificationPermission(): [

@@ -9,9 +9,9 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { t } from "app/i18n/i18n"
 import { $column, $fill, $row, colours, space, TAB_BAR_CLEARANCE } from "app/theme/tokens"
-import { AppText, TextGrowth } from "./app-text"
-import { IconButton } from "./icon-button"
-import { useFocusInView } from "./keyboard"
+import { AppText, TextGrowth } from "app/components/basics/app-text"
+import { IconButton } from "app/components/basics/icon-button"
+import { useFocusInView } from "app/platform/keyboard"
 
 export interface PageHandle {
   scrollToTop(): void
