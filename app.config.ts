@@ -2,6 +2,7 @@ import type { ExpoConfig } from "expo/config"
 
 const APP_ID = process.env.APP_ID ?? "com.example.treatmentdiary"
 const PAGE = "#F4F2F1"
+const CAMERA = "Takes photos for your diary. They stay on this device."
 
 // What the template and the libraries would add. Android 7 to 9 cameras need the write
 // permission, and expo-screen-capture needs its own to start, so those two stay.
@@ -57,11 +58,23 @@ const config: ExpoConfig = {
     [
       "expo-image-picker",
       {
-        cameraPermission: "Takes photos for your diary. They stay on this device.",
+        cameraPermission: CAMERA,
         photosPermission: "Copies the photos that you choose into your diary.",
         microphonePermission: false,
       },
     ],
+    "./plugins/without-ml-kit.js",
+    [
+      "expo-camera",
+      {
+        cameraPermission: CAMERA,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+        barcodeScannerEnabled: false,
+      },
+    ],
+    // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-local-authentication", { faceIDPermission: "Unlocks your diary." }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: PAGE }],
     ["expo-font", { fonts: FONTS }],

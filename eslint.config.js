@@ -8,7 +8,10 @@ const above = {
   components: ["screens", "navigators", "models", "services", "db"],
   platform: ["screens", "navigators", "components", "models", "services"],
   db: ["screens", "navigators", "components", "models", "services", "platform"],
-  screens: [],
+  // A screen reads through models/queries, and writes through a service or an editor.
+  screens: ["db"],
+  navigators: ["db"],
+  i18n: ["screens", "navigators", "components", "models", "services", "db", "platform"],
 }
 
 const wholeLibraries = [
@@ -52,6 +55,18 @@ module.exports = defineConfig([
     },
   },
   ...layers,
+  {
+    files: ["app/{screens,navigators}/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "MemberExpression > .property[name='db'], ObjectPattern .key[name='db']",
+          message: "Read through models/queries, and write through a service.",
+        },
+      ],
+    },
+  },
   {
     files: ["app/rules/**"],
     rules: {

@@ -9,8 +9,6 @@ const transformed = [
   "standard-navigation",
   "mobx",
   "reanimated-color-picker",
-  "i18n-js",
-  "make-plural",
   "@zip.js",
 ]
 

@@ -5,7 +5,7 @@ import { runTool } from "./run.mjs"
 
 const OUT = "build/phones"
 const PRESENT = ["Add your first treatment", "StoreBilling", "DiaryPrivacy"]
-const ABSENT = ["stand-in-order", "The stand-in store refused", "Sample serum"]
+const ABSENT = ["stand-in-order", "The stand-in store refused", "Photos by the window"]
 
 // Hermes's compiler has no build for Linux on Arm.
 const bytecode = process.platform === "linux" && process.arch !== "x64" ? ["--no-bytecode"] : []

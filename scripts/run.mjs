@@ -5,8 +5,7 @@ import { existsSync, readFileSync, writeFileSync } from "node:fs"
 import { fileURLToPath } from "node:url"
 
 process.chdir(fileURLToPath(new URL("..", import.meta.url)))
-// Nothing here needs Expo's servers.
-Object.assign(process.env, { EXPO_NO_TELEMETRY: "1", EXPO_OFFLINE: "1" })
+process.env.EXPO_NO_TELEMETRY = "1"
 
 /** Stops this script if the command fails. */
 export function run(command, args, env = {}) {
@@ -19,7 +18,9 @@ export function run(command, args, env = {}) {
   if (status !== 0) process.exit(status ?? 1)
 }
 
-export const runTool = (tool, args, env) => run("npx", ["--no", "--", tool, ...args], env)
+/** Only `npm start` has any use for Expo's servers. */
+export const runTool = (tool, args, env = { EXPO_OFFLINE: "1" }) =>
+  run("npx", ["--no", "--", tool, ...args], env)
 
 export function installPackages() {
   const locked = existsSync("package-lock.json")

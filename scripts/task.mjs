@@ -1,11 +1,15 @@
 // The npm scripts. Each installs what it lacks, so each works on a fresh clone.
+import { expoNetworkSettings } from "./network.mjs"
 import { buildWeb, installBrowser, installPackages, installSqlite, run, runTool } from "./run.mjs"
 
 const runTestCode = (file, args) =>
   runTool("tsx", ["--tsconfig", "test/tsconfig.json", file, ...args])
 
 const TASKS = {
-  start: (args) => runTool("expo", ["start", "--port", "8081", ...args]),
+  // Expo Go on an iPhone opens only a project whose CLI is online and signed in. Without a
+  // network, the CLI stops unless it is told so.
+  start: async (args) =>
+    runTool("expo", ["start", "--port", "8081", ...args], await expoNetworkSettings()),
   "build:web": buildWeb,
   sample: (args) => runTestCode("test/sample/cli.js", args),
 

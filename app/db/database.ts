@@ -1,7 +1,10 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy"
+import type { UpgradeContext } from "app/db/upgrades/step"
+import { FORMAT_VERSION } from "app/db/upgrades/steps"
+import { upgradeDatabase } from "app/db/upgrades/upgrade"
+import { CountQuestion } from "app/rules/counts"
 import { Refusal } from "app/rules/problem"
 import { createQueue } from "app/utils/queue"
-import migrations from "./migrations/scripts.json"
 
 export interface SqlConnection {
   /** Runs one statement, and gives each row as an array. */
@@ -9,6 +12,10 @@ export interface SqlConnection {
   execute(script: string): Promise<void>
   close(): Promise<void>
 }
+
+// What is deleted is overwritten, and no part of the diary goes into a temporary file.
+const CONNECTION_SETTINGS =
+  "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY"
 
 /** What every function in db/ takes first. */
 export type Sql = SqliteRemoteDatabase
@@ -19,27 +26,33 @@ export class Database {
   private readonly enqueue = createQueue()
   private readonly listeners = new Set<() => void>()
   private readonly sql: Sql
+  /** Null from a failed write until the next use. */
+  private connection: SqlConnection | null = null
 
-  private constructor(private readonly connection: SqlConnection) {
+  private constructor(private readonly connect: () => Promise<SqlConnection>) {
     this.sql = drizzle(async (statement, params, method) => {
-      const rows = await connection.query(statement, params)
+      const rows = await this.connection!.query(statement, params)
       return { rows: method === "get" ? rows[0] : rows }
     })
   }
 
-  static async open(connection: SqlConnection): Promise<Database> {
-    const database = new Database(connection)
+  /** Brings an older diary up to date first. */
+  static async open(
+    connect: () => Promise<SqlConnection>,
+    upgrading: UpgradeContext,
+  ): Promise<Database> {
+    const database = new Database(connect)
     try {
-      await database.migrate()
+      await database.upgrade(upgrading)
     } catch (error) {
-      await connection.close()
+      await database.disconnect()
       throw error
     }
     return database
   }
 
   read<T>(work: Work<T>): Promise<T> {
-    return this.enqueue(() => work(this.sql))
+    return this.inQueue(() => work(this.sql))
   }
 
   /** One transaction. When it commits, whatever is on screen reloads. */
@@ -51,18 +64,7 @@ export class Database {
 
   /** One transaction, for bookkeeping that no screen shows. */
   writeQuietly<T>(work: Work<T>): Promise<T> {
-    return this.enqueue(async () => {
-      try {
-        await this.connection.execute("BEGIN IMMEDIATE")
-        const result = await work(this.sql)
-        await this.connection.execute("COMMIT")
-        return result
-      } catch (error) {
-        // After some errors, a full disk among them, SQLite has already rolled back.
-        await this.connection.execute("ROLLBACK").catch(() => undefined)
-        throw error
-      }
-    })
+    return this.inQueue((connection) => this.transact(connection, work))
   }
 
   onWrite(listener: () => void): () => void {
@@ -70,22 +72,51 @@ export class Database {
     return () => this.listeners.delete(listener)
   }
 
-  close(): Promise<void> {
-    return this.enqueue(() => this.connection.close())
+  private inQueue<T>(task: (connection: SqlConnection) => Promise<T>): Promise<T> {
+    return this.enqueue(async () => task(this.connection ?? (await this.reconnect())))
   }
 
-  private async migrate(): Promise<void> {
-    const { connection } = this
-    const [[version]] = (await connection.query("PRAGMA user_version", [])) as [[number]]
-    if (version > migrations.length) throw new Refusal({ code: "newerDatabase" })
-    // Foreign keys come on afterwards: rebuilding a table with them on would cascade.
-    if (version < migrations.length) {
-      await connection.execute("PRAGMA foreign_keys = OFF")
-      const script = migrations.slice(version).join("\n")
-      await this.writeQuietly(() =>
-        connection.execute(`${script}\nPRAGMA user_version = ${migrations.length}`),
-      )
+  private async reconnect(): Promise<SqlConnection> {
+    const connection = await this.connect()
+    try {
+      await connection.execute(CONNECTION_SETTINGS)
+    } catch (error) {
+      await connection.close()
+      throw error
     }
-    await connection.execute("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON")
+    return (this.connection = connection)
+  }
+
+  private async disconnect(): Promise<void> {
+    const { connection } = this
+    this.connection = null
+    await connection?.close().catch(() => undefined)
+  }
+
+  private async transact<T>(connection: SqlConnection, work: Work<T>): Promise<T> {
+    try {
+      await connection.execute("BEGIN IMMEDIATE")
+      const result = await work(this.sql)
+      await connection.execute("COMMIT")
+      return result
+    } catch (error) {
+      // After some errors, a full disk among them, SQLite has already rolled back.
+      await connection.execute("ROLLBACK").catch(() => undefined)
+      // In a browser a full disk also leaves the connection's cache wrong. A new one reads the file.
+      if (!(error instanceof Refusal || error instanceof CountQuestion)) await this.disconnect()
+      throw error
+    }
+  }
+
+  private upgrade(context: UpgradeContext): Promise<void> {
+    return this.inQueue(async (connection) => {
+      const [[version]] = (await connection.query("PRAGMA user_version", [])) as [[number]]
+      if (version > FORMAT_VERSION) throw new Refusal({ code: "newerDatabase" })
+      if (version === FORMAT_VERSION) return
+      // Rebuilding a table with foreign keys on would cascade. The upgrade checks them afterwards.
+      await connection.execute("PRAGMA foreign_keys = OFF")
+      await this.transact(connection, (sql) => upgradeDatabase(sql, connection, version, context))
+      await connection.execute(CONNECTION_SETTINGS)
+    })
   }
 }

@@ -1,27 +1,63 @@
-import { desc, eq } from "drizzle-orm"
-import { type Draft, draftKey } from "app/rules/drafts"
+import { desc, eq, type SQL, sql as raw } from "drizzle-orm"
+import { type Draft, draftKey, mapsOf } from "app/rules/drafts"
 import type { Sql } from "./database"
-import { drafts } from "./schema"
+import { draftMaps, drafts } from "./schema"
+
+async function selectDrafts(sql: Sql, condition?: SQL): Promise<Draft[]> {
+  const rows = await sql
+    .select({ content: drafts.content, maps: draftMaps.maps })
+    .from(drafts)
+    .leftJoin(draftMaps, eq(draftMaps.key, drafts.key))
+    .where(condition)
+    .orderBy(desc(drafts.updatedAt))
+  return rows.map(({ content, maps }) => ({ ...content, ...(maps && { maps }) }) as Draft)
+}
 
 /** Newest first. */
-export async function listDrafts(sql: Sql): Promise<Draft[]> {
-  const rows = await sql.select().from(drafts).orderBy(desc(drafts.updatedAt))
-  return rows.map((row) => row.content)
+export function listDrafts(sql: Sql): Promise<Draft[]> {
+  return selectDrafts(sql)
 }
 
 export async function readDraft<Kind extends Draft>(sql: Sql, key: string): Promise<Kind | null> {
-  const [row] = await sql.select().from(drafts).where(eq(drafts.key, key))
-  return row ? (row.content as Kind) : null
+  const [draft] = await selectDrafts(sql, eq(drafts.key, key))
+  return (draft as Kind | undefined) ?? null
 }
 
-export async function putDraft(sql: Sql, content: Draft): Promise<void> {
-  const updatedAt = Date.now()
+/** Given the draft as it was last stored, leaves maps that have not changed alone. */
+export async function putDraft(sql: Sql, draft: Draft, last?: Draft): Promise<void> {
+  const key = draftKey(draft)
+  const set = { content: { ...draft, maps: undefined }, updatedAt: Date.now() }
+  const updated = await sql
+    .update(drafts)
+    .set(set)
+    .where(eq(drafts.key, key))
+    .returning({ key: drafts.key })
+  if (!updated.length) await sql.insert(drafts).values({ key, ...set })
+  if (!("maps" in draft) || (updated.length && last && mapsOf(last) === draft.maps)) return
+  const { maps } = draft
   await sql
-    .insert(drafts)
-    .values({ key: draftKey(content), content, updatedAt })
-    .onConflictDoUpdate({ target: drafts.key, set: { content, updatedAt } })
+    .insert(draftMaps)
+    .values({ key, maps })
+    .onConflictDoUpdate({ target: draftMaps.key, set: { maps: raw`excluded.maps` } })
 }
 
 export async function deleteDraft(sql: Sql, key: string): Promise<void> {
   await sql.delete(drafts).where(eq(drafts.key, key))
+}
+
+/** The drafts of a session's edit and of its follow-ups, whose keys all hold its id. */
+const ofSession = (id: string) => raw`instr(${drafts.key} || ':', ${`:${id}:`})`
+
+export function listDraftsOfSession(sql: Sql, id: string): Promise<Draft[]> {
+  return selectDrafts(sql, ofSession(id))
+}
+
+export async function deleteDraftsOfSession(sql: Sql, id: string): Promise<void> {
+  await sql.delete(drafts).where(ofSession(id))
+}
+
+/** Whether any draft refers to a record. */
+export function inAnyDraft(id: string): SQL {
+  return raw`(EXISTS (SELECT 1 FROM drafts WHERE instr(content, ${id}))
+    OR EXISTS (SELECT 1 FROM draftMaps WHERE instr(maps, ${id})))`
 }

@@ -1,10 +1,10 @@
-import { count, desc, eq, inArray, min, sql as raw } from "drizzle-orm"
+import { and, count, desc, eq, min, sql as raw } from "drizzle-orm"
 import { type Interval, intervalsBetween } from "app/rules/insights"
-import type { Day, Photo, ProductUnit, Thousandths } from "app/rules/records"
+import type { Day, ProductUnit, Thousandths } from "app/rules/records"
 import type { Sql } from "./database"
-import { photos, products, productUsages, sessions } from "./schema"
-import { inMonth, listSessionPage } from "./session-list"
-import { readSessions } from "./sessions"
+import { products, productUsages, sessions } from "./schema"
+import { inMonth } from "./session-list"
+import { IS_FULL } from "./session-order"
 
 export interface MonthSummary {
   month: string
@@ -42,7 +42,7 @@ export async function readIntervals(
   const rows = await sql
     .select({ localDate: sessions.localDate })
     .from(sessions)
-    .where(eq(sessions.treatmentId, treatmentId))
+    .where(and(eq(sessions.treatmentId, treatmentId), IS_FULL))
     .orderBy(desc(sessions.localDate))
     .limit(size + 2)
     .offset(page * size)
@@ -61,18 +61,4 @@ export async function readUsageTotals(sql: Sql): Promise<UsageTotals> {
     SELECT coalesce(sum(taken), 0) FROM productUsages WHERE productId = products.id)`
   const rows = await sql.select({ productId: products.id, taken }).from(products)
   return { firstDate, taken: rows.filter((row) => row.taken > 0) }
-}
-
-/** The two photos with these ids. The diary's latest stand in for any that is not there. */
-export async function readPhotoPair(sql: Sql, ids: string[]): Promise<Photo[]> {
-  const picked = await sql.select().from(photos).where(inArray(photos.id, ids))
-  const withPhotos = await listSessionPage(sql, { withPhotos: true }, 2)
-  const latest = await readSessions(
-    sql,
-    withPhotos.map(({ id }) => id),
-  )
-  return latest
-    .flatMap((session) => session.photos)
-    .slice(-2)
-    .map((standIn, slot) => picked.find(({ id }) => id === ids[slot]) ?? standIn)
 }

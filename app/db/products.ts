@@ -1,9 +1,9 @@
 import { eq, getTableColumns, sql as raw } from "drizzle-orm"
-import type { Product, StockMove } from "app/rules/records"
+import type { Product } from "app/rules/records"
 import { nameKey } from "app/rules/text"
-import { insertRows } from "./bulk"
 import type { Sql } from "./database"
-import { products, stockMoves } from "./schema"
+import { inAnyDraft } from "./drafts"
+import { products } from "./schema"
 
 const { nameKey: byName, ...productColumns } = getTableColumns(products)
 
@@ -26,30 +26,27 @@ export async function deleteProductRow(sql: Sql, id: string): Promise<void> {
   await sql.delete(products).where(eq(products.id, id))
 }
 
-/** Whether a session, sketch or draft refers to the product. */
-export async function isProductUsed(sql: Sql, id: string): Promise<boolean> {
-  const [[used]] = await sql.values<[number]>(raw`SELECT
+/** Whether a saved session or sketch refers to the product, and whether a draft does. */
+export async function readProductUse(
+  sql: Sql,
+  id: string,
+): Promise<Record<"saved" | "drafted", boolean>> {
+  const [[saved, drafted]] = await sql.values<[number, number]>(raw`SELECT
     EXISTS (SELECT 1 FROM productUsages WHERE productId = ${id})
-    OR EXISTS (SELECT 1 FROM mapPoints WHERE productId = ${id})
-    OR EXISTS (SELECT 1 FROM drafts WHERE instr(content, ${id}))`)
-  return used === 1
+      OR EXISTS (SELECT 1 FROM mapPoints WHERE productId = ${id}),
+    ${inAnyDraft(id)}`)
+  return { saved: saved === 1, drafted: drafted === 1 }
 }
 
-async function shiftQuantity(sql: Sql, productId: string, delta: number): Promise<void> {
-  await sql
-    .update(products)
-    .set({ quantity: raw`${products.quantity} + ${delta}` })
-    .where(eq(products.id, productId))
-}
-
-/** With the next function, the only way that a quantity changes. */
-export async function addStockMoves(sql: Sql, moves: StockMove[]): Promise<void> {
-  await insertRows(sql, stockMoves, moves)
-  for (const move of moves) await shiftQuantity(sql, move.productId, move.delta)
-}
-
-/** Removes the moves instead of adding opposite ones, so a deleted session leaves no trace. */
-export async function reverseSessionMoves(sql: Sql, sessionId: string): Promise<void> {
-  const moves = await sql.delete(stockMoves).where(eq(stockMoves.sessionId, sessionId)).returning()
-  for (const move of moves) await shiftQuantity(sql, move.productId, -move.delta)
+/** The batch of the latest other session that names one for the product. */
+export async function readLastBatch(
+  sql: Sql,
+  productId: string,
+  sessionId: string,
+): Promise<string | null> {
+  const [row] = await sql.values<[string]>(raw`SELECT batch
+    FROM sessions CROSS JOIN productUsages ON sessionId = sessions.id
+    WHERE +productId = ${productId} AND batch <> '' AND sessions.id <> ${sessionId}
+    ORDER BY localDate DESC, performedAt DESC, createdAt DESC LIMIT 1`)
+  return row?.[0] ?? null
 }

@@ -9,9 +9,11 @@ import {
   text,
   uniqueIndex,
 } from "drizzle-orm/sqlite-core"
-import type { Draft } from "app/rules/drafts"
+import type { Draft, DraftMap, PhotoDestination } from "app/rules/drafts"
+import type { PickedImage } from "app/rules/photos"
 import {
   CATEGORIES,
+  type CountAnswer,
   MOVE_REASONS,
   OUTLINES,
   PHOTO_TAGS,
@@ -22,6 +24,7 @@ import {
 
 const flag = () => integer({ mode: "boolean" }).notNull()
 const owningSession = () => text().references(() => sessions.id, { onDelete: "cascade" })
+const blankText = () => text().notNull().default("")
 const product = () => text().references(() => products.id)
 
 export const treatments = sqliteTable("treatments", {
@@ -78,9 +81,14 @@ export const sessions = sqliteTable(
     createdAt: integer().notNull(),
     updatedAt: integer().notNull(),
     notes: text().notNull(),
+    touchUp: flag().default(false),
+    technique: blankText(),
+    countAnswers: text({ mode: "json" }).$type<CountAnswer[]>().notNull().default([]),
     // Derived on every save, so that a search reads one row for each session.
     searchText: text().notNull(),
     searchProductIds: text().notNull(),
+    searchBatches: blankText(),
+    searchPlaces: blankText(),
   },
   (table) => [
     index("sessions_by_date").on(table.localDate, table.performedAt, table.createdAt, table.id),
@@ -143,6 +151,7 @@ export const mapPoints = sqliteTable(
     amount: integer(),
     unit: text({ enum: UNITS }),
     note: text().notNull(),
+    technique: blankText(),
   },
   (table) => [
     index("points_by_map").on(table.mapId, table.position),
@@ -182,9 +191,13 @@ export const stockMoves = sqliteTable(
     reason: text({ enum: MOVE_REASONS }).notNull(),
     sessionId: text().references(() => sessions.id),
     at: integer().notNull(),
+    countedOn: text(),
   },
   (table) => [
-    index("moves_by_product").on(table.productId),
+    index("moves_by_product").on(table.productId, table.at),
+    index("counts_by_product")
+      .on(table.productId, table.at)
+      .where(sql`countedOn IS NOT NULL`),
     index("moves_by_session").on(table.sessionId),
   ],
 )
@@ -201,9 +214,42 @@ export const photos = sqliteTable(
     localDate: text().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),
+    view: text(),
   },
-  (table) => [index("photos_by_session").on(table.sessionId, table.position)],
+  (table) => [
+    index("photos_by_session").on(table.sessionId, table.position),
+    index("photos_by_date").on(table.localDate),
+    index("photos_by_view").on(table.view, table.localDate),
+  ],
 )
+
+export const followUps = sqliteTable(
+  "followUps",
+  {
+    id: text().primaryKey(),
+    sessionId: owningSession().notNull(),
+    position: integer().notNull(),
+    localDate: text().notNull(),
+    text: text().notNull(),
+    // No foreign key: a save writes a session's points afresh, and then clears what is gone.
+    pointId: text(),
+    createdAt: integer().notNull(),
+  },
+  (table) => [index("followUps_by_session").on(table.sessionId, table.position)],
+)
+
+/** The sessions that hold changes which are in no export, each with its first such change. */
+export const unexported = sqliteTable(
+  "unexported",
+  { sessionId: owningSession().primaryKey(), since: integer().notNull() },
+  (table) => [index("unexported_by_age").on(table.since)],
+)
+
+/** Small things that belong to this diary, and go when it is replaced. */
+export const facts = sqliteTable("facts", {
+  key: text().primaryKey(),
+  value: text({ mode: "json" }).notNull(),
+})
 
 export const scheduledReminders = sqliteTable("scheduledReminders", {
   treatmentId: text()
@@ -215,8 +261,23 @@ export const scheduledReminders = sqliteTable("scheduledReminders", {
 
 export const drafts = sqliteTable("drafts", {
   key: text().primaryKey(),
-  content: text({ mode: "json" }).$type<Draft>().notNull(),
+  content: text({ mode: "json" }).$type<Omit<Draft, "maps">>().notNull(),
   updatedAt: integer().notNull(),
+})
+
+/** Apart from the rest of their draft, so that a keystroke never writes 500 points again. */
+export const draftMaps = sqliteTable("draftMaps", {
+  key: text()
+    .primaryKey()
+    .references(() => drafts.key, { onDelete: "cascade" }),
+  maps: text({ mode: "json" }).$type<DraftMap[]>().notNull(),
+})
+
+/** Images that were chosen and are not yet in the diary, should the app end meanwhile. */
+export const arrivals = sqliteTable("arrivals", {
+  id: text().primaryKey(),
+  image: text({ mode: "json" }).$type<PickedImage>().notNull(),
+  destination: text({ mode: "json" }).$type<PhotoDestination>().notNull(),
 })
 
 /** Photos whose files may exist while no photo row names them. Only these are ever swept. */

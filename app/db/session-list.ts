@@ -1,94 +1,46 @@
-import { and, between, desc, eq, inArray, ne, or, type SQL, sql as raw } from "drizzle-orm"
-import type { Day, Outline, Session } from "app/rules/records"
-import { fold } from "app/rules/text"
+import { and, between, count, eq, type SQL, sql as raw } from "drizzle-orm"
+import type { Day, Session, SessionCursor, SessionFilter, SessionSummary } from "app/rules/records"
 import type { Sql } from "./database"
-import { listProducts } from "./products"
 import { sessions } from "./schema"
-import { listTreatments } from "./treatments"
+import { matchFilter } from "./session-filter"
+import { IS_FULL, NEWEST_FIRST, olderThan } from "./session-order"
 
-export interface SessionSummary extends Pick<
-  Session,
-  "id" | "treatmentId" | "localDate" | "performedAt" | "utcOffsetMinutes" | "createdAt"
-> {
-  coverFileName: string | null
-  photoCount: number
-  pointCount: number
-}
+/** More dots than this are one blot at a row's size. */
+const COVER_POINTS = 40
 
-export type SessionCursor = Pick<Session, "localDate" | "performedAt" | "createdAt" | "id">
-
-export const SESSION_ORDER = [
-  sessions.localDate,
-  sessions.performedAt,
-  sessions.createdAt,
-  sessions.id,
-]
-
-const NEWEST_FIRST = SESSION_ORDER.map((column) => desc(column))
-
-function olderThan({ localDate, performedAt, createdAt, id }: SessionCursor): SQL {
-  return raw`${SESSION_ORDER} < ${[localDate, performedAt, createdAt, id]}`
-}
+const parsed = <Value>(query: SQL) => query.mapWith((json: string): Value => JSON.parse(json))
 
 /** What a row shows of each matching session, newest first. */
-function selectSummaries(sql: Sql, ...conditions: (SQL | undefined)[]) {
+export function selectSummaries(sql: Sql, condition: SQL | undefined) {
+  const { id, treatmentId, localDate, performedAt, utcOffsetMinutes, createdAt, technique } =
+    sessions
   return sql
     .select({
-      id: sessions.id,
-      treatmentId: sessions.treatmentId,
-      localDate: sessions.localDate,
-      performedAt: sessions.performedAt,
-      utcOffsetMinutes: sessions.utcOffsetMinutes,
-      createdAt: sessions.createdAt,
-      coverFileName: raw<string | null>`(
-        SELECT fileName FROM photos WHERE sessionId = sessions.id ORDER BY position LIMIT 1)`,
+      ...{ id, treatmentId, localDate, performedAt, utcOffsetMinutes, createdAt, technique },
+      isTouchUp: raw`NOT ${IS_FULL}`.mapWith(Boolean),
+      used: parsed<SessionSummary["used"]>(raw`(
+        SELECT json_group_array(json_object('name', name, 'amount', amount, 'unit', unit)) FROM (
+          SELECT name, amount, line.unit FROM productUsages AS line
+          JOIN products ON products.id = productId WHERE sessionId = sessions.id ORDER BY position))`),
       photoCount: raw<number>`(SELECT count(*) FROM photos WHERE sessionId = sessions.id)`,
       pointCount: raw<number>`(
         SELECT count(*) FROM maps JOIN mapPoints ON mapId = maps.id WHERE sessionId = sessions.id)`,
+      coverFileName: raw<string | null>`(
+        SELECT fileName FROM photos WHERE sessionId = sessions.id ORDER BY +localDate, position LIMIT 1)`,
+      coverMap: parsed<SessionSummary["coverMap"]>(raw`(
+        SELECT json_object('baseOutline', baseOutline, 'points', json((
+          SELECT json_group_array(json_object('x', x, 'y', y, 'productId', productId)) FROM (
+            SELECT * FROM mapPoints WHERE mapId = maps.id ORDER BY position LIMIT ${COVER_POINTS}))))
+        FROM maps WHERE sessionId = sessions.id AND position = 0
+          AND NOT EXISTS (SELECT 1 FROM photos WHERE sessionId = sessions.id))`),
     })
     .from(sessions)
-    .where(and(...conditions))
+    .where(condition)
     .orderBy(...NEWEST_FIRST)
 }
 
 export function listSessionsOn(sql: Sql, day: Day): Promise<SessionSummary[]> {
   return selectSummaries(sql, eq(sessions.localDate, day))
-}
-
-export interface SessionFilter {
-  treatmentId?: string | null
-  search?: string
-  withPhotos?: boolean
-  withOutline?: Outline
-}
-
-/** Each word must be in a session's own text, or in the name of its treatment or a product. */
-async function matchWords(sql: Sql, search: string): Promise<(SQL | undefined)[]> {
-  const words = [...new Set(fold(search).split(" "))].filter(Boolean)
-  if (!words.length) return []
-  const treatments = (await listTreatments(sql)).map(({ id, name }) => ({ id, text: fold(name) }))
-  const products = (await listProducts(sql)).map(({ id, name, brand }) => ({
-    id,
-    text: fold(`${name} ${brand ?? ""}`),
-  }))
-  const named = (records: typeof products, word: string) =>
-    records.filter(({ text }) => text.includes(word)).map(({ id }) => id)
-  return words.map((word) => {
-    const productIds = named(products, word)
-    return or(
-      // instr has no wildcards, so % and _ are plain text.
-      raw`instr(${sessions.searchText}, ${word})`,
-      inArray(raw`+${sessions.treatmentId}`, named(treatments, word)),
-      productIds.length
-        ? raw`EXISTS (SELECT 1 FROM json_each(${JSON.stringify(productIds)})
-            WHERE instr(${sessions.searchProductIds}, value))`
-        : undefined,
-    )
-  })
-}
-
-function hasOutline(outline: Outline): SQL {
-  return raw`EXISTS (SELECT 1 FROM maps WHERE sessionId = sessions.id AND baseOutline = ${outline})`
 }
 
 export async function listSessionPage(
@@ -97,16 +49,23 @@ export async function listSessionPage(
   limit: number,
   after?: SessionCursor,
 ): Promise<SessionSummary[]> {
-  return selectSummaries(
-    sql,
-    after && olderThan(after),
-    filter.treatmentId ? eq(sessions.treatmentId, filter.treatmentId) : undefined,
-    filter.withPhotos
-      ? raw`EXISTS (SELECT 1 FROM photos WHERE sessionId = sessions.id)`
-      : undefined,
-    filter.withOutline && hasOutline(filter.withOutline),
-    ...(await matchWords(sql, filter.search ?? "")),
-  ).limit(limit)
+  const condition = and(after && olderThan(after), await matchFilter(sql, filter))
+  return selectSummaries(sql, condition).limit(limit)
+}
+
+/** Stops counting at `most`, so that the cost does not grow with the diary. */
+export async function countSessions(
+  sql: Sql,
+  filter: SessionFilter,
+  most: number,
+): Promise<number> {
+  const found = sql
+    .select({ one: raw`1`.as("one") })
+    .from(sessions)
+    .where(await matchFilter(sql, filter))
+    .limit(most)
+  const [row] = await sql.select({ count: count() }).from(found.as("found"))
+  return row.count
 }
 
 export function inMonth(month: string): SQL {
@@ -123,18 +82,15 @@ export function listMonthMarks(
     .where(inMonth(month))
 }
 
-/** The latest earlier session with the same treatment and points on the same outline. */
-export async function findPreviousSession(
-  sql: Sql,
-  outline: Outline,
-  current: SessionCursor & { treatmentId: string },
-): Promise<SessionSummary | undefined> {
-  const [previous] = await selectSummaries(
-    sql,
-    eq(sessions.treatmentId, current.treatmentId),
-    ne(sessions.id, current.id),
-    olderThan(current),
-    hasOutline(outline),
-  ).limit(1)
-  return previous
+/** The years that hold a matching session, newest first. */
+export async function listYears(sql: Sql, filter: SessionFilter): Promise<string[]> {
+  const year = raw<string>`substr(${sessions.localDate}, 1, 4)`
+  const rows = await sql
+    .selectDistinct({ year })
+    .from(sessions)
+    .where(await matchFilter(sql, filter))
+  return rows
+    .map((row) => row.year)
+    .sort()
+    .reverse()
 }

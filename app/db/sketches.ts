@@ -48,7 +48,7 @@ export interface SketchSummary extends Omit<Sketch, "maps"> {
   pointCount: number
 }
 
-/** Newest first. */
+/** By planned date, with the undated ones and then the converted ones last. */
 export function listSketches(sql: Sql, withConverted: boolean): Promise<SketchSummary[]> {
   const pointCount = raw<number>`(
     SELECT count(*) FROM maps JOIN mapPoints ON mapId = maps.id WHERE sketchId = sketches.id)`
@@ -56,5 +56,10 @@ export function listSketches(sql: Sql, withConverted: boolean): Promise<SketchSu
     .select({ ...getTableColumns(sketches), pointCount })
     .from(sketches)
     .where(withConverted ? undefined : eq(sketches.status, "proposed"))
-    .orderBy(desc(sketches.createdAt), sketches.id)
+    .orderBy(
+      desc(sketches.status),
+      raw`plannedDate NULLS LAST`,
+      desc(sketches.createdAt),
+      sketches.id,
+    )
 }

@@ -1,13 +1,13 @@
-import { inArray, max, sql as raw } from "drizzle-orm"
+import { eq, inArray, max, sql as raw } from "drizzle-orm"
 import { inBatches } from "app/rules/collections"
-import type { Day, DiaryRecords, Photo } from "app/rules/records"
+import type { DiaryRecords, Photo, RecordCounts, SessionName } from "app/rules/records"
 import { nameKey } from "app/rules/text"
 import { BATCH_SIZE, insertRows } from "./bulk"
 import type { Sql } from "./database"
 import { unmarkLoose } from "./loose-photos"
 import { listProducts } from "./products"
 import * as tables from "./schema"
-import { SESSION_ORDER } from "./session-list"
+import { SESSION_ORDER } from "./session-order"
 import { insertSessions, readSessions } from "./sessions"
 import { insertSketches, readSketches } from "./sketches"
 import { listTreatments } from "./treatments"
@@ -16,6 +16,11 @@ import { listTreatments } from "./treatments"
 export async function deleteAllRecords(sql: Sql): Promise<void> {
   await sql.run(raw`INSERT OR IGNORE INTO loosePhotos SELECT fileName FROM photos`)
   const childrenFirst = [
+    tables.facts,
+    tables.arrivals,
+    tables.unexported,
+    tables.followUps,
+    tables.draftMaps,
     tables.drafts,
     tables.scheduledReminders,
     tables.stockMoves,
@@ -54,10 +59,6 @@ export async function replaceAllRecords(sql: Sql, records: DiaryRecords): Promis
 
 const COUNTED = ["sessions", "photos", "sketches", "treatments", "products", "drafts"] as const
 
-export type RecordCounts = Record<(typeof COUNTED)[number], number> & {
-  lastSessionDate: Day | null
-}
-
 export async function countRecords(sql: Sql): Promise<RecordCounts> {
   const counts = COUNTED.map((name) => [
     name,
@@ -83,7 +84,8 @@ export function readAllRecords(sql: Sql): RecordBatches {
     const ids = (await listed).map(({ id }) => id)
     for (const batch of inBatches(ids, BATCH_SIZE)) yield await read(sql, batch)
   }
-  const moveOrder = [stockMoves.at, stockMoves.id]
+  // Moves of one instant keep their order, which says which count is the latest.
+  const moveOrder = [stockMoves.at, raw`rowid`]
   return {
     async *treatments() {
       yield await listTreatments(sql)
@@ -120,6 +122,12 @@ export function readAllRecords(sql: Sql): RecordBatches {
   }
 }
 
-export function listAllPhotos(sql: Sql): Promise<Pick<Photo, "id" | "fileName">[]> {
-  return sql.select({ id: tables.photos.id, fileName: tables.photos.fileName }).from(tables.photos)
+export function listAllPhotos(sql: Sql): Promise<(Pick<Photo, "id" | "fileName"> & SessionName)[]> {
+  const { photos, sessions, treatments } = tables
+  const { id, fileName, sessionId } = photos
+  return sql
+    .select({ id, fileName, sessionId, localDate: sessions.localDate, treatment: treatments.name })
+    .from(photos)
+    .innerJoin(sessions, eq(sessions.id, sessionId))
+    .innerJoin(treatments, eq(treatments.id, sessions.treatmentId))
 }

@@ -1,5 +1,5 @@
-import { type DeviceLocale, readLocale } from "app/platform/locale"
 import { amountText } from "app/rules/amounts"
+import type { DeviceLocale } from "app/rules/locale"
 import type { ClockTime, Day, Thousandths, Unit } from "app/rules/records"
 import { t } from "./i18n"
 
@@ -7,6 +7,9 @@ const STYLES = {
   day: { year: "numeric", month: "short", day: "numeric" },
   fullDay: { weekday: "long", year: "numeric", month: "long", day: "numeric" },
   dayInYear: { weekday: "short", month: "short", day: "numeric" },
+  dayInMonth: { month: "short", day: "numeric" },
+  monthName: { month: "long" },
+  shortMonthName: { month: "short" },
   month: { year: "numeric", month: "long" },
   weekday: { weekday: "short" },
   time: { hour: "numeric", minute: "2-digit" },
@@ -14,23 +17,23 @@ const STYLES = {
 
 type Style = keyof typeof STYLES
 
-let locale: DeviceLocale | undefined
+let locale: DeviceLocale
 let formatters: Partial<Record<Style, Intl.DateTimeFormat>> = {}
 
 export function deviceLocale(): DeviceLocale {
-  return (locale ??= readLocale())
+  return locale
 }
 
-/** Android can change its locale without restarting the app. */
-export function forgetLocale(): void {
-  locale = undefined
+/** At start, and on each return: Android can change its locale without restarting the app. */
+export function adoptLocale(next: DeviceLocale): void {
+  locale = next
   formatters = {}
 }
 
 // Stored days and times are already local, so they are spelled as if in UTC.
 function spell(style: Style, day: Day, time: ClockTime = "12:00"): string {
-  const { languageTag, uses24hourClock } = deviceLocale()
-  const formatter = (formatters[style] ??= new Intl.DateTimeFormat(languageTag, {
+  const { dateTag, uses24hourClock } = deviceLocale()
+  const formatter = (formatters[style] ??= new Intl.DateTimeFormat(dateTag, {
     ...STYLES[style],
     ...(uses24hourClock !== undefined && { hourCycle: uses24hourClock ? "h23" : "h12" }),
     calendar: "gregory",
@@ -47,6 +50,17 @@ export function formatMonth(month: string): string {
   return spell("month", `${month}-01`)
 }
 
+const ENGLISH_MONTHS =
+  "January February March April May June July August September October November December"
+
+/** Each month's names that a search accepts: the locale's, and the English of the app's own text. */
+export function monthNames(): string[][] {
+  return ENGLISH_MONTHS.split(" ").map((english, index) => [
+    english,
+    spell("monthName", `2001-${String(index + 1).padStart(2, "0")}-01`),
+  ])
+}
+
 export function formatClockTime(time: ClockTime): string {
   return spell("time", "2000-01-01", time)
 }
@@ -54,6 +68,11 @@ export function formatClockTime(time: ClockTime): string {
 export function formatAmount(amount: Thousandths, unit: Unit | null): string {
   const number = amountText(amount, deviceLocale().decimalMark)
   return unit ? `${number} ${t(`unitOf.${unit}`, { count: amount / 1000 })}` : number
+}
+
+/** "+2 ml", "−2 ml" */
+export function formatChange(delta: Thousandths, unit: Unit): string {
+  return (delta < 0 ? "−" : "+") + formatAmount(Math.abs(delta), unit)
 }
 
 /** Joins what is present with a middle dot. */

@@ -1,12 +1,24 @@
-import { I18n } from "i18n-js"
 import { common } from "./en/common"
 import { diary } from "./en/diary"
 import { insights } from "./en/insights"
+import { maps } from "./en/maps"
+import { photos } from "./en/photos"
 import { planner } from "./en/planner"
 import { problem } from "./en/problems"
 import { safety } from "./en/safety"
+import { sharing } from "./en/sharing"
 
-const en = { ...common, ...diary, ...planner, ...insights, ...safety, problem }
+const en = {
+  ...common,
+  ...diary,
+  ...maps,
+  ...photos,
+  ...sharing,
+  ...planner,
+  ...insights,
+  ...safety,
+  problem,
+}
 
 type Plural = { one: string; other: string }
 type KeysOf<Tree> = {
@@ -17,13 +29,12 @@ type KeysOf<Tree> = {
 
 export type TextKey = KeysOf<typeof en>
 
-const i18n = new I18n()
-// The constructor would copy every string, at start-up.
-i18n.translations = { en }
-
-// One pass, so that a name which looks like a placeholder stays text.
-i18n.interpolate = (_i18n, text, values) => text.replace(/%\{(\w+)\}/g, (_, key) => values[key])
-
-export function t(key: TextKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values)
+/** English has two plural forms, chosen by `count`. */
+export function t(key: TextKey, values: Record<string, string | number> = {}): string {
+  const entry = key
+    .split(".")
+    .reduce<unknown>((tree, name) => (tree as Record<string, unknown>)[name], en) as string | Plural
+  const text = typeof entry === "string" ? entry : entry[values.count === 1 ? "one" : "other"]
+  // One pass, so that a name which looks like a placeholder stays text.
+  return text.replace(/%\{(\w+)\}/g, (_, name) => String(values[name]))
 }

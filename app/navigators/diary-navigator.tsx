@@ -1,8 +1,13 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-import { DefaultTheme, NavigationContainer, useIsFocused } from "@react-navigation/native"
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useIsFocused,
+  useNavigationContainerRef,
+} from "@react-navigation/native"
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import { observer } from "mobx-react-lite"
-import type { ComponentType, ReactElement, ReactNode } from "react"
+import { type ComponentType, type ReactElement, type ReactNode, useEffect } from "react"
 import { Platform, View } from "react-native"
 import { t } from "app/i18n/i18n"
 import { useAppStore } from "app/models/stores/app-store"
@@ -11,6 +16,7 @@ import { $fill, $invisible, colours } from "app/theme/tokens"
 import type { StackRoutes, TabRoutes } from "./routes"
 import { STACK_SCREENS, TAB_SCREENS } from "./screens"
 import { TabPill } from "./tab-pill"
+import { BREATH_MS, useChores } from "./use-chores"
 
 const Stack = createNativeStackNavigator<StackRoutes>()
 const Tab = createBottomTabNavigator<TabRoutes>()
@@ -24,7 +30,7 @@ const STACK_OPTIONS = { ...NO_HEADER, fullScreenGestureEnabled: false }
 const TITLE = { formatter: () => t("appName") }
 
 const listed = <Name extends string>(screens: Record<Name, unknown>) =>
-  Object.entries(screens) as [Name, ComponentType][]
+  Object.entries(screens) as [Name, () => ComponentType][]
 
 /** A browser keeps the tabs behind in its keyboard order, unless they are hidden. */
 function InFront({ children }: { children: ReactNode }): ReactElement {
@@ -32,15 +38,38 @@ function InFront({ children }: { children: ReactNode }): ReactElement {
   return <View style={[$fill, behind && $invisible]}>{children}</View>
 }
 
+/** Once the Calendar shows, mounts the likeliest next tab and runs the likeliest next screens' code. */
+function ReadyNext({
+  preload,
+  children,
+}: {
+  preload(tab: "Sessions"): void
+  children: ReactNode
+}): ReactNode {
+  useEffect(() => {
+    const steps = [
+      () => preload("Sessions"),
+      STACK_SCREENS.SessionDetail,
+      STACK_SCREENS.SessionEditor,
+    ]
+    const timers = steps.map((step, index) => setTimeout(step, (index + 2) * BREATH_MS))
+    return () => timers.forEach(clearTimeout)
+  }, [preload])
+  return children
+}
+
 function Tabs(): ReactElement {
   return (
     <Tab.Navigator
       screenOptions={NO_HEADER}
       screenLayout={({ children }) => <InFront>{children}</InFront>}
+      layout={({ navigation, children }) => (
+        <ReadyNext preload={navigation.preload}>{children}</ReadyNext>
+      )}
       tabBar={(props) => <TabPill {...props} />}
     >
-      {listed(TAB_SCREENS).map(([name, component]) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {listed(TAB_SCREENS).map(([name, load]) => (
+        <Tab.Screen key={name} name={name} getComponent={load} />
       ))}
     </Tab.Navigator>
   )
@@ -48,8 +77,10 @@ function Tabs(): ReactElement {
 
 export const DiaryNavigator = observer(function DiaryNavigator() {
   const { noticeSeen } = useAppStore()
+  const navigation = useNavigationContainerRef<StackRoutes>()
+  useChores(navigation)
   return (
-    <NavigationContainer theme={THEME} documentTitle={TITLE}>
+    <NavigationContainer ref={navigation} theme={THEME} documentTitle={TITLE}>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         {noticeSeen ? (
           <Stack.Screen name="Tabs" component={Tabs} />
@@ -57,8 +88,8 @@ export const DiaryNavigator = observer(function DiaryNavigator() {
           <Stack.Screen name="Welcome" component={WelcomePage} />
         )}
         <Stack.Group navigationKey={String(noticeSeen)}>
-          {listed(STACK_SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {listed(STACK_SCREENS).map(([name, load]) => (
+            <Stack.Screen key={name} name={name} getComponent={load} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

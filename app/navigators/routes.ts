@@ -8,10 +8,10 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from "@react-navigation/native-stack"
+import type { FollowUpStart } from "app/models/editors/follow-up-editor"
 import type { SessionStart } from "app/models/editors/session-editor"
 import type { SketchStart } from "app/models/editors/sketch-editor"
-import type { DraftPhoto } from "app/rules/drafts"
-import type { Day } from "app/rules/records"
+import type { Day, Outline, PhotoFilter, SessionFilter } from "app/rules/records"
 
 export type TabRoutes = {
   Calendar: { day: Day } | undefined
@@ -26,8 +26,17 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   SessionEditor: SessionStart
   SessionDetail: { id: string }
-  PhotoViewer: { photos: DraftPhoto[]; index: number; sessionDate: Day }
-  Share: { id: string }
+  FollowUpEditor: FollowUpStart
+  /** A session's or a sketch's. */
+  MapViewer: { id: string; outline: Outline; pointId?: string }
+  PlaceHistory: { place: string }
+  /** It swipes through what the filter selects. */
+  PhotoViewer: { id: string; filter: PhotoFilter }
+  MatchPhoto: { id: string }
+  /** With one photo it opens on that, and with two on their pair. */
+  Share: { id: string; photoIds?: string[] }
+  ShareRecord: { filter: SessionFilter }
+  ChoosePair: undefined
   SketchEditor: SketchStart
   ConvertedSketch: { id: string }
   Regimen: undefined

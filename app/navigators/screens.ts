@@ -1,36 +1,60 @@
-import type { ComponentProps, ComponentType } from "react"
-import { onDemand } from "app/components/on-demand"
+import type { ComponentType } from "react"
 import { CalendarTab } from "app/screens/calendar/calendar-tab"
-import type * as Later from "./later"
+import { FollowUpEditorPage } from "app/screens/editor/follow-up-form"
+import { SessionEditorPage } from "app/screens/editor/session-form"
+import { SketchEditorPage } from "app/screens/editor/sketch-form"
+import { ChoosePairPage } from "app/screens/insights/compare-view"
+import { InsightsTab } from "app/screens/insights/insights-tab"
+import { MapViewer } from "app/screens/map/map-viewer"
+import { PlaceHistory } from "app/screens/map/place-history"
+import { MatchPhotoPage } from "app/screens/photos/match-photo-page"
+import { PhotoViewer } from "app/screens/photos/photo-viewer"
+import { RegimenPage } from "app/screens/regimen/regimen-page"
+import { TreatmentEditor } from "app/screens/regimen/treatment-editor"
+import { SessionDetail } from "app/screens/sessions/session-detail"
+import { SessionsTab } from "app/screens/sessions/sessions-tab"
+import { ExportPage } from "app/screens/settings/export-page"
+import { RestorePage } from "app/screens/settings/restore-page"
+import { SettingsPage } from "app/screens/settings/settings-page"
+import { ShareRecordPage } from "app/screens/share/record-share"
+import { SharePage } from "app/screens/share/share-page"
+import { AdjustStock } from "app/screens/shelf/adjust-stock"
+import { ProductEditor } from "app/screens/shelf/product-editor"
+import { ShelfTab } from "app/screens/shelf/shelf-tab"
+import { ConvertedSketch } from "app/screens/sketches/converted-sketch"
+import { SketchesTab } from "app/screens/sketches/sketches-tab"
+import type { StackRoutes, TabRoutes } from "./routes"
 
-function later<Name extends keyof typeof Later>(name: Name) {
-  type Props = ComponentProps<(typeof Later)[Name]> & object
-  return onDemand(async () => (await import("./later"))[name] as ComponentType<Props>)
+// Metro runs a module when its name is first used, so a screen costs nothing until it opens.
+
+export const TAB_SCREENS: ScreenList<TabRoutes> = {
+  Calendar: () => CalendarTab,
+  Sessions: () => SessionsTab,
+  Sketches: () => SketchesTab,
+  Shelf: () => ShelfTab,
+  Insights: () => InsightsTab,
 }
 
-/** Start-up runs the Calendar alone. */
-export const TAB_SCREENS = {
-  Calendar: CalendarTab,
-  Sessions: later("Sessions"),
-  Sketches: later("Sketches"),
-  Shelf: later("Shelf"),
-  Insights: later("Insights"),
+export const STACK_SCREENS: ScreenList<Omit<StackRoutes, "Welcome" | "Tabs">> = {
+  SessionEditor: () => SessionEditorPage,
+  FollowUpEditor: () => FollowUpEditorPage,
+  SessionDetail: () => SessionDetail,
+  MapViewer: () => MapViewer,
+  PlaceHistory: () => PlaceHistory,
+  PhotoViewer: () => PhotoViewer,
+  MatchPhoto: () => MatchPhotoPage,
+  Share: () => SharePage,
+  ShareRecord: () => ShareRecordPage,
+  ChoosePair: () => ChoosePairPage,
+  SketchEditor: () => SketchEditorPage,
+  ConvertedSketch: () => ConvertedSketch,
+  Regimen: () => RegimenPage,
+  TreatmentEditor: () => TreatmentEditor,
+  ProductEditor: () => ProductEditor,
+  AdjustStock: () => AdjustStock,
+  Settings: () => SettingsPage,
+  Export: () => ExportPage,
+  Restore: () => RestorePage,
 }
 
-export const STACK_SCREENS = {
-  SessionEditor: later("SessionEditor"),
-  SessionDetail: later("SessionDetail"),
-  PhotoViewer: later("PhotoViewer"),
-  Share: later("Share"),
-  SketchEditor: later("SketchEditor"),
-  ConvertedSketch: later("ConvertedSketch"),
-  Regimen: later("Regimen"),
-  TreatmentEditor: later("TreatmentEditor"),
-  ProductEditor: later("ProductEditor"),
-  AdjustStock: later("AdjustStock"),
-  Settings: later("Settings"),
-  Export: later("Export"),
-  Restore: later("Restore"),
-}
-
-export const Sheet = later("Sheet")
+type ScreenList<Routes> = Record<keyof Routes, () => ComponentType<never>>

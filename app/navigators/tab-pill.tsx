@@ -1,13 +1,12 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs"
-import { type ReactElement, useCallback } from "react"
+import type { ReactElement } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { Glyph, type GlyphName } from "app/components/basics/glyph"
-import { useKeyboardOpen } from "app/platform/keyboard"
 import { Tappable } from "app/components/basics/tappable"
 import { t } from "app/i18n/i18n"
+import { useKeyboardOpen } from "app/platform/keyboard"
 import { $centred, $column, $shadow, colours, fonts, radius, space } from "app/theme/tokens"
-import { useAfterStart } from "./after-start"
 import type { TabRoutes } from "./routes"
 
 const ICONS: Record<keyof TabRoutes, GlyphName> = {
@@ -19,7 +18,6 @@ const ICONS: Record<keyof TabRoutes, GlyphName> = {
 }
 
 export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
-  useAfterStart(useCallback(() => navigation.preload("Sessions"), [navigation]))
   if (useKeyboardOpen()) return null
   return (
     <View style={[$dock, { bottom: insets.bottom + space.sm }]}>
@@ -35,7 +33,11 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps): React
               role="tab"
               aria-label={t(`tab.${name}`)}
               aria-selected={active}
-              onPress={() => navigation.navigate(name, route.params)}
+              onPress={() => {
+                // The active tab hears this, and scrolls to its top.
+                navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true })
+                if (!active) navigation.navigate(name, route.params)
+              }}
               style={$tab}
             >
               <Glyph name={ICONS[name]} colour={colour} />

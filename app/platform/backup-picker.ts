@@ -1,7 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker"
 import { File, FileMode } from "expo-file-system"
 import { Platform } from "react-native"
-import { duringOwnPrompt } from "./own-prompts"
+import { showSystemPrompt } from "./system-prompts"
 import { scratchPath } from "./scratch"
 
 export interface ChosenFile {
@@ -19,7 +19,7 @@ export interface OpenFile {
 
 /** Null on a cancel. */
 export async function chooseBackupFile(): Promise<ChosenFile | null> {
-  const { assets } = await duringOwnPrompt(() => getDocumentAsync({ copyToCacheDirectory: false }))
+  const { assets } = await showSystemPrompt(() => getDocumentAsync({ copyToCacheDirectory: false }))
   if (!assets) return null
   const source = new File(assets[0].uri)
   const size = assets[0].size ?? 0

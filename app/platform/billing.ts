@@ -22,12 +22,9 @@ export interface Shop {
   charges: boolean
 }
 
-/** Null in a release that was built without a store product. */
-export async function openShop(): Promise<Shop | null> {
+/** Null in a build without a store product. */
+export function openAppStoreShop(): Shop | null {
   const productId = process.env.EXPO_PUBLIC_INSIGHTS_PRODUCT_ID
   const billing = requireOptionalNativeModule<Billing>("StoreBilling")
-  if (billing && productId) return { billing, productId, charges: true }
-  // Metro drops this branch, and the file with it, from a release.
-  if (__DEV__) return (await import("./stand-in-shop")).createStandInShop()
-  return null
+  return billing && productId ? { billing, productId, charges: true } : null
 }

@@ -3,14 +3,14 @@ import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from "exp
 import { Platform } from "react-native"
 import { newId } from "./ids"
 import { iosPrivacy } from "./ios-privacy"
-import { duringOwnPrompt } from "./own-prompts"
+import { showUnlockPrompt } from "./system-prompts"
 
 export type OwnerCheck = "confirmed" | "refused" | "noPasscode" | "needsPhone"
 
 /** Asks for the phone's biometrics, with its passcode as the fallback. */
 export async function confirmOwner(promptMessage: string): Promise<OwnerCheck> {
   if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return "noPasscode"
-  const result = await duringOwnPrompt(() => authenticateAsync({ promptMessage }))
+  const result = await showUnlockPrompt(() => authenticateAsync({ promptMessage }))
   if (result.success) return "confirmed"
   return result.error === "passcode_not_set" ? "noPasscode" : "refused"
 }

@@ -21,5 +21,6 @@ export function readRawDatabase(): Promise<Uint8Array<ArrayBuffer>> {
 
 /** In bytes. Null where the system will not say. */
 export async function freeSpace(): Promise<number | null> {
-  return Paths.availableDiskSpace
+  // The library's figure for iOS leaves out what the system would purge to make room.
+  return (await iosPrivacy()?.availableCapacity(Paths.document.uri)) ?? Paths.availableDiskSpace
 }

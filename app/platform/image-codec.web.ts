@@ -1,4 +1,4 @@
-import { JPEG_QUALITY } from "app/rules/photos"
+import { centreCrop, JPEG_QUALITY } from "app/rules/photos"
 import type * as Phone from "./image-codec"
 
 // expo-image-manipulator resizes in JavaScript here, which would freeze the form.
@@ -7,13 +7,23 @@ export const decodeImage: typeof Phone.decodeImage = async (uri) => {
   return {
     width: bitmap.width,
     height: bitmap.height,
-    async toJpeg({ width, height }) {
+    async toJpeg({ width, height }, crop = centreCrop(bitmap)) {
       const canvas = new OffscreenCanvas(width, height)
       const context = canvas.getContext("2d")!
       context.fillStyle = "white"
       context.fillRect(0, 0, width, height)
       context.imageSmoothingQuality = "high"
-      context.drawImage(bitmap, 0, 0, width, height)
+      context.drawImage(
+        bitmap,
+        crop.originX,
+        crop.originY,
+        crop.width,
+        crop.height,
+        0,
+        0,
+        width,
+        height,
+      )
       const jpeg = await canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY })
       return new Uint8Array(await jpeg.arrayBuffer())
     },

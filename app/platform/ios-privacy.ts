@@ -3,9 +3,10 @@ import { requireOptionalNativeModule } from "expo"
 interface DiaryPrivacy {
   excludeFromBackup(folderUri: string): Promise<void>
   closeShareSheet(): Promise<void>
+  availableCapacity(folderUri: string): Promise<number | null>
 }
 
-/** modules/diary-privacy. Android needs neither call, and has no such module. */
+/** modules/diary-privacy. Android needs none of these, and has no such module. */
 export function iosPrivacy(): DiaryPrivacy | null {
   return requireOptionalNativeModule<DiaryPrivacy>("DiaryPrivacy")
 }

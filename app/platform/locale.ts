@@ -1,20 +1,17 @@
 import { getCalendars, getLocales } from "expo-localization"
-import type { DecimalMark } from "app/rules/amounts"
+import { Platform } from "react-native"
+import type { DeviceLocale } from "app/rules/locale"
 
-export interface DeviceLocale {
-  languageTag: string
-  decimalMark: DecimalMark
-  /** Sunday is 0. */
-  weekStart: number
-  /** Undefined leaves the choice to the language. */
-  uses24hourClock?: boolean
-}
+// Hermes on iOS cannot be told to use the Gregorian calendar, and these locales have their own.
+// Their months would not be the diary's, so their dates are spelled in English, as the app is.
+const OWN_CALENDAR = /^(th|fa|ps|ckb|lrc|mzn)\b|-(TH|IR|AF|SA)\b/
 
 export function readLocale(): DeviceLocale {
   const [{ languageTag, decimalSeparator }] = getLocales()
   const [{ firstWeekday, uses24hourClock }] = getCalendars()
   return {
     languageTag,
+    dateTag: Platform.OS === "ios" && OWN_CALENDAR.test(languageTag) ? "en-GB" : languageTag,
     decimalMark: decimalSeparator === "," ? "," : ".",
     // expo-localization counts from Sunday as 1.
     weekStart: (firstWeekday ?? 2) - 1,

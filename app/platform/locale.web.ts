@@ -10,6 +10,7 @@ export const readLocale: typeof Phone.readLocale = () => {
   const locale: WithWeek = new Intl.Locale(languageTag)
   return {
     languageTag,
+    dateTag: languageTag,
     // Loading number formats is slow, and the Calendar needs none.
     get decimalMark() {
       return (mark ??= (1.5).toLocaleString(languageTag).includes(",") ? "," : ".")

@@ -1,28 +1,32 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import type { ReactElement } from "react"
 import { Platform, Pressable, Text, View, type ViewStyle } from "react-native"
-import { deviceLocale, formatClockTime, formatDay } from "app/i18n/format"
-import { clockTimeOf, dayOf, localMoment } from "app/rules/days"
+import { clockTimeOf, dayOf, instantOf } from "app/rules/days"
 import { $inputBox, $inputText, $pressed, colours } from "app/theme/tokens"
+import { showSystemPrompt } from "./system-prompts"
 
 export interface MomentInputProps {
   mode: "date" | "time"
   label: string
   /** A Day or a ClockTime. */
   value: string
+  /** The value as the locale spells it. */
+  spell(value: string): string
+  is24Hour?: boolean
   onChange(value: string): void
 }
 
 // A day on which no country changed its clocks, so that every time of day exists.
 const PLAIN_DAY = "2021-01-13"
 
-export function MomentInput({ mode, label, value, onChange }: MomentInputProps): ReactElement {
+export function MomentInput(props: MomentInputProps): ReactElement {
+  const { mode, label, value, spell, is24Hour, onChange } = props
   const isDate = mode === "date"
   const picker = {
     mode,
-    value: isDate ? localMoment(value) : localMoment(PLAIN_DAY, value),
+    value: new Date(isDate ? instantOf(value) : instantOf(PLAIN_DAY, value)),
     onValueChange: (_event: unknown, moment: Date) =>
-      onChange(isDate ? dayOf(moment) : clockTimeOf(moment)),
+      onChange((isDate ? dayOf : clockTimeOf)(moment.getTime())),
   }
 
   if (Platform.OS === "ios") {
@@ -39,7 +43,7 @@ export function MomentInput({ mode, label, value, onChange }: MomentInputProps):
     )
   }
 
-  const shown = isDate ? formatDay(value) : formatClockTime(value)
+  const shown = spell(value)
   return (
     <Pressable
       role="button"
@@ -47,7 +51,7 @@ export function MomentInput({ mode, label, value, onChange }: MomentInputProps):
       aria-valuetext={shown}
       style={({ pressed }) => [$inputBox, pressed && $pressed]}
       onPress={() =>
-        DateTimePickerAndroid.open({ ...picker, is24Hour: deviceLocale().uses24hourClock })
+        showSystemPrompt(async () => DateTimePickerAndroid.open({ ...picker, is24Hour }))
       }
     >
       <Text style={$inputText}>{shown}</Text>

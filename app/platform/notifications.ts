@@ -1,8 +1,9 @@
 import * as Notifications from "expo-notifications"
 import { Platform } from "react-native"
 import { t } from "app/i18n/i18n"
-import type { Day, Instant } from "app/rules/records"
-import { duringOwnPrompt } from "./own-prompts"
+import type { WantedReminder } from "app/rules/due-dates"
+import type { Day } from "app/rules/records"
+import { showSystemPrompt } from "./system-prompts"
 
 export type NotificationPermission = "granted" | "denied" | "undetermined" | "needsPhone"
 
@@ -25,7 +26,7 @@ export async function readNotificationPermission(): Promise<NotificationPermissi
 
 export async function askNotificationPermission(): Promise<NotificationPermission> {
   await createChannel()
-  return (await duringOwnPrompt(() => Notifications.requestPermissionsAsync())).status
+  return (await showSystemPrompt(() => Notifications.requestPermissionsAsync())).status
 }
 
 export async function listNotificationIds(): Promise<string[]> {
@@ -34,10 +35,14 @@ export async function listNotificationIds(): Promise<string[]> {
 }
 
 /** A lock screen is public, so the text names nothing. */
-export async function scheduleNotification(fireAt: Instant, day: Day): Promise<string> {
+export async function scheduleNotification({
+  fireAt,
+  day,
+  treatmentId,
+}: WantedReminder): Promise<string> {
   await createChannel()
   return Notifications.scheduleNotificationAsync({
-    content: { title: t("reminder.title"), body: t("reminder.body"), data: { day } },
+    content: { title: t("reminder.title"), body: t("reminder.body"), data: { day, treatmentId } },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: fireAt,
@@ -50,8 +55,14 @@ export function cancelNotification(id: string): Promise<void> {
   return Notifications.cancelScheduledNotificationAsync(id)
 }
 
-export function dismissShownNotifications(): Promise<void> {
-  return Notifications.dismissAllNotificationsAsync()
+/** Takes out of the tray each reminder that is no longer due. */
+export async function dismissShownNotifications(
+  isStillDue: (reminder: Partial<WantedReminder>) => boolean,
+): Promise<void> {
+  for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
+    if (isStillDue(request.content.data ?? {})) continue
+    await Notifications.dismissNotificationAsync(request.identifier)
+  }
 }
 
 /** Also reports the tap that started the app. */

@@ -1,42 +1,50 @@
 import { Directory, File, Paths } from "expo-file-system"
 import * as Picker from "expo-image-picker"
-import { duringOwnPrompt } from "./own-prompts"
+import type { PickedImage } from "app/rules/photos"
+import { showSystemPrompt } from "./system-prompts"
 
 export type PhotoSource = "library" | "camera"
-
-export interface PickedImage {
-  uri: string
-  name: string
-  bytes: number
-  readExif(): Promise<Record<string, unknown> | null | undefined>
-  /** Removes the picker's copy, which still holds the original's metadata. */
-  discard(): void
-}
 
 const OPTIONS: Picker.ImagePickerOptions = { mediaTypes: ["images"], exif: true, quality: 1 }
 
 function pickedImage(
   asset: Pick<Picker.ImagePickerAsset, "uri" | "fileName" | "fileSize" | "exif">,
 ): PickedImage {
-  const file = new File(asset.uri)
+  // The rest, its GPS among it, must not reach the database.
+  const { DateTimeOriginal, OffsetTimeOriginal } = asset.exif ?? {}
   return {
     uri: asset.uri,
-    name: asset.fileName ?? file.name,
-    bytes: asset.fileSize ?? file.size,
-    readExif: async () => asset.exif,
-    discard() {
-      if (file.exists) file.delete()
-    },
+    name: asset.fileName ?? null,
+    bytes: asset.fileSize ?? new File(asset.uri).size,
+    exif: { DateTimeOriginal, OffsetTimeOriginal },
   }
+}
+
+export async function readExif(image: PickedImage): Promise<PickedImage["exif"]> {
+  return image.exif
+}
+
+/** Whether an image that was picked before the app ended can still be read. */
+export function imageSurvives({ uri }: PickedImage): boolean {
+  return new File(uri).exists
+}
+
+/** Removes the picker's copy, which still holds the original's metadata. */
+export function discardImage(image: PickedImage): void {
+  if (imageSurvives(image)) new File(image.uri).delete()
+}
+
+export async function askForCamera(): Promise<boolean> {
+  return (await showSystemPrompt(Picker.requestCameraPermissionsAsync)).granted
 }
 
 async function launch(source: PhotoSource, room: number) {
   if (source === "library") {
     const several = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit: room }
-    return Picker.launchImageLibraryAsync({ ...OPTIONS, ...several })
+    return showSystemPrompt(() => Picker.launchImageLibraryAsync({ ...OPTIONS, ...several }))
   }
-  const { granted } = await Picker.requestCameraPermissionsAsync()
-  return granted ? Picker.launchCameraAsync(OPTIONS) : "denied"
+  if (!(await askForCamera())) return "denied"
+  return showSystemPrompt(() => Picker.launchCameraAsync(OPTIONS))
 }
 
 /** `room` must be at least 1: to the system's picker, 0 means no limit. */
@@ -45,7 +53,7 @@ export async function pickImages(
   room: number,
 ): Promise<PickedImage[] | "denied"> {
   try {
-    const result = await duringOwnPrompt(() => launch(source, room))
+    const result = await launch(source, room)
     return result === "denied" ? result : (result.assets ?? []).map(pickedImage)
   } catch (error) {
     if (/PERMISSION/.test((error as { code?: string }).code ?? "")) return "denied"

@@ -1,15 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
+import type { PhotoDestination } from "app/rules/drafts"
 import type { Entitlement } from "app/rules/purchases"
-import type { Instant, PhotoTag } from "app/rules/records"
-
-/** Where a picker's photos belong, should Android close the app behind it. */
-export type PhotoDestination = { tag: PhotoTag } & ({ draftKey: string } | { sessionId: string })
+import type { Instant } from "app/rules/records"
 
 /** Everything kept outside the database. None of it is exported. */
 interface Preferences {
   noticeSeen: boolean
   lockEnabled: boolean
+  /** Written by format 1 alone. Its upgrade moves this into the database. */
   lastExportAt: Instant
+  /** Where an open picker's photos belong, should Android close the app behind it. */
   photoDestination: PhotoDestination
   entitlement: Entitlement
 }

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system"
+import type { Instant } from "app/rules/records"
 
 /** A file on its way out of the app. */
 export interface ScratchFile {
@@ -9,7 +10,7 @@ export interface ScratchFile {
 export type WriteBytes = (bytes: Uint8Array<ArrayBuffer>) => Promise<void>
 
 const OURS = "Scratch"
-const LIBRARIES = ["ImagePicker", "ImageManipulator", "DocumentPicker"]
+const LIBRARIES = ["ImagePicker", "ImageManipulator", "DocumentPicker", "Camera", "Print"]
 
 /** An empty place in the cache, in place of any earlier file of that name. */
 export function scratchPath(name: string): File {
@@ -37,6 +38,14 @@ export async function writeScratchFile(
     handle.close()
   }
   return { name, uri: file.uri }
+}
+
+/** Removes the exports and shared files that were written before an instant. */
+export async function sweepScratchBefore(instant: Instant): Promise<void> {
+  const folder = new Directory(Paths.cache, OURS)
+  for (const file of folder.exists ? folder.list() : []) {
+    if (file instanceof File && (file.lastModified ?? 0) < instant) file.delete()
+  }
 }
 
 /** Removes exports, share images and the pickers' copies. */

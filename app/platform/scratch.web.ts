@@ -22,3 +22,11 @@ export const sweepScratch: typeof Phone.sweepScratch = async () => {
   const root = await navigator.storage.getDirectory()
   await ifPresent(root.removeEntry(FOLDER, { recursive: true }))
 }
+
+export const sweepScratchBefore: typeof Phone.sweepScratchBefore = async (instant) => {
+  const folder = await privateFolder(FOLDER)
+  for (const handle of await Array.fromAsync(folder.values())) {
+    const { lastModified } = await (handle as FileSystemFileHandle).getFile()
+    if (lastModified < instant) await folder.removeEntry(handle.name)
+  }
+}

@@ -15,3 +15,12 @@ export function byId<T extends { id: string }>(items: T[]): Map<string, T> {
 export function* inBatches<T>(items: T[], size: number): Generator<T[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size)
 }
+
+/** Orders days, and other text that sorts by its characters. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b)
+}
+
+export function unique<T>(items: T[]): T[] {
+  return [...new Set(items)]
+}

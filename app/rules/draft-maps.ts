@@ -1,9 +1,9 @@
 import { amountText, type DecimalMark, parseOptionalAmount } from "./amounts"
 import type { DraftMap, DraftPoint } from "./drafts"
 import { LIMITS } from "./limits"
-import { allPoints, type MapTotal, mapTotals, type MeasuredPoint } from "./map-totals"
+import { allPoints, type MapTotal, mapTotals } from "./map-totals"
 import { type Problem, refuseIf } from "./problem"
-import type { Outline, TreatmentMap } from "./records"
+import type { MapPoint, Outline, TreatmentMap } from "./records"
 import { checkLength } from "./text"
 
 /** What turning records into drafts and back needs from the device. */
@@ -38,26 +38,28 @@ export function copyMaps(
   }))
 }
 
-/** An amount that cannot be read counts as none. */
-export function measurePoints(points: DraftPoint[], mark: DecimalMark): MeasuredPoint[] {
+/** As they would be stored. An amount that cannot be read counts as none. */
+export function describePoints(points: DraftPoint[], mark: DecimalMark): MapPoint[] {
   // A run of points repeats one amount, so each text is read once.
   const read = new Map<string, number | null>()
-  return points.map(({ productId, unit, amount }) => {
+  return points.map((point) => {
+    const { amount } = point
     if (!read.has(amount)) read.set(amount, parseOptionalAmount(amount, mark).value ?? null)
-    return { productId, unit, amount: read.get(amount) ?? null }
+    return { ...point, amount: read.get(amount) ?? null }
   })
 }
 
 export function draftTotals(maps: DraftMap[], mark: DecimalMark): MapTotal[] {
-  return mapTotals(measurePoints(allPoints(maps), mark))
+  return mapTotals(describePoints(allPoints(maps), mark))
 }
 
 export function pointProblems(
   point: DraftPoint,
   mark: DecimalMark,
-): { amount?: Problem; note?: Problem } {
+): Partial<Record<"amount" | "technique" | "note", Problem>> {
   return {
     amount: parseOptionalAmount(point.amount, mark).problem,
+    technique: checkLength(point.technique, LIMITS.technique),
     note: checkLength(point.note, LIMITS.pointNote),
   }
 }
@@ -83,13 +85,16 @@ export function toStoredMaps(maps: DraftMap[], tools: DraftTools): TreatmentMap[
     .filter((map) => map.points.length)
     .map(({ baseOutline, points }) => {
       refuseIf(checkPointCount(points.length))
-      const measured = measurePoints(points, tools.decimalMark)
-      const stored = points.map((point, index) => ({ ...point, ...measured[index] }))
-      return { id: tools.newId(), baseOutline, points: stored }
+      return { id: tools.newId(), baseOutline, points: describePoints(points, tools.decimalMark) }
     })
 }
 
 export function checkPointCount(count: number): Problem | undefined {
   const limit = LIMITS.pointsOnMap
   return count > limit ? { code: "tooManyPoints", values: { limit } } : undefined
+}
+
+/** Such points take nothing from the Shelf, which is seldom what was meant. */
+export function countWithoutAmount(maps: DraftMap[]): number {
+  return allPoints(maps).filter((point) => point.productId && !point.amount.trim()).length
 }

@@ -6,10 +6,11 @@ import type {
   Outline,
   Photo,
   ProductUnit,
+  Thousandths,
   Unit,
 } from "./records"
 
-// A draft holds what was typed, valid or not. Drafts are stored, so these shapes are format.
+// A draft holds what was typed, valid or not. Drafts are stored, so a change here needs an upgrade.
 
 export interface DraftPoint extends Omit<MapPoint, "amount"> {
   amount: string
@@ -41,7 +42,14 @@ export interface SessionFields {
   treatmentId: string | null
   date: Day
   time: ClockTime
+  touchUp: boolean
+  technique: string
   notes: string
+}
+
+/** The map's total when "Log again" copied a line that did not follow it. */
+export interface CopiedTotal extends ProductUnit {
+  amount: Thousandths
 }
 
 export interface SessionDraft {
@@ -53,6 +61,7 @@ export interface SessionDraft {
   maps: DraftMap[]
   lines: DraftLine[]
   removedLines: ProductUnit[]
+  copiedTotals: CopiedTotal[]
   photos: DraftPhoto[]
   /** The stored photos that this draft has seen. Any other was added in the meantime. */
   seenPhotoIds: string[]
@@ -73,11 +82,41 @@ export interface SketchDraft {
   maps: DraftMap[]
 }
 
-export type Draft = SessionDraft | SketchDraft
+export interface FollowUpFields {
+  date: Day
+  text: string
+  pointId: string | null
+}
+
+export interface FollowUpDraft {
+  kind: "followUp"
+  id: string
+  isNew: boolean
+  sessionId: string
+  fields: FollowUpFields
+  /** They join the session when the follow-up is saved. */
+  photos: DraftPhoto[]
+}
+
+export type Draft = SessionDraft | SketchDraft | FollowUpDraft
+export type MapDraft = SessionDraft | SketchDraft
+export type PhotoDraft = SessionDraft | FollowUpDraft
+
+export type PhotoPlace = { draftKey: string } | { sessionId: string }
+
+/** Where a photo on its way in belongs. */
+export type PhotoDestination = PhotoPlace & Pick<Photo, "tag" | "view">
 
 /** One key for a new record of each kind, and one for each record being edited. */
-export function draftKey(
-  draft: Pick<Draft, "kind"> & Partial<Pick<Draft, "id" | "isNew">>,
-): string {
-  return `${draft.kind}:${draft.isNew || !draft.id ? "new" : draft.id}`
+export function draftKey(draft: {
+  kind: Draft["kind"]
+  id?: string
+  isNew?: boolean
+  sessionId?: string
+}): string {
+  const own = draft.isNew || !draft.id ? "new" : draft.id
+  return [draft.kind, draft.sessionId, own].filter(Boolean).join(":")
 }
+
+export const mapsOf = (draft: Draft): DraftMap[] => ("maps" in draft ? draft.maps : [])
+export const photosOf = (draft: Draft): DraftPhoto[] => ("photos" in draft ? draft.photos : [])

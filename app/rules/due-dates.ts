@@ -1,7 +1,9 @@
-import { localMoment, shiftDay } from "./days"
+import { compareText } from "./collections"
+import { instantOf, shiftDay } from "./days"
 import type { Day, Instant, Treatment } from "./records"
 
 export interface TreatmentStatus extends Treatment {
+  /** Of its latest full session, since a touch-up moves no due date. Null if it has no session. */
   lastSessionDate: Day | null
 }
 
@@ -22,11 +24,14 @@ export function nextDueDate(treatment: TreatmentStatus): Day | null {
   return shiftDay(treatment.lastSessionDate ?? treatment.anchorDate, treatment.frequencyDays)
 }
 
+/** The earliest first. */
 export function dueItems(treatments: TreatmentStatus[]): DueItem[] {
-  return treatments.flatMap((treatment) => {
-    const day = nextDueDate(treatment)
-    return day ? { treatment, day } : []
-  })
+  return treatments
+    .flatMap((treatment) => {
+      const day = nextDueDate(treatment)
+      return day ? { treatment, day } : []
+    })
+    .sort((a, b) => compareText(a.day, b.day))
 }
 
 export function isOverdue(dueDate: Day, today: Day): boolean {
@@ -36,7 +41,7 @@ export function isOverdue(dueDate: Day, today: Day): boolean {
 /** One for each treatment, on this device's clock. A time that has passed wants none. */
 export function wantedReminders(treatments: TreatmentStatus[], now: Instant): WantedReminder[] {
   return dueItems(treatments).flatMap(({ treatment, day }) => {
-    const fireAt = localMoment(day, treatment.reminderTime).getTime()
+    const fireAt = instantOf(day, treatment.reminderTime)
     return treatment.reminderOn && fireAt > now ? { treatmentId: treatment.id, day, fireAt } : []
   })
 }

@@ -4,6 +4,8 @@ import type { Problem } from "./problem"
 import type { DiaryRecords } from "./records"
 import { nameKey } from "./text"
 
+type Reference = [kind: string, targets: { id: string }[], wanted: (string | null)[]]
+
 function findRepeat(values: string[]): string | undefined {
   const seen = new Set<string>()
   return values.find((value) => seen.size === seen.add(value).size)
@@ -16,31 +18,48 @@ export function checkIntegrity(records: DiaryRecords): Problem | undefined {
   const points = allPoints(maps)
   const usages = sessions.flatMap((session) => session.usages)
   const photos = sessions.flatMap((session) => session.photos)
+  const followUps = sessions.flatMap((session) => session.followUps)
   const idsOf = (list: { id: string }[]) => list.map(({ id }) => id)
 
   const unsafe = photos.find(({ fileName }) => /[/\\:]|^\.*$/.test(fileName))
   if (unsafe) return { code: "backupUnsafeName", values: { name: unsafe.fileName } }
 
-  const mustBeUnique = [
-    ...[treatments, products, sessions, sketches, stockMoves, maps, points, usages, photos].map(
-      idsOf,
-    ),
-    products.filter((product) => !product.archived).map((product) => nameKey(product.name)),
-  ]
-  const repeat = mustBeUnique.map(findRepeat).find(Boolean)
-  if (repeat) return { code: "backupDuplicate", values: { name: repeat } }
+  const kinds = {
+    treatments,
+    products,
+    sessions,
+    sketches,
+    stockMoves,
+    maps,
+    points,
+    usages,
+    photos,
+    followUps,
+  }
+  for (const [kind, list] of Object.entries(kinds)) {
+    if (findRepeat(idsOf(list))) return { code: "backupDuplicate", values: { name: kind } }
+  }
+  const names = products.filter(({ archived }) => !archived).map(({ name }) => nameKey(name))
+  if (findRepeat(names)) return { code: "backupDuplicate", values: { name: "products" } }
 
-  const references: [string, { id: string }[], (string | null)[]][] = [
+  const references: Reference[] = [
     ["treatment", treatments, [...sessions, ...sketches].map((record) => record.treatmentId)],
     ["product", products, [...points, ...usages, ...stockMoves].map((line) => line.productId)],
     ["sketch", sketches, sessions.map((session) => session.sourceSketchId)],
     ["session", sessions, sketches.map((sketch) => sketch.convertedSessionId)],
     ["session", sessions, stockMoves.map((move) => move.sessionId)],
+    ...sessions
+      .filter((session) => session.followUps.length)
+      .map((session): Reference => [
+        "point",
+        allPoints(session.maps),
+        session.followUps.map(({ pointId }) => pointId),
+      ]),
   ]
   for (const [kind, targets, wanted] of references) {
     const known = new Set(idsOf(targets))
-    const id = wanted.find((target) => target !== null && !known.has(target))
-    if (id) return { code: "backupDangling", values: { kind, id } }
+    const dangles = wanted.some((target) => target !== null && !known.has(target))
+    if (dangles) return { code: "backupDangling", values: { kind } }
   }
 
   const movesOf = groupBy(stockMoves, (move) => move.productId)

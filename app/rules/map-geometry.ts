@@ -1,3 +1,6 @@
+// Gestures run these off the JavaScript thread. A worklet can call only what stands above it.
+"worklet"
+
 import type { Size } from "./photos"
 
 export const OUTLINE_BOX: Size = { width: 600, height: 800 }
@@ -15,7 +18,9 @@ export interface Placement extends Size {
   zoom: number
 }
 
-const clamp = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value))
+function clamp(value: number, low: number, high: number): number {
+  return Math.min(high, Math.max(low, value))
+}
 
 /** A picture, and the frame on screen that shows it. */
 export interface Stage {
@@ -26,10 +31,6 @@ export interface Stage {
 export function fittedSize({ picture, frame }: Stage): Size {
   const scale = Math.min(frame.width / picture.width, frame.height / picture.height)
   return { width: picture.width * scale, height: picture.height * scale }
-}
-
-export function outlineHeight(width: number): number {
-  return (width * OUTLINE_BOX.height) / OUTLINE_BOX.width
 }
 
 /** Puts a fraction of the picture at a place on screen, as nearly as the picture's edges allow. */

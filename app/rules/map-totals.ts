@@ -1,4 +1,4 @@
-import type { MapPoint, ProductUnit, Thousandths } from "./records"
+import type { MapPoint, Outline, ProductUnit, Thousandths, TreatmentMap } from "./records"
 
 export interface MapTotal extends ProductUnit {
   amount: Thousandths
@@ -44,4 +44,16 @@ export function numberRanges(numbers: number[]): string {
     else ranges.push([number, number])
   }
   return ranges.map(([from, to]) => (from === to ? from : `${from}–${to}`)).join(", ")
+}
+
+/** A point with its outline, and its number there. */
+export function findPoint(
+  maps: TreatmentMap[],
+  id: string | null,
+): { outline: Outline; point: MapPoint; number: number } | undefined {
+  for (const { baseOutline: outline, points } of maps) {
+    const index = points.findIndex((point) => point.id === id)
+    if (index >= 0) return { outline, point: points[index], number: index + 1 }
+  }
+  return undefined
 }

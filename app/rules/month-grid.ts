@@ -1,15 +1,15 @@
 import { addMonths } from "date-fns/addMonths"
 import { getDaysInMonth } from "date-fns/getDaysInMonth"
-import { dayOf, localMoment, monthOf } from "./days"
+import { fromCalendarDate, monthOf, toCalendarDate } from "./days"
 import type { Day } from "./records"
 
 export function shiftMonth(month: string, months: number): string {
-  return monthOf(dayOf(addMonths(localMoment(`${month}-01`), months)))
+  return monthOf(fromCalendarDate(addMonths(toCalendarDate(`${month}-01`), months)))
 }
 
 /** The month's weeks, each of seven cells. Cells outside the month are null. */
 export function monthWeeks(month: string, weekStart: number): (Day | null)[][] {
-  const first = localMoment(`${month}-01`)
+  const first = toCalendarDate(`${month}-01`)
   const lead = (first.getDay() - weekStart + 7) % 7
   const length = getDaysInMonth(first)
   return Array.from({ length: Math.ceil((lead + length) / 7) }, (_, week) =>

@@ -1,12 +1,22 @@
 import regions from "assets/outlines/regions.json"
 import { OUTLINE_BOX, type Position, storable } from "./map-geometry"
-import type { Outline } from "./records"
+import type { MapPoint, Outline, TreatmentMap } from "./records"
 
 export interface Place {
   label: string
   /** The person's own: "left", "right" or "centre". */
   side: string
 }
+
+/** The same on every outline that shows the place: "left cheek". */
+export function placeKey({ side, label }: Place): string {
+  return (side === "centre" ? label : `${side} ${label}`).toLowerCase()
+}
+
+/** Every place of every outline, by its key. */
+export const PLACES = new Map<string, Place>(
+  Object.values(regions).flatMap((list) => list.map((place) => [placeKey(place), place] as const)),
+)
 
 // No part of a figure is this far from an anchor, in the box's units.
 const FARTHEST_NAMED: Record<Outline, number> = {
@@ -29,6 +39,17 @@ export function placeOf(outline: Outline, point: Position): Place | null {
     }
   }
   return nearest
+}
+
+export function placeKeyOf(outline: Outline, point: Position): string | null {
+  const place = placeOf(outline, point)
+  return place && placeKey(place)
+}
+
+export function pointsAtPlace(maps: TreatmentMap[], key: string): MapPoint[] {
+  return maps.flatMap(({ baseOutline, points }) =>
+    points.filter((point) => placeKeyOf(baseOutline, point) === key),
+  )
 }
 
 /** Every place on an outline, with a position that carries its name. */

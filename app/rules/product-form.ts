@@ -3,7 +3,7 @@ import { checkDay } from "./days"
 import { LIMITS } from "./limits"
 import { type Checked, type Problem, refuseIf } from "./problem"
 import type { Day, Product, Thousandths, Unit } from "./records"
-import { checkLength, checkName, nameKey, tidy } from "./text"
+import { checkLength, checkName, findNamesake, tidy } from "./text"
 
 export interface ProductFields {
   name: string
@@ -44,10 +44,7 @@ export function checkNameFree(
   ownId: string | undefined,
   products: Product[],
 ): Problem | undefined {
-  const key = nameKey(name)
-  const rival = products.find(
-    (product) => !product.archived && product.id !== ownId && nameKey(product.name) === key,
-  )
+  const rival = findNamesake(name, ownId, products)
   return rival && { code: "nameTaken", values: { name: rival.name } }
 }
 

@@ -10,6 +10,8 @@ export type Thousandths = number
 export const CATEGORIES = ["microneedling", "injectable", "skin", "other"] as const
 export const UNITS = ["ml", "units", "vials", "pcs", "g"] as const
 export const PHOTO_TAGS = ["before", "after", "other"] as const
+/** The views that the app offers. Any other word is the user's own. */
+export const VIEWS = ["Front", "Left", "Right", "Top", "Neck"]
 export const MOVE_REASONS = ["restock", "session", "correction"] as const
 export const SKETCH_STATUSES = ["proposed", "converted"] as const
 export const OUTLINES = [
@@ -62,6 +64,15 @@ export interface StockMove {
   reason: (typeof MOVE_REASONS)[number]
   sessionId: string | null
   at: Instant
+  /** Set on a count: a correction that the user made, or a product's opening quantity. */
+  countedOn: Day | null
+}
+
+/** What the user said when asked whether a count already included a session. */
+export interface CountAnswer {
+  /** The count's stock move. */
+  countId: string
+  alreadyCounted: boolean
 }
 
 export interface MapPoint {
@@ -72,6 +83,7 @@ export interface MapPoint {
   productId: string | null
   amount: Thousandths | null
   unit: Unit | null
+  technique: string
   note: string
 }
 
@@ -98,10 +110,19 @@ export interface Photo {
   /** Relative to the photo folder. */
   fileName: string
   tag: PhotoTag
+  view: string | null
   takenAt: Instant
   localDate: Day
   width: number
   height: number
+}
+
+export interface FollowUp {
+  id: string
+  localDate: Day
+  text: string
+  pointId: string | null
+  createdAt: Instant
 }
 
 export interface ProductUnit {
@@ -118,16 +139,69 @@ export interface SessionTime {
 export interface Session extends SessionTime {
   id: string
   treatmentId: string
+  /** With no earlier session of its treatment, it counts as a full one all the same. */
+  touchUp: boolean
+  technique: string
   notes: string
   status: "logged"
   sourceSketchId: string | null
   /** Map totals whose usage line the user removed. */
   removedLines: ProductUnit[]
+  countAnswers: CountAnswer[]
   createdAt: Instant
   updatedAt: Instant
   maps: TreatmentMap[]
   usages: ProductUsage[]
+  /** Both are in the order of adding. */
   photos: Photo[]
+  followUps: FollowUp[]
+}
+
+/** A session's place in the diary's order. */
+export type SessionCursor = Pick<Session, "localDate" | "performedAt" | "createdAt" | "id">
+
+/** What a list shows of a session. */
+export interface SessionSummary extends SessionCursor, SessionTime {
+  treatmentId: string
+  /** False too for a touch-up that counts as a full session. */
+  isTouchUp: boolean
+  technique: string
+  used: { name: string; amount: Thousandths; unit: Unit }[]
+  photoCount: number
+  pointCount: number
+  coverFileName: string | null
+  /** Its first map, where it has no photo. */
+  coverMap: { baseOutline: Outline; points: Pick<MapPoint, "x" | "y" | "productId">[] } | null
+}
+
+/** Enough for a message to say which session it means. */
+export interface SessionName {
+  sessionId: string
+  localDate: Day
+  treatment: string
+}
+
+export interface SessionFilter {
+  id?: string
+  treatmentId?: string | null
+  search?: string
+  /** A place's key. */
+  place?: string
+  withOutline?: Outline
+  year?: string | null
+}
+
+export interface PhotoFilter {
+  sessionId?: string
+  treatmentId?: string | null
+  view?: string | null
+}
+
+/** A photo, away from its session. */
+export interface DiaryPhoto extends Photo {
+  sessionId: string
+  sessionDate: Day
+  treatmentId: string
 }
 
 export interface Sketch {
@@ -148,3 +222,8 @@ export interface DiaryRecords {
   sketches: Sketch[]
   stockMoves: StockMove[]
 }
+
+export type RecordCounts = Record<
+  "sessions" | "photos" | "sketches" | "treatments" | "products" | "drafts",
+  number
+> & { lastSessionDate: Day | null }

@@ -1,12 +1,22 @@
 import { checkClockTime, clockTimeOf, dayOf } from "./days"
 import { copyMaps, type DraftTools, draftTotals, toDraftMaps, toStoredMaps } from "./draft-maps"
-import type { DraftPhoto, SessionDraft, SessionFields } from "./drafts"
+import type { SessionDraft, SessionFields } from "./drafts"
 import { LIMITS } from "./limits"
+import { allPoints, mapTotals } from "./map-totals"
+import { checkPhotoCount, datedPhoto } from "./photos"
 import { type Problem, refuseIf } from "./problem"
-import type { Day, Instant, Photo, Product, Session, Sketch } from "./records"
+import type { Day, Instant, Product, Session, Sketch } from "./records"
 import { checkSessionDay, sessionClockTime, toSessionTime } from "./session-time"
 import { checkLength } from "./text"
-import { isUntouched, shownLines, toDraftLine, toUsage } from "./usage-lines"
+import {
+  followsMap,
+  isUntouched,
+  releaseCopies,
+  sameKey,
+  shownLines,
+  toDraftLine,
+  toUsage,
+} from "./usage-lines"
 
 export function blankSessionDraft(
   id: string,
@@ -17,10 +27,11 @@ export function blankSessionDraft(
     kind: "session",
     id,
     isNew: true,
-    fields: { treatmentId, date, time: clockTimeOf(now), notes: "" },
+    fields: { treatmentId, date, time: clockTimeOf(now), touchUp: false, technique: "", notes: "" },
     maps: [],
     lines: [],
     removedLines: [],
+    copiedTotals: [],
     photos: [],
     seenPhotoIds: [],
     sourceSketchId: null,
@@ -28,15 +39,24 @@ export function blankSessionDraft(
 }
 
 export function draftOfSession(session: Session, { decimalMark }: DraftTools): SessionDraft {
-  const { id, treatmentId, localDate, notes, removedLines, photos, sourceSketchId } = session
+  const { id, localDate, removedLines, photos, sourceSketchId } = session
+  const { treatmentId, touchUp, technique, notes } = session
   return {
     kind: "session",
     id,
     isNew: false,
-    fields: { treatmentId, date: localDate, time: sessionClockTime(session), notes },
+    fields: {
+      treatmentId,
+      date: localDate,
+      time: sessionClockTime(session),
+      touchUp,
+      technique,
+      notes,
+    },
     maps: toDraftMaps(session.maps, decimalMark),
     lines: session.usages.map((usage) => toDraftLine(usage, decimalMark)),
     removedLines,
+    copiedTotals: [],
     // A photo that took its date from the session goes on following it.
     photos: photos.map((photo) =>
       photo.takenAt === session.performedAt && photo.localDate === localDate
@@ -48,13 +68,24 @@ export function draftOfSession(session: Session, { decimalMark }: DraftTools): S
   }
 }
 
-/** "Log again": positions, products and amounts, never notes, batch numbers or photos. */
+/** "Log again": positions, products, amounts and technique, never notes, batches or photos. */
 export function repeatOfSession(session: Session, now: Instant, tools: DraftTools): SessionDraft {
+  const { treatmentId, technique, usages, removedLines } = session
+  const blank = blankSessionDraft(tools.newId(), now, { treatmentId })
+  const totals = mapTotals(allPoints(session.maps))
+  const lines = usages.map((usage) => ({ ...toDraftLine(usage, tools.decimalMark), batch: "" }))
+  const held = usages.filter((_, index) => !followsMap(lines[index], lines))
   return {
-    ...blankSessionDraft(tools.newId(), now, { treatmentId: session.treatmentId }),
+    ...blank,
+    fields: { ...blank.fields, technique },
     maps: copyMaps(session.maps, tools),
-    lines: session.usages.map((usage) => ({ ...toDraftLine(usage, tools.decimalMark), batch: "" })),
-    removedLines: session.removedLines,
+    lines,
+    removedLines,
+    copiedTotals: [...held, ...removedLines].map(({ productId, unit }) => ({
+      productId,
+      unit,
+      amount: totals.find(sameKey({ productId, unit }))?.amount ?? 0,
+    })),
   }
 }
 
@@ -79,9 +110,10 @@ export function withLatePhotos(draft: SessionDraft, stored: Session | null): Ses
   }
 }
 
-/** An undated photo follows a new session's date, and is dated today in a saved session. */
-export function withPhoto(draft: SessionDraft, photo: DraftPhoto, now: Instant): SessionDraft {
-  return { ...draft, photos: [...draft.photos, draft.isNew ? photo : datedPhoto(photo, now)] }
+/** The day on which a new session's first photo was taken, if that is not the session's. */
+export function dateOnOffer({ isNew, photos, fields }: SessionDraft): Day | null {
+  const day = isNew ? photos.at(0)?.localDate : null
+  return day && day !== fields.date ? day : null
 }
 
 export function sessionFieldProblems(
@@ -89,22 +121,16 @@ export function sessionFieldProblems(
   today: Day,
   stored: Session | null,
 ): Partial<Record<keyof SessionFields, Problem>> {
+  const earliest = stored?.followUps.map((followUp) => followUp.localDate).sort()[0]
   return {
     treatmentId: fields.treatmentId ? undefined : { code: "treatmentMissing" },
-    date: checkSessionDay(fields.date, today, stored?.localDate),
+    date:
+      checkSessionDay(fields.date, today, stored?.localDate) ??
+      (earliest && fields.date > earliest ? { code: "sessionAfterFollowUp" } : undefined),
     time: checkClockTime(fields.time),
+    technique: checkLength(fields.technique, LIMITS.technique),
     notes: checkLength(fields.notes, LIMITS.notes),
   }
-}
-
-export function checkPhotoCount(count: number): Problem | undefined {
-  const limit = LIMITS.photosInSession
-  return count > limit ? { code: "tooManyPhotos", values: { limit } } : undefined
-}
-
-/** Dates a photo that has no capture time. */
-export function datedPhoto(photo: DraftPhoto, takenAt: Instant, localDate = dayOf(takenAt)): Photo {
-  return { ...photo, takenAt: photo.takenAt ?? takenAt, localDate: photo.localDate ?? localDate }
 }
 
 /** The session that a draft describes. Refuses a draft that breaks a rule. */
@@ -128,18 +154,26 @@ export function toSession(
       return { id: tools.newId(), ...toUsage(line, product, totals, mark) }
     })
   const time = toSessionTime(fields.date, fields.time, stored ?? undefined)
+  const pointIds = new Set<string | null>(allPoints(maps).map(({ id }) => id))
   return {
     id: draft.id,
     treatmentId: fields.treatmentId!,
     ...time,
+    touchUp: fields.touchUp,
+    technique: fields.technique.trim(),
     notes: fields.notes,
     status: "logged",
     sourceSketchId: stored ? stored.sourceSketchId : draft.sourceSketchId,
-    removedLines: draft.removedLines,
+    removedLines: releaseCopies(draft, totals).removedLines,
+    countAnswers: stored?.countAnswers ?? [],
     createdAt: stored?.createdAt ?? now,
     updatedAt: now,
     maps,
     usages,
     photos: draft.photos.map((photo) => datedPhoto(photo, time.performedAt, time.localDate)),
+    // Follow-ups have their own writes, so they come from the stored session and never the draft.
+    followUps: (stored?.followUps ?? []).map((followUp) =>
+      pointIds.has(followUp.pointId) ? followUp : { ...followUp, pointId: null },
+    ),
   }
 }

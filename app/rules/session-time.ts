@@ -1,10 +1,6 @@
-import { checkDay, localMoment, shiftDay } from "./days"
+import { checkDay, instantOf, MINUTE, shiftDay, utcOffsetAt } from "./days"
 import type { Problem } from "./problem"
 import type { ClockTime, Day, SessionTime } from "./records"
-
-const MINUTE = 60_000
-
-const deviceOffsetAt = (moment: Date) => 0 - moment.getTimezoneOffset()
 
 /** The time that the clock showed where the session took place. */
 export function sessionClockTime(time: Omit<SessionTime, "localDate">): ClockTime {
@@ -14,10 +10,9 @@ export function sessionClockTime(time: Omit<SessionTime, "localDate">): ClockTim
 /** A session edited in another time zone stays in the zone where it took place. */
 export function toSessionTime(day: Day, time: ClockTime, stored?: SessionTime): SessionTime {
   const unchanged = stored?.localDate === day && sessionClockTime(stored) === time
-  const travelled =
-    stored && deviceOffsetAt(new Date(stored.performedAt)) !== stored.utcOffsetMinutes
+  const travelled = stored && utcOffsetAt(stored.performedAt) !== stored.utcOffsetMinutes
   const utcOffsetMinutes =
-    unchanged || travelled ? stored.utcOffsetMinutes : deviceOffsetAt(localMoment(day, time))
+    unchanged || travelled ? stored.utcOffsetMinutes : utcOffsetAt(instantOf(day, time))
   const performedAt = unchanged
     ? stored.performedAt
     : Date.parse(`${day}T${time}:00Z`) - utcOffsetMinutes * MINUTE

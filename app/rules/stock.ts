@@ -7,14 +7,21 @@ export interface StockChange {
 
 type Taking = { productId: string; taken: Thousandths }
 
+/** Added up for each product. A sum of zero is no change. */
+export function netChanges(changes: StockChange[]): StockChange[] {
+  const deltas = new Map<string, Thousandths>()
+  for (const { productId, delta } of changes) {
+    deltas.set(productId, (deltas.get(productId) ?? 0) + delta)
+  }
+  return [...deltas].flatMap(([productId, delta]) => (delta ? { productId, delta } : []))
+}
+
 /** One change for each product whose total differs between two versions of a session. */
 export function stockChanges(before: Taking[], after: Taking[]): StockChange[] {
-  const deltas = new Map<string, Thousandths>()
-  const add = (productId: string, delta: Thousandths) =>
-    deltas.set(productId, (deltas.get(productId) ?? 0) + delta)
-  for (const { productId, taken } of before) add(productId, taken)
-  for (const { productId, taken } of after) add(productId, -taken)
-  return [...deltas].flatMap(([productId, delta]) => (delta ? { productId, delta } : []))
+  return netChanges([
+    ...before.map(({ productId, taken }) => ({ productId, delta: taken })),
+    ...after.map(({ productId, taken }) => ({ productId, delta: -taken })),
+  ])
 }
 
 export function stockLevel({ quantity, lowThreshold }: Product): "negative" | "low" | "enough" {

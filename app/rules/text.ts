@@ -10,6 +10,16 @@ export function nameKey(name: string): string {
   return tidy(name.normalize("NFKC").toLowerCase().toUpperCase().toLowerCase().normalize("NFKC"))
 }
 
+/** Another active record of that name. */
+export function findNamesake<Item extends { id: string; name: string; archived: boolean }>(
+  name: string,
+  ownId: string | undefined,
+  items: Item[],
+): Item | undefined {
+  const key = nameKey(name)
+  return items.find((item) => !item.archived && item.id !== ownId && nameKey(item.name) === key)
+}
+
 // Letters and marks that Unicode does not decompose, and the quotes that phones type.
 const PLAIN: Record<string, string> = {
   ø: "o",

@@ -3,7 +3,7 @@ import { checkClockTime, checkDay } from "./days"
 import { LIMITS } from "./limits"
 import { accepted, type Checked, type Problem, refuseIf } from "./problem"
 import type { Treatment } from "./records"
-import { checkName, tidy } from "./text"
+import { checkName, findNamesake, nameKey, tidy } from "./text"
 
 export type TreatmentSettings = Omit<Treatment, "id" | "sortOrder" | "archived" | "createdAt">
 
@@ -19,23 +19,44 @@ export function parseFrequency(typed: string): Checked<number> {
     : { problem: { code: "frequencyRange", values: { limit: LIMITS.frequencyDays } } }
 }
 
+export function checkTreatmentNameFree(
+  name: string,
+  ownId: string,
+  all: Treatment[],
+): Problem | undefined {
+  const rival = findNamesake(name, ownId, all)
+  return rival && { code: "treatmentNameTaken", values: { name: rival.name } }
+}
+
+/** A name that is stored already stays valid, even beside its double. */
 export function treatmentProblems(
   fields: TreatmentFields,
+  id: string,
+  all: Treatment[],
 ): Partial<Record<keyof TreatmentFields, Problem>> {
+  const stored = all.find((treatment) => treatment.id === id)
+  const keepsName = stored && (stored.archived || nameKey(stored.name) === nameKey(fields.name))
   return {
-    name: checkName(fields.name),
+    name:
+      checkName(fields.name) ??
+      (keepsName ? undefined : checkTreatmentNameFree(fields.name, id, all)),
     frequencyDays: parseFrequency(fields.frequencyDays).problem,
     anchorDate: checkDay(fields.anchorDate),
     reminderTime: checkClockTime(fields.reminderTime),
   }
 }
 
-export function toTreatmentSettings(fields: TreatmentFields): TreatmentSettings {
-  Object.values(treatmentProblems(fields)).forEach(refuseIf)
-  const { category, anchorDate, tracked, reminderOn, reminderTime, colour } = fields
+export function toTreatmentSettings(
+  fields: TreatmentFields,
+  id: string,
+  all: Treatment[],
+): TreatmentSettings {
+  Object.values(treatmentProblems(fields, id, all)).forEach(refuseIf)
+  const { category, anchorDate, tracked, reminderTime, colour } = fields
   return {
     name: tidy(fields.name),
     frequencyDays: accepted(parseFrequency(fields.frequencyDays)),
-    ...{ category, anchorDate, tracked, reminderOn, reminderTime, colour },
+    reminderOn: tracked && fields.reminderOn,
+    ...{ category, anchorDate, tracked, reminderTime, colour },
   }
 }

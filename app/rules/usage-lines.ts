@@ -1,6 +1,6 @@
 import { amountText, type DecimalMark, parseAmount } from "./amounts"
 import type { DraftTools } from "./draft-maps"
-import type { DraftLine } from "./drafts"
+import type { CopiedTotal, DraftLine } from "./drafts"
 import { LIMITS } from "./limits"
 import { type MapTotal, productUnitKey } from "./map-totals"
 import { accepted, type Problem, refuseIf } from "./problem"
@@ -11,6 +11,7 @@ import { checkLength } from "./text"
 export interface LineState {
   lines: DraftLine[]
   removedLines: ProductUnit[]
+  copiedTotals: CopiedTotal[]
 }
 
 export type LineProblems = Partial<Record<"productId" | "amount" | "taken" | "batch", Problem>>
@@ -36,16 +37,39 @@ function withAmount(line: DraftLine, amount: string): DraftLine {
   return amount === line.amount ? line : { ...line, amount, taken: "" }
 }
 
+/** A copied line that was typed over or removed follows the map again once its total changes. */
+export function releaseCopies(state: LineState, totals: MapTotal[]): LineState {
+  const changed = state.copiedTotals.filter(
+    (copy) => copy.amount !== (totals.find(sameKey(copy))?.amount ?? 0),
+  )
+  const isHeld = (item: DraftLine | ProductUnit) => !changed.some(sameKey(item))
+  return {
+    lines: state.lines.flatMap((line) => {
+      if (isHeld(line)) return line
+      // Two lines that both followed one total would take it twice.
+      return state.lines.find(sameKey(line)) === line ? { ...line, source: "map" as const } : []
+    }),
+    removedLines: state.removedLines.filter(isHeld),
+    copiedTotals: state.copiedTotals.filter(isHeld),
+  }
+}
+
+/** Neither a typed line follows the map, nor two lines of one product while there are two. */
+export function followsMap(line: DraftLine, lines: DraftLine[]): boolean {
+  return line.source !== "typed" && (!line.productId || lines.filter(sameKey(line)).length < 2)
+}
+
 /** The lines on screen: the user's own, with the map's totals filled in around them. */
 export function shownLines(state: LineState, totals: MapTotal[], mark: DecimalMark): DraftLine[] {
-  const fromMap = totalsWithoutLine(state.lines, totals)
-    .filter((total) => !state.removedLines.some(sameKey(total)))
+  const { lines, removedLines } = releaseCopies(state, totals)
+  const fromMap = totalsWithoutLine(lines, totals)
+    .filter((total) => !removedLines.some(sameKey(total)))
     .map(({ productId, unit }): DraftLine => {
       const id = `map ${productUnitKey({ productId, unit })}`
       return { ...blankLine(id), productId, unit, source: "map" }
     })
-  return [...state.lines, ...fromMap].flatMap((line) => {
-    if (line.source === "typed") return line
+  return [...lines, ...fromMap].flatMap((line) => {
+    if (!followsMap(line, lines)) return line
     const total = totalFor(line, totals)
     if (total) return withAmount(line, amountText(total.amount, mark))
     return line.source === "blank" ? { ...line, amount: "" } : []
@@ -65,22 +89,22 @@ export function editLine(
   if (!before) return state
   const after = change && { ...withAmount(before, change.amount ?? before.amount), ...change }
   const left = !after || !sameKey(before)(after)
+  const retyped = !!change && "amount" in change
   // The map's line for the old product may come back, under the id that this one had.
   if (after && left) Object.assign(after, { id: tools.newId(), taken: "" })
-  if (after && ("amount" in change || (left && before.source === "map"))) after.source = "typed"
+  if (after && (retyped || (left && before.source === "map"))) after.source = "typed"
 
-  const edited = shown.flatMap((line) => (line.id === id ? (after ?? []) : line))
-  const lines = edited.map((line): DraftLine => {
-    const twinned = line.productId && edited.filter(sameKey(line)).length > 1
-    if (!twinned || line.source === "typed") return line
-    return { ...line, source: "typed" }
-  })
+  const lines = shown.flatMap((line) => (line.id === id ? (after ?? []) : line))
+  const { removedLines, copiedTotals } = releaseCopies(state, totals)
   const total = left && totalFor(before, totals)
   const removed = total ? [{ productId: total.productId, unit: total.unit }] : []
-  const removedLines = [...state.removedLines, ...removed].filter(
-    (key) => !lines.some(sameKey(key)),
-  )
-  return { lines, removedLines }
+  const isOwn = (copy: CopiedTotal) =>
+    (left || retyped) && [before, after ?? before].some(sameKey(copy))
+  return {
+    lines,
+    removedLines: [...removedLines, ...removed].filter((key) => !lines.some(sameKey(key))),
+    copiedTotals: copiedTotals.filter((copy) => !isOwn(copy)),
+  }
 }
 
 export function asksTaken(line: DraftLine, product: Product | undefined): boolean {

@@ -1,4 +1,6 @@
 import { Database } from "app/db/database"
+import type { UpgradeContext } from "app/db/upgrades/step"
+import { readPreference } from "app/platform/preferences"
 import { openConnection } from "app/platform/sqlite"
 
 export interface Diary {
@@ -7,6 +9,9 @@ export interface Diary {
   heldPhotos: Set<string>
 }
 
-export async function openDiary(): Promise<Diary> {
-  return { db: await Database.open(await openConnection()), heldPhotos: new Set() }
+/** `report` hears how far an upgrade has come. */
+export async function openDiary(report: UpgradeContext["report"] = () => {}): Promise<Diary> {
+  const readLastExport = () => readPreference("lastExportAt")
+  const db = await Database.open(openConnection, { report, readLastExport })
+  return { db, heldPhotos: new Set() }
 }

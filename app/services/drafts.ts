@@ -3,8 +3,8 @@ import { type Draft, draftKey } from "app/rules/drafts"
 import type { Diary } from "./diary"
 import { releasePhotos } from "./photo-sweep"
 
-export function keepDraft({ db }: Diary, draft: Draft): Promise<void> {
-  return db.writeQuietly((sql) => putDraft(sql, draft))
+export function keepDraft({ db }: Diary, draft: Draft, last?: Draft): Promise<void> {
+  return db.writeQuietly((sql) => putDraft(sql, draft, last))
 }
 
 /** Leaves the record that was being edited as it was. */

@@ -1,30 +1,26 @@
-import { newId } from "app/platform/ids"
-import { decodeImage, type DecodedImage } from "app/platform/image-codec"
-import { writePhotoFile } from "app/platform/photo-files"
-import { type PhotoSource, type PickedImage, pickImages } from "app/platform/photo-picker"
-import { type PhotoDestination, writePreference } from "app/platform/preferences"
+import type { Arrival } from "app/db/arrivals"
+import { t } from "app/i18n/i18n"
+import { type DecodedImage, decodeImage } from "app/platform/image-codec"
+import { openPhotoUri, releasePhotoUri, writePhotoFile } from "app/platform/photo-files"
+import { readExif } from "app/platform/photo-picker"
+import { dayOf } from "app/rules/days"
 import type { DraftPhoto } from "app/rules/drafts"
 import { LIMITS, MEGABYTE } from "app/rules/limits"
-import { readCaptureTime, shrinkTo, thumbnailName } from "app/rules/photos"
+import {
+  type CaptureTime,
+  centreCrop,
+  type Crop,
+  type PickedImage,
+  readCaptureTime,
+  shrinkTo,
+  thumbnailName,
+} from "app/rules/photos"
 import { Refusal } from "app/rules/problem"
-import type { PhotoTag } from "app/rules/records"
-import { createQueue } from "app/utils/queue"
 import type { Diary } from "./diary"
 import { releasePhotos, reservePhotoNames } from "./photo-sweep"
 
-/** One at a time, since a decoded photo can take hundreds of megabytes. */
-export const inImportQueue = createQueue()
-
-export async function pickPhotos(
-  source: PhotoSource,
-  room: number,
-  destination: PhotoDestination,
-): Promise<PickedImage[] | "denied"> {
-  await writePreference("photoDestination", destination)
-  return pickImages(source, room)
-}
-
-async function decode({ uri, name, bytes }: PickedImage): Promise<DecodedImage> {
+async function decode({ uri, bytes, ...image }: PickedImage): Promise<DecodedImage> {
+  const name = image.name ?? t("photo.unnamed")
   const limit = LIMITS.sourceImageMegabytes
   if (bytes > limit * MEGABYTE)
     throw new Refusal({ code: "imageTooLarge", values: { name, limit } })
@@ -38,42 +34,59 @@ async function decode({ uri, name, bytes }: PickedImage): Promise<DecodedImage> 
   })
 }
 
-export async function writeThumbnail(image: DecodedImage, fileName: string): Promise<void> {
-  const jpeg = await image.toJpeg(shrinkTo(image, LIMITS.thumbnailSide))
+/** Null where the file is missing, or is no image. */
+export async function decodeStoredPhoto(fileName: string): Promise<DecodedImage | null> {
+  const uri = await openPhotoUri(fileName)
+  if (!uri) return null
+  const image = await decodeImage(uri).catch(() => null)
+  releasePhotoUri(uri)
+  return image
+}
+
+export async function writeThumbnail(
+  image: DecodedImage,
+  fileName: string,
+  crop?: Crop,
+): Promise<void> {
+  const jpeg = await image.toJpeg(shrinkTo(crop ?? image, LIMITS.thumbnailSide), crop)
   await writePhotoFile(thumbnailName(fileName), jpeg)
 }
 
 async function storeImage(picked: PickedImage, fileName: string) {
   const image = await decode(picked)
   try {
-    const size = shrinkTo(image, LIMITS.photoSide)
-    await writePhotoFile(fileName, await image.toJpeg(size))
-    await writeThumbnail(image, fileName)
+    const crop = picked.shot && centreCrop(image, picked.shot.aspect)
+    const size = shrinkTo(crop ?? image, LIMITS.photoSide)
+    await writePhotoFile(fileName, await image.toJpeg(size, crop))
+    await writeThumbnail(image, fileName, crop)
     return size
   } finally {
     image.release()
   }
 }
 
+async function captureTimeOf(image: PickedImage): Promise<CaptureTime | undefined> {
+  if (image.shot) return { takenAt: image.shot.at, localDate: dayOf(image.shot.at) }
+  // Broken metadata is no reason to refuse good pixels.
+  return readCaptureTime(await readExif(image).catch(() => null), dayOf(Date.now()))
+}
+
 /**
  * Copies a picked image into private storage, cleaned. Its name stays held until the caller
  * releases it. A photo without a capture time comes back undated.
  */
-export function importPhoto(diary: Diary, picked: PickedImage, tag: PhotoTag): Promise<DraftPhoto> {
-  return inImportQueue(async () => {
-    const reserved: string[] = []
-    try {
-      reserved.push(...(await reservePhotoNames(diary, 1)))
-      const [fileName] = reserved
-      const size = await storeImage(picked, fileName)
-      // Broken metadata is no reason to refuse good pixels.
-      const captured = readCaptureTime(await picked.readExif().catch(() => null))
-      return { id: newId(), fileName, tag, ...size, takenAt: null, localDate: null, ...captured }
-    } catch (error) {
-      await releasePhotos(diary, reserved)
-      throw error
-    } finally {
-      picked.discard()
-    }
-  })
+export async function importPhoto(diary: Diary, arrival: Arrival): Promise<DraftPhoto> {
+  const { id, image, destination } = arrival
+  const reserved: string[] = []
+  try {
+    reserved.push(...(await reservePhotoNames(diary, 1)))
+    const [fileName] = reserved
+    const size = await storeImage(image, fileName)
+    const { takenAt = null, localDate = null } = (await captureTimeOf(image)) ?? {}
+    const { tag, view } = destination
+    return { id, fileName, tag, view, ...size, takenAt, localDate }
+  } catch (error) {
+    await releasePhotos(diary, reserved)
+    throw error
+  }
 }

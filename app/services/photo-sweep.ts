@@ -2,8 +2,10 @@ import { listDrafts } from "app/db/drafts"
 import { listLoose, markLoose, unmarkLoose } from "app/db/loose-photos"
 import { newId } from "app/platform/ids"
 import { removePhotoFile } from "app/platform/photo-files"
+import { photosOf } from "app/rules/drafts"
 import { photoFileNames } from "app/rules/photos"
 import type { Diary } from "./diary"
+import { type Job, paced } from "./job"
 
 /** Notes fresh names before their files exist, so that a crash leaves no unknown file. */
 export async function reservePhotoNames(diary: Diary, count: number): Promise<string[]> {
@@ -14,19 +16,21 @@ export async function reservePhotoNames(diary: Diary, count: number): Promise<st
 }
 
 /** Deletes the files of photos that no row, draft or running import needs. */
-export async function sweepPhotos({ db, heldPhotos }: Diary): Promise<void> {
+export async function sweepPhotos({ db, heldPhotos }: Diary, job?: Job): Promise<void> {
   const orphans = await db.read(async (sql) => {
     const loose = await listLoose(sql)
     if (!loose.length) return loose
     const drafts = await listDrafts(sql)
-    const drafted = drafts.flatMap((draft) => (draft.kind === "session" ? draft.photos : []))
+    const drafted = drafts.flatMap(photosOf)
     const spared = new Set(drafted.map((photo) => photo.fileName))
     return loose.filter((name) => !spared.has(name) && !heldPhotos.has(name))
   })
   if (!orphans.length) return
   const removed: string[] = []
   const failures: unknown[] = []
+  const step = job && paced(job, orphans.length)
   for (const fileName of orphans) {
+    await step?.(removed.length)
     try {
       for (const name of photoFileNames({ fileName })) await removePhotoFile(name)
       removed.push(fileName)

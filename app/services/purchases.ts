@@ -1,7 +1,7 @@
 import type { Shop } from "app/platform/billing"
 import { newId } from "app/platform/ids"
 import { isOffline } from "app/platform/network"
-import { duringOwnPrompt } from "app/platform/own-prompts"
+import { showSystemPrompt } from "app/platform/system-prompts"
 import { readPreference, writePreference } from "app/platform/preferences"
 import { type ProblemCode, Refusal } from "app/rules/problem"
 import { applyPurchases, type Entitlement, LOCKED, type StorePurchase } from "app/rules/purchases"
@@ -99,16 +99,19 @@ export function createPurchaseService(
     refresh,
     async buy() {
       await getPrice()
+      // An earlier payment may have gone through just as the connection dropped.
+      const owned = await confirmedOrder("nothingToRestore").catch(() => null)
+      if (owned) return owned
       const { installId } = await getEntitlement()
       const { billing } = openedShop()
-      const outcome = await duringOwnPrompt(() => billing.checkout(installId)).catch(explain)
+      const outcome = await showSystemPrompt(() => billing.checkout(installId)).catch(explain)
       if (outcome === "pending") throw refusal("purchasePending")
       return outcome === "cancelled" ? null : confirmedOrder("storeRefused")
     },
     async restore() {
       await getPrice()
       const { billing } = openedShop()
-      await duringOwnPrompt(() => billing.syncAccount()).catch(explain)
+      await showSystemPrompt(() => billing.syncAccount()).catch(explain)
       return confirmedOrder("nothingToRestore")
     },
   }

@@ -2,11 +2,12 @@ import { listReminders, replaceReminders, type ScheduledReminder } from "app/db/
 import { listTreatments } from "app/db/treatments"
 import {
   cancelNotification,
+  dismissShownNotifications,
   listNotificationIds,
   readNotificationPermission,
   scheduleNotification,
 } from "app/platform/notifications"
-import { wantedReminders } from "app/rules/due-dates"
+import { dueItems, wantedReminders } from "app/rules/due-dates"
 import { createQueue } from "app/utils/queue"
 import type { Diary } from "./diary"
 
@@ -15,7 +16,11 @@ const oneAtATime = createQueue()
 // Android may deliver an hour or more late. Until then a passed reminder is still owed.
 const LATE_DELIVERY_MS = 3 * 60 * 60 * 1000
 
-async function mend({ db }: Diary): Promise<void> {
+// A force-stop cancels Android's alarms and leaves them listed, so each run schedules its own.
+const scheduledInThisRun = new WeakSet<Diary>()
+
+async function mend(diary: Diary): Promise<void> {
+  const { db } = diary
   const permission = await readNotificationPermission()
   if (permission === "needsPhone") return
   const now = Date.now()
@@ -27,6 +32,7 @@ async function mend({ db }: Diary): Promise<void> {
   const kept = recorded.filter(
     ({ treatmentId, fireAt, notificationId }) =>
       inSystem.includes(notificationId) &&
+      (scheduledInThisRun.has(diary) || fireAt <= now) &&
       wanted.some((want) => want.treatmentId === treatmentId && want.fireAt === fireAt),
   )
   for (const id of inSystem) {
@@ -34,15 +40,24 @@ async function mend({ db }: Diary): Promise<void> {
   }
 
   const added: ScheduledReminder[] = []
-  for (const { treatmentId, fireAt, day } of wanted) {
+  for (const want of wanted) {
+    const { treatmentId, fireAt } = want
     if (fireAt <= now || kept.some((reminder) => reminder.treatmentId === treatmentId)) continue
     // One refusal must not cost the other treatments their reminders.
-    const notificationId = await scheduleNotification(fireAt, day).catch(() => null)
+    const notificationId = await scheduleNotification(want).catch(() => null)
     if (notificationId) added.push({ treatmentId, fireAt, notificationId })
   }
   if (added.length || kept.length < recorded.length) {
     await db.writeQuietly((sql) => replaceReminders(sql, [...kept, ...added]))
   }
+  scheduledInThisRun.add(diary)
+
+  const due = dueItems(treatments)
+  await dismissShownNotifications(({ day, treatmentId }) =>
+    due.some(
+      (item) => item.day === day && item.treatment.id === (treatmentId ?? item.treatment.id),
+    ),
+  )
 }
 
 /** Compares what should be scheduled with what is. Never fails: the next run tries again. */

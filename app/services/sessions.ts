@@ -1,55 +1,62 @@
-import type { Sql } from "app/db/database"
-import { deleteDraft } from "app/db/drafts"
-import { markLoose, unmarkLoose } from "app/db/loose-photos"
-import { addStockMoves, listProducts, reverseSessionMoves } from "app/db/products"
-import { deleteSessionRow, insertSessions, readSession, updateSession } from "app/db/sessions"
+import { deleteDraft, deleteDraftsOfSession } from "app/db/drafts"
+import { markLoose } from "app/db/loose-photos"
+import { listProducts } from "app/db/products"
+import { deleteSessionRow, readSession } from "app/db/sessions"
 import { markConverted, readSketch } from "app/db/sketches"
+import { addStockMoves, listCounts, removeSessionMoves } from "app/db/stock-moves"
 import { newId } from "app/platform/ids"
-import { type DraftPhoto, draftKey, type SessionDraft } from "app/rules/drafts"
-import { Refusal, refuseIf } from "app/rules/problem"
-import type { Session } from "app/rules/records"
-import { checkPhotoCount, datedPhoto, toSession } from "app/rules/session-drafts"
-import { stockChanges } from "app/rules/stock"
+import { settleCounts } from "app/rules/counts"
+import { draftKey, type SessionDraft } from "app/rules/drafts"
+import { Refusal } from "app/rules/problem"
+import type { Session, StockMove } from "app/rules/records"
+import { toSession } from "app/rules/session-drafts"
+import { netChanges, type StockChange, stockChanges } from "app/rules/stock"
 import type { Diary } from "./diary"
 import { draftTools } from "./draft-tools"
 import { releasePhotos } from "./photo-sweep"
+import { fileNamesOf, storeSession } from "./session-store"
 
-const fileNamesOf = (session: Pick<SessionDraft, "photos"> | null) =>
-  session?.photos.map((photo) => photo.fileName) ?? []
-
-async function store(sql: Sql, session: Session, stored: Session | null): Promise<void> {
-  await (stored ? updateSession(sql, session) : insertSessions(sql, [session]))
-  const kept = fileNamesOf(session)
-  await markLoose(
-    sql,
-    fileNamesOf(stored).filter((name) => !kept.includes(name)),
-  )
-  await unmarkLoose(sql, kept)
+function movesFor(
+  changes: StockChange[],
+  move: Pick<StockMove, "reason" | "sessionId" | "at">,
+): StockMove[] {
+  return changes.map((change) => ({ ...change, ...move, id: newId(), countedOn: null }))
 }
 
-/** One transaction: the session, its stock moves, its sketch's conversion and its draft's end. */
-export async function saveSession(diary: Diary, draft: SessionDraft): Promise<Session> {
+/**
+ * One transaction: the session, its stock moves, its sketch's conversion and its draft's end.
+ * Where a count may include the session, it throws a CountQuestion until it is given the answer.
+ */
+export async function saveSession(
+  diary: Diary,
+  draft: SessionDraft,
+  alreadyCounted?: boolean,
+): Promise<Session> {
   const session = await diary.db.write(async (sql) => {
     const now = Date.now()
-    const stored = await readSession(sql, draft.id)
+    const [stored, products, counts] = await Promise.all([
+      readSession(sql, draft.id),
+      listProducts(sql),
+      listCounts(sql),
+    ])
     if (!stored && !draft.isNew) throw new Refusal({ code: "recordGone" })
     const converts = !stored && draft.sourceSketchId
     const sketch = converts ? await readSketch(sql, converts) : null
-    const saved = toSession(
+    const described = toSession(
       { ...draft, sourceSketchId: sketch?.id ?? null },
-      { stored, products: await listProducts(sql), now },
+      { stored, products, now },
       draftTools(),
     )
+    const changes = stockChanges(stored?.usages ?? [], described.usages)
+    const { counted, countAnswers } = settleCounts(changes, counts, described, alreadyCounted)
+    const saved = { ...described, countAnswers }
 
-    await store(sql, saved, stored)
-    const moves = stockChanges(stored?.usages ?? [], saved.usages).map((change) => ({
-      ...change,
-      id: newId(),
-      reason: "session" as const,
-      sessionId: saved.id,
-      at: now,
-    }))
-    await addStockMoves(sql, moves)
+    await storeSession(sql, saved, stored)
+    const offsets = counted.map((change) => ({ ...change, delta: -change.delta }))
+    await addStockMoves(sql, [
+      ...movesFor(changes, { reason: "session", sessionId: saved.id, at: now }),
+      ...movesFor(offsets, { reason: "correction", sessionId: saved.id, at: now }),
+    ])
     if (sketch) {
       await markConverted(sql, sketch.id, saved.id)
       await deleteDraft(sql, draftKey({ kind: "sketch", id: sketch.id }))
@@ -61,28 +68,27 @@ export async function saveSession(diary: Diary, draft: SessionDraft): Promise<Se
   return session
 }
 
-export async function deleteSession(diary: Diary, id: string): Promise<void> {
+/** Asks about counts as a save does. */
+export async function deleteSession(
+  diary: Diary,
+  id: string,
+  alreadyCounted?: boolean,
+): Promise<void> {
   await diary.db.write(async (sql) => {
-    await markLoose(sql, fileNamesOf(await readSession(sql, id)))
-    await reverseSessionMoves(sql, id)
-    await deleteDraft(sql, draftKey({ kind: "session", id }))
+    const stored = await readSession(sql, id)
+    if (!stored) return
+    const changes = stockChanges(stored.usages, [])
+    const { counted } = settleCounts(changes, await listCounts(sql), stored, alreadyCounted)
+    const returned = changes.filter((change) => !counted.includes(change))
+    // Removing its moves undoes them all. What must not be undone stays, as a correction.
+    const remainder = netChanges([...(await removeSessionMoves(sql, id)), ...returned])
+    await addStockMoves(
+      sql,
+      movesFor(remainder, { reason: "correction", sessionId: null, at: Date.now() }),
+    )
+    await markLoose(sql, fileNamesOf(stored))
+    await deleteDraftsOfSession(sql, id)
     await deleteSessionRow(sql, id)
   })
   await releasePhotos(diary)
-}
-
-/** Adds an imported photo to a saved session. Without a capture time it is dated today. */
-export async function addLatePhoto(diary: Diary, id: string, photo: DraftPhoto): Promise<void> {
-  try {
-    await diary.db.write(async (sql) => {
-      const stored = await readSession(sql, id)
-      if (!stored) throw new Refusal({ code: "recordGone" })
-      const now = Date.now()
-      const photos = [...stored.photos, datedPhoto(photo, now)]
-      refuseIf(checkPhotoCount(photos.length))
-      await store(sql, { ...stored, photos, updatedAt: now }, stored)
-    })
-  } finally {
-    await releasePhotos(diary, [photo.fileName])
-  }
 }

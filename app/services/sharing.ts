@@ -1,15 +1,21 @@
+import { toByteArray } from "base64-js"
 import { readRawDatabase } from "app/platform/diary-home"
 import { newId } from "app/platform/ids"
 import { readPhotoFile } from "app/platform/photo-files"
 import { writeScratchFile } from "app/platform/scratch"
 import { openShareSheet } from "app/platform/share-sheet"
+import { isWholeJpeg } from "app/rules/jpeg"
 import { Refusal } from "app/rules/problem"
 
-// The name travels with the image, so it says nothing. It is fresh each time, or an app that
-// reads its attachment late would get the next image instead.
+/**
+ * A name travels with its file, so it says nothing. It is fresh each time, or an app that reads
+ * its attachment late would get the next file instead.
+ */
+export const freshName = (kind: string): string => `${kind}-${newId().slice(0, 8)}`
+
 async function shareJpeg(bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   await openShareSheet(
-    await writeScratchFile(`image-${newId().slice(0, 8)}.jpg`, (write) => write(bytes)),
+    await writeScratchFile(`${freshName("image")}.jpg`, (write) => write(bytes)),
     "jpeg",
   )
 }
@@ -17,12 +23,12 @@ async function shareJpeg(bytes: Uint8Array<ArrayBuffer>): Promise<void> {
 /** A stored photo has no metadata, so it goes as it is. */
 export async function sharePhoto(fileName: string): Promise<void> {
   const bytes = await readPhotoFile(fileName)
-  if (!bytes) throw new Refusal({ code: "photoFileMissing" })
+  if (!bytes || !isWholeJpeg(bytes)) throw new Refusal({ code: "photoFileMissing" })
   await shareJpeg(bytes)
 }
 
 export function shareCapture(base64: string): Promise<void> {
-  return shareJpeg(Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)))
+  return shareJpeg(toByteArray(base64) as Uint8Array<ArrayBuffer>)
 }
 
 export async function shareRawDatabase(): Promise<void> {

@@ -1,25 +1,27 @@
 import type { Sql } from "app/db/database"
-import {
-  addStockMoves,
-  deleteProductRow,
-  isProductUsed,
-  listProducts,
-  putProduct,
-} from "app/db/products"
+import { deleteProductRow, listProducts, putProduct, readProductUse } from "app/db/products"
+import { addStockMoves } from "app/db/stock-moves"
 import { deviceLocale } from "app/i18n/format"
 import { newId } from "app/platform/ids"
+import { dayOf } from "app/rules/days"
 import { Refusal, refuseIf } from "app/rules/problem"
 import { checkNameFree, type ProductFields, toProduct } from "app/rules/product-form"
 import type { Product, Thousandths } from "app/rules/records"
+import type { StockChange } from "app/rules/stock"
 import type { Diary } from "./diary"
 
 export type Adjustment = "restock" | "correction"
 
-async function move(sql: Sql, productId: string, delta: Thousandths, reason: Adjustment) {
-  if (!delta) return
-  await addStockMoves(sql, [
-    { id: newId(), productId, delta, reason, sessionId: null, at: Date.now() },
-  ])
+/** A count is written even if it changes nothing, since older sessions must then ask about it. */
+function move(
+  sql: Sql,
+  change: StockChange,
+  reason: Adjustment,
+  isCount = reason === "correction",
+): Promise<void> {
+  const at = Date.now()
+  const countedOn = isCount ? dayOf(at) : null
+  return addStockMoves(sql, [{ ...change, id: newId(), reason, sessionId: null, at, countedOn }])
 }
 
 function withProduct<T>(
@@ -42,12 +44,13 @@ export function saveProduct({ db }: Diary, id: string, fields: ProductFields): P
     const stored = products.find((candidate) => candidate.id === id) ?? null
     const { decimalMark } = deviceLocale()
     const product = toProduct(id, fields, { stored, products, decimalMark })
-    if (stored && stored.unit !== product.unit && (await isProductUsed(sql, id))) {
+    if (stored && stored.unit !== product.unit && (await readProductUse(sql, id)).saved) {
       throw new Refusal({ code: "unitFixed" })
     }
     await putProduct(sql, product)
     const delta = product.quantity - (stored?.quantity ?? 0)
-    await move(sql, id, delta, stored ? "correction" : "restock")
+    if (!stored) await move(sql, { productId: id, delta }, "restock", true)
+    else if (delta) await move(sql, { productId: id, delta }, "correction")
   })
 }
 
@@ -59,17 +62,18 @@ export function adjustStock(
   amount: Thousandths,
 ): Promise<void> {
   return withProduct(diary, id, (sql, { quantity }) =>
-    move(sql, id, reason === "restock" ? amount : amount - quantity, reason),
+    move(sql, { productId: id, delta: reason === "restock" ? amount : amount - quantity }, reason),
   )
 }
 
 /** A product that a record refers to is archived instead. */
 export function deleteProduct(diary: Diary, id: string): Promise<void> {
-  return withProduct(diary, id, async (sql, product) =>
-    (await isProductUsed(sql, id))
+  return withProduct(diary, id, async (sql, product) => {
+    const { saved, drafted } = await readProductUse(sql, id)
+    await (saved || drafted
       ? putProduct(sql, { ...product, archived: true })
-      : deleteProductRow(sql, id),
-  )
+      : deleteProductRow(sql, id))
+  })
 }
 
 export function bringBackProduct(diary: Diary, id: string): Promise<void> {

@@ -1,18 +1,22 @@
-import type { Sql } from "app/db/database"
-import { listDrafts, putDraft } from "app/db/drafts"
 import {
   deleteTreatmentRow,
   insertTreatment,
+  isTreatmentUsed,
   listTreatments,
   updateTreatment,
 } from "app/db/treatments"
-import { toTreatmentSettings, type TreatmentFields } from "app/rules/treatment-form"
+import { refuseIf } from "app/rules/problem"
+import {
+  checkTreatmentNameFree,
+  toTreatmentSettings,
+  type TreatmentFields,
+} from "app/rules/treatment-form"
 import type { Diary } from "./diary"
 
 export function saveTreatment({ db }: Diary, id: string, fields: TreatmentFields): Promise<void> {
   return db.write(async (sql) => {
-    const settings = toTreatmentSettings(fields)
     const all = await listTreatments(sql)
+    const settings = toTreatmentSettings(fields, id, all)
     if (all.some((treatment) => treatment.id === id)) return updateTreatment(sql, id, settings)
     const sortOrder = (all.at(-1)?.sortOrder ?? -1) + 1
     return insertTreatment(sql, {
@@ -26,25 +30,21 @@ export function saveTreatment({ db }: Diary, id: string, fields: TreatmentFields
 }
 
 export function setTreatmentArchived({ db }: Diary, id: string, archived: boolean): Promise<void> {
-  return db.write((sql) => updateTreatment(sql, id, { archived }))
-}
-
-async function clearFromDrafts(sql: Sql, treatmentId: string): Promise<void> {
-  for (const draft of await listDrafts(sql)) {
-    if (draft.fields.treatmentId !== treatmentId) continue
-    draft.fields.treatmentId = null
-    await putDraft(sql, draft)
-  }
-}
-
-/** A treatment that has sessions is archived instead. */
-export function deleteTreatment({ db }: Diary, id: string): Promise<void> {
   return db.write(async (sql) => {
-    const treatment = (await listTreatments(sql)).find((candidate) => candidate.id === id)
-    if (treatment?.lastSessionDate) return updateTreatment(sql, id, { archived: true })
-    await clearFromDrafts(sql, id)
-    return deleteTreatmentRow(sql, id)
+    const all = await listTreatments(sql)
+    const name = all.find((treatment) => treatment.id === id)?.name ?? ""
+    if (!archived) refuseIf(checkTreatmentNameFree(name, id, all))
+    await updateTreatment(sql, id, { archived })
   })
+}
+
+/** A treatment that a session, sketch or draft refers to is archived instead. */
+export function deleteTreatment({ db }: Diary, id: string): Promise<void> {
+  return db.write(async (sql) =>
+    (await isTreatmentUsed(sql, id))
+      ? updateTreatment(sql, id, { archived: true })
+      : deleteTreatmentRow(sql, id),
+  )
 }
 
 /** Swaps a treatment with its active neighbour. */

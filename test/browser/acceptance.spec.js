@@ -157,6 +157,7 @@ test("11. Purchase then offline", async ({ user }) => {
 
 test("12. Camera denied", async ({ user, context }) => {
   // Granting one permission denies all the others.
+  await context.clearPermissions()
   await context.grantPermissions(["midi"])
   await user.tap("New session")
   await user.tap("Take photo")

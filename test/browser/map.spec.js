@@ -34,14 +34,19 @@ test("a tap adds, a drag moves, a long press deletes, and each undoes and redoes
   expect(await user.all("map-canvas").boundingBox()).toEqual(box)
 
   await user.slide([cheek], [other], {
-    beforeLift: () => expectAt(user, user.all("dragged-point"), other),
+    beforeLift: () => expectAt(user, user.page.getByTestId("dragged-point"), other),
   })
   await expect(points(user)).toHaveAccessibleName("Point 1, Right cheek")
   await expectAt(user, points(user), other)
 
-  await user.touch([[other]], { hold: 900 })
+  await user.touch([[other]], {
+    async beforeLift() {
+      await expect(user.page.getByTestId("delete-warning")).toHaveCSS("opacity", "1")
+      await expect(points(user)).toHaveCount(1)
+    },
+  })
   await expect(points(user)).toHaveCount(0)
-  await user.tap("Undo")
+  await user.tap("Undo: Point 1 deleted")
   await expectAt(user, points(user), other)
   await user.tap("Undo")
   await expectAt(user, points(user), cheek)
@@ -131,30 +136,33 @@ test("the list adds, edits and deletes points without the canvas", async ({ user
   }
   await user.tap("List of points")
   await user.answer("1 · Left cheek")
-  await user.setProduct("Sample serum", "2")
+  await user.setProduct("Product B", "2")
   await user.tap("List of points")
   await user.tap("Delete point 2")
   await expect(user.sheet.getByRole("button", { name: /^\d · / })).toHaveText([
-    /1 · Left cheek · Sample serum · 2 ml/,
+    /1 · Left cheek · Product B · 2 ml/,
   ])
 })
 
-test("products take their own colours, and an unreadable amount is pointed out", async ({
+test("products take their own colours and shapes, and an unreadable amount is pointed out", async ({
   user,
 }) => {
   await user.addPoints([[0.4, 0.3]])
-  await user.setProduct("Sample serum", "1")
+  await user.setProduct("Product B", "1")
   await user.addPoints([[0.6, 0.3]])
   await user.tap(/^Product: /)
-  await user.answer("Sample cream")
+  await user.answer("Cream")
   await expect(user.field("Amount"), "1 ml is not 1 g").toHaveValue("")
   await user.type("Amount", "1,250")
   await expect(user.text("Do you mean 1.25 or 1250?")).toBeVisible()
-  await expect(user.text("1 ml · Sample serum")).toBeVisible()
-  const colours = await points(user).evaluateAll((list) =>
-    list.map((point) => getComputedStyle(point).backgroundColor),
-  )
-  expect(new Set(colours).size).toBe(2)
+  await expect(user.all("legend-line").first()).toHaveText("1 mlProduct B")
+  for (const property of ["backgroundColor", "borderRadius"]) {
+    const looks = await points(user).evaluateAll(
+      (list, name) => list.map((point) => getComputedStyle(point)[name]),
+      property,
+    )
+    expect(new Set(looks).size).toBe(2)
+  }
 
   await user.type("Amount", "0")
   await user.tap("Done")
@@ -172,9 +180,60 @@ test("the previous session's points are a faint overlay that takes no touch and 
     await user.centreOf(user.page.getByTestId("faint-points").locator("div").first()),
   )
   await expect(points(user)).toHaveCount(1)
+  const [ring, marker] = [
+    user.page.getByTestId("faint-points").locator("div").first(),
+    points(user),
+  ]
+  expect((await ring.boundingBox()).width, "it shows around a repeat").toBeGreaterThan(
+    (await marker.boundingBox()).width + 6,
+  )
+  await user.tap(user.role("switch", "Its amounts"))
+  await expect(user.page.getByTestId("faint-label").first()).toHaveText(/^was Set \d$/)
+  await user.tap("Done")
+  await user.tap("Map")
+  await expect(user.role("switch", /^Previous/)).toBeChecked()
   await user.tap("Done")
   await user.save()
-  await expect(user.sessions.filter({ hasText: /· 1 point(?!s)/ })).toHaveCount(1)
+  await expect(user.sessions.filter({ hasText: "1 point" })).toHaveCount(1)
+})
+
+test("a slow finger, a nudge, a pan and a double tap destroy nothing", async ({ user }) => {
+  await user.addPoints([
+    [0.5, 0.25],
+    [0.3, 0.7],
+    [0.68, 0.54],
+  ])
+  const [first, last] = [await user.onMap(0.5, 0.25), await user.onMap(0.68, 0.54)]
+  const right = ({ x, y }, by) => ({ x: x + by, y })
+
+  await user.touch([[last], [right(last, 3)]], { hold: 150 })
+  await expectAt(user, points(user).last(), right(last, 3))
+  await user.touch([[first], [right(first, 30)]], { rest: 800, hold: 150 })
+  await expectAt(user, points(user).first(), right(first, 30))
+  await user.slide([right(first, 50)], [right(first, 110)])
+  await expectAt(user, points(user).first(), right(first, 30))
+
+  await user.tap("Zoom in")
+  const view = await user.all("map-canvas").boundingBox()
+  await user.doubleTap(user.button("Delete point"))
+  await expect(points(user)).toHaveCount(2)
+  expect(await user.all("map-canvas").boundingBox()).toEqual(view)
+  await user.tap("List of points")
+  await user.doubleTap(user.button("Delete point 1"))
+  await user.answer("Close")
+  await expect(points(user)).toHaveCount(1)
+})
+
+test("markers show amounts, and their order one tap away", async ({ user }) => {
+  await user.addPoints([[0.4, 0.3]])
+  await expect(points(user)).toHaveText("")
+  await user.type("Technique", "1.5 mm, two passes")
+  await user.addPoints([[0.6, 0.3]])
+  await user.setProduct("Product A", "4")
+  await expect(points(user)).toHaveText(["1.5 mm", "4"])
+  await user.tap("Markers show: Amounts")
+  await expect(points(user)).toHaveText(["1", "2"])
+  await expect(user.button("Markers show: Order")).toBeVisible()
 })
 
 test("left and right are the person's own", async ({ user }) => {

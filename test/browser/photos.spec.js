@@ -44,7 +44,7 @@ test("too many photos add what fits, while the form stays usable", async ({ user
   await expect(user.role("progressbar", /Adding photo/)).toBeVisible()
   await user.type("Notes", "typed meanwhile")
   await expect(user.text("2 photos were left out")).toBeVisible({ timeout: 90_000 })
-  await expect(user.text("20 of 20")).toBeVisible()
+  await expect(user.text(/^20 of 20/)).toBeVisible()
   await expect(user.field("Notes")).toHaveValue("typed meanwhile")
 })
 
@@ -55,6 +55,9 @@ test("photos are retagged, redated and removed, and the viewer swipes and pinche
   await user.chooseFiles("Choose from library", Array(3).fill(await imageFile("a.jpg")))
   await user.tap(user.all("photo").nth(2))
   await user.answer("Remove photo")
+  await user.tap("Undo: Photo removed")
+  await user.tap(user.all("photo").nth(2))
+  await user.answer("Remove photo")
   await user.tap(user.all("photo").first())
   await user.chip("After")
   await user.field("Photo date").fill("2026-03-15")
@@ -62,17 +65,39 @@ test("photos are retagged, redated and removed, and the viewer swipes and pinche
   await user.save()
   await user.tab("Sessions")
   await user.tap(user.sessions)
-  await expect(user.all("photo")).toHaveText(["Before", "After · Day 14"])
+  await expect(user.all("photo")).toHaveText(["Before", "After"])
+  await expect(user.all("timeline-day")).toHaveText([/^Day 0/, /^Day 14/])
 
   await user.tap(user.all("photo").first())
   const shown = user.all("photo-viewer").locator("img")
-  await expect(shown).toHaveAccessibleName("Photo 1, Before")
+  await expect(shown).toHaveAccessibleName("Before")
   await user.slide([{ x: 320, y: 400 }], [{ x: 80, y: 400 }])
-  await expect(shown).toHaveAccessibleName("Photo 2, After · Day 14")
+  await expect(shown).toHaveAccessibleName("After · Day 14")
   await user.pinch({ x: 195, y: 400 }, 60, 300)
   await expect.poll(async () => (await shown.boundingBox()).width).toBeGreaterThan(700)
   await user.slide([{ x: 80, y: 400 }], [{ x: 320, y: 400 }])
-  await expect(shown).toHaveAccessibleName("Photo 2, After · Day 14")
+  await expect(shown).toHaveAccessibleName("After · Day 14")
+})
+
+test("five photos get their views in 11 taps, and a first photo's day is offered", async ({
+  user,
+}) => {
+  const exif = { IFD2: { DateTimeOriginal: "2026:05:14 10:00:00" } }
+  await user.chooseFiles("Choose from library", Array(5).fill(await imageFile("a.jpg", { exif })))
+  await expect(user.all("photo")).toHaveCount(5)
+  await user.tap("Date this session May 14, 2026")
+  await expect(user.field("Date")).toHaveValue("2026-05-14")
+
+  const views = ["Front", "Left", "Right", "Top", "Neck"]
+  user.taps = 0
+  await user.tap(user.all("photo").first())
+  for (const view of views) {
+    await user.chip(view)
+    if (view !== "Neck") await user.tap("Next photo")
+  }
+  await user.answer("Done")
+  expect(user.taps).toBe(11)
+  await expect(user.all("photo")).toHaveText(views.map((view) => `Before · ${view}`))
 })
 
 test("the public photo files each give their result", async ({ user }) => {

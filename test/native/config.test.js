@@ -92,6 +92,12 @@ function checkAndroid({ read, linked }) {
     "WRITE_EXTERNAL_STORAGE",
   ])
   expect(manifest).toContain('android:allowBackup="false"')
+  expect(manifest).toMatch(/mlkit.vision.DEPENDENCIES" tools:node="remove"/)
+  expect(read("gradle.properties")).toContain("expo.camera.barcode-scanner-enabled=false")
+  // The camera's ready-built library links ML Kit, whatever that property says.
+  expect(require("../../package.json").expo.autolinking.android.buildFromSource).toEqual([
+    "expo-camera",
+  ])
   for (const family of Object.values(fonts))
     expect(read(`app/src/main/assets/fonts/${family}.ttf`)).not.toBe("")
   expect(permissionsIn(read("app/src/debug/AndroidManifest.xml"))).toContainEqual({
@@ -115,6 +121,8 @@ function checkIos({ read, linked }) {
   // A font's name table spells its PostScript name in UTF-16.
   const names = embedded.join().replaceAll("\0", "")
   for (const family of Object.values(fonts)) expect(names.includes(family)).toBe(true)
+  expect(plist).toContain("UIApplicationSceneManifest")
+  expect(read("Podfile.properties.json")).toMatch(/barcode-scanner-enabled": "false"/)
   expect(plist).not.toMatch(/UIBackgroundModes|UIFileSharingEnabled/)
   expect(read("TreatmentDiary/TreatmentDiary.entitlements")).not.toContain("<key>")
   expect(linked).toHaveProperty("diary-privacy")

@@ -88,7 +88,7 @@ test.each([
   ],
   [{ DateTimeOriginal: "2011:05:06 09:59:48" }, "2011-05-06T08:59:48Z", "2011-05-06"],
 ])("EXIF %j gives its instant and its own local date", (exif, instant, localDate) => {
-  expect(readCaptureTime(exif)).toEqual({ takenAt: Date.parse(instant), localDate })
+  expect(readCaptureTime(exif, "2027-03-03")).toEqual({ takenAt: Date.parse(instant), localDate })
 })
 
 test.each([
@@ -97,5 +97,14 @@ test.each([
   { DateTimeOriginal: "0000:00:00 00:00:00" },
   { DateTimeOriginal: "    :  :     :  :  " },
 ])("EXIF %j has no capture time", (exif) => {
-  expect(readCaptureTime(exif)).toBeUndefined()
+  expect(readCaptureTime(exif, "2027-03-03")).toBeUndefined()
+})
+
+test("a capture time after tomorrow is ignored", () => {
+  const read = (day) => readCaptureTime({ DateTimeOriginal: `${day} 10:00:00` }, "2027-03-03")
+  expect([read("2027:03:04")?.localDate, read("2027:03:05"), read("2037:03:01")]).toEqual([
+    "2027-03-04",
+    undefined,
+    undefined,
+  ])
 })

@@ -1,18 +1,24 @@
+import { Platform } from "react-native"
 import { describeError } from "app/i18n/describe"
 import * as common from "app/i18n/en/common"
 import * as diary from "app/i18n/en/diary"
 import * as insights from "app/i18n/en/insights"
+import * as maps from "app/i18n/en/maps"
+import * as photos from "app/i18n/en/photos"
 import * as planner from "app/i18n/en/planner"
 import * as problems from "app/i18n/en/problems"
 import * as safety from "app/i18n/en/safety"
-import { forgetLocale, formatAmount, formatClockTime, formatDay } from "app/i18n/format"
+import * as sharing from "app/i18n/en/sharing"
+import { formatAmount, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { followDevice } from "app/models/stores/app-store"
+import { contrast, visibleOn } from "app/rules/colours"
 import { colours, markColours } from "app/theme/tokens"
 import { phone } from "test/support/phone"
 
 const leaves = (tree) =>
   Object.values(tree).flatMap((value) => (typeof value === "string" ? value : leaves(value)))
-const texts = leaves([common, diary, insights, planner, problems, safety])
+const texts = leaves([common, diary, insights, maps, photos, planner, problems, safety, sharing])
 
 test("no string suggests a dose, advises or judges", () => {
   expect(texts.length).toBeGreaterThan(300)
@@ -34,7 +40,7 @@ test("dates, times and amounts are spelled as the phone's locale does", () => {
     "1.25 ml",
   ])
   phone.locale = { languageTag: "de-DE", decimalSeparator: "," }
-  forgetLocale()
+  followDevice()
   expect([
     formatDay("2027-03-31"),
     formatAmount(-1250, "units"),
@@ -54,13 +60,6 @@ test.each([
 })
 
 test("text has a contrast of 4.5 on each ground that it is used on", () => {
-  const luminance = (hex) =>
-    [0.2126, 0.7152, 0.0722].reduce((sum, weight, index) => {
-      const channel = parseInt(hex.slice(1 + index * 2, 3 + index * 2), 16) / 255
-      return (
-        sum + weight * (channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4)
-      )
-    }, 0.05)
   const pairs = [
     ...Object.values(markColours).map((ink) => [ink, colours.card]),
     ...["action", "error", "quietText"].flatMap((ink) =>
@@ -68,5 +67,33 @@ test("text has a contrast of 4.5 on each ground that it is used on", () => {
     ),
     [colours.actionOnTint, colours.actionTint],
   ]
-  expect(pairs.filter(([ink, ground]) => luminance(ground) / luminance(ink) < 4.5)).toEqual([])
+  expect(pairs.filter(([ink, ground]) => contrast(ink, ground) < 4.5)).toEqual([])
 })
+
+test("a pale custom colour is darkened until it shows, and any other is left alone", () => {
+  expect(contrast("#000000", "#FFFFFF")).toBeCloseTo(21)
+  for (const pale of ["#FFFFFF", "#ffffcc", "#00ff00"])
+    expect(contrast(visibleOn(colours.card, pale), colours.card)).toBeGreaterThanOrEqual(3)
+  expect(visibleOn(colours.card, markColours.teal)).toBe(markColours.teal)
+})
+
+test("no library's own words reach the user", () => {
+  expect(describeError(new TypeError("undefined is not an object (/data/5f3a.jpg)"))).toBe(
+    "That did not work. Try again.",
+  )
+})
+
+test.each(["th-TH", "fa-IR", "en-TH"])(
+  "iOS never hands %s, with its own calendar, to Hermes",
+  (languageTag) => {
+    phone.locale = { languageTag, decimalSeparator: "." }
+    followDevice()
+    const asked = jest.spyOn(Intl, "DateTimeFormat")
+    formatDay("2027-03-31")
+    expect(asked.mock.lastCall).toMatchObject([
+      Platform.OS === "ios" ? "en-GB" : languageTag,
+      { calendar: "gregory" },
+    ])
+    asked.mockRestore()
+  },
+)

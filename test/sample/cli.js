@@ -5,7 +5,7 @@ import { sampleRecords } from "./records"
 
 const { values } = parseArgs({
   options: {
-    sessions: { type: "string", default: "200" },
+    sessions: { type: "string", default: "40" },
     seed: { type: "string", default: "1" },
     out: { type: "string" },
   },

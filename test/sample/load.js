@@ -1,21 +1,39 @@
 import Sqlite from "better-sqlite3"
 import { Database } from "app/db/database"
+import { STEPS } from "app/db/upgrades/steps"
 import { replaceAllRecords } from "app/db/whole-diary"
-import { photoFileNames } from "app/rules/photos"
 import { runStatement } from "test/support/run-statement"
-import { drawPhotos, photoIndex } from "./photos"
+import { drawPhotos, photoFilesOf } from "./photos"
 
 // Chromium stalls on many more files than this in one go. Older photos keep only their rows.
 const SESSIONS_WITH_FILES = 2100
 
-async function databaseBytes(records) {
+/** The same rows under the first release's schema, for timing an upgrade. */
+function asFormat1(current) {
+  const old = new Sqlite(":memory:")
+  old.exec(`PRAGMA foreign_keys = OFF; ${STEPS[0].script}; PRAGMA user_version = 1; BEGIN`)
+  for (const table of old
+    .prepare("SELECT name FROM sqlite_master WHERE type = 'table'")
+    .pluck()
+    .all()) {
+    const columns = old.pragma(`table_info(${table})`).map(({ name }) => name)
+    const insert = old.prepare(`INSERT INTO ${table} VALUES (${columns.map(() => "?")})`)
+    for (const row of current.prepare(`SELECT ${columns} FROM ${table}`).raw().iterate())
+      insert.run(row)
+  }
+  return old.exec("COMMIT")
+}
+
+async function databaseBytes(records, format) {
   const sqlite = new Sqlite(":memory:")
-  const database = await Database.open({
+  const connection = {
     query: async (source, params) => runStatement(sqlite.prepare(source), params),
     execute: async (script) => sqlite.exec(script),
-  })
+  }
+  const upgrading = { report() {}, readLastExport: async () => null }
+  const database = await Database.open(async () => connection, upgrading)
   await database.write((sql) => replaceAllRecords(sql, records))
-  return sqlite.serialize()
+  return (format === 1 ? asFormat1(sqlite) : sqlite).serialize()
 }
 
 // Runs in a worker, where files can be written without a round trip for each.
@@ -44,13 +62,13 @@ async function fillStorage({ data: { database, pictures, files } }) {
 }
 
 /** Puts records and their photos into the browser's storage, and leaves the page blank. */
-export async function loadIntoBrowser(page, url, records, { unlocked = false } = {}) {
+export async function loadIntoBrowser(page, url, records, { unlocked = false, format } = {}) {
   await page.goto(url)
   await page.getByRole("button", { name: "Continue", exact: true }).click()
   await page.getByRole("tab", { name: "Calendar" }).waitFor()
   await page.goto(`${url}/blank`)
 
-  const database = await databaseBytes(records)
+  const database = await databaseBytes(records, format)
   const pieces = []
   for (let start = 0; start < database.length; start += 2 ** 24) {
     pieces.push(database.subarray(start, start + 2 ** 24).toString("base64"))
@@ -62,10 +80,6 @@ export async function loadIntoBrowser(page, url, records, { unlocked = false } =
       piece,
     )
 
-  const names = records.sessions
-    .slice(-SESSIONS_WITH_FILES)
-    .flatMap((session) => session.photos)
-    .flatMap(photoFileNames)
   await page.evaluate(
     async ({ source, pictures, files, entitlement }) => {
       if (entitlement) localStorage.setItem("entitlement", JSON.stringify(entitlement))
@@ -80,7 +94,7 @@ export async function loadIntoBrowser(page, url, records, { unlocked = false } =
     {
       source: `const __name = (f) => f; onmessage = (event) => (${fillStorage})(event).catch((e) => postMessage(String(e)))`,
       pictures: (await drawPhotos()).map((bytes) => [...bytes]),
-      files: names.map((name) => [name, photoIndex(name)]),
+      files: photoFilesOf(records.sessions.slice(-SESSIONS_WITH_FILES)),
       entitlement: unlocked && {
         installId: "sample",
         insightsUnlocked: true,

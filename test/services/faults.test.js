@@ -1,14 +1,17 @@
 import { cpSync, readFileSync, rmSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { listDrafts } from "app/db/drafts"
+import { describeError } from "app/i18n/describe"
 import { checkIntegrity } from "app/rules/integrity"
 import { photoFileNames } from "app/rules/photos"
 import { deleteAllData } from "app/services/delete-all"
 import { openDiary } from "app/services/diary"
 import { keepDraft } from "app/services/drafts"
+import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
 import { tidyAfterStart } from "app/services/housekeeping"
 import { sweepPhotos } from "app/services/photo-sweep"
-import { addLatePhoto, deleteSession, saveSession } from "app/services/sessions"
+import { addLatePhoto, changeSavedPhoto } from "app/services/session-photos"
+import { deleteSession, saveSession } from "app/services/sessions"
 import { setClock } from "test/support/clock"
 import { contents, exportBytes, restoreBytes } from "test/support/backups"
 import {
@@ -18,6 +21,7 @@ import {
   cachedFiles,
   editSession,
   faceMap,
+  followUpDraft,
   importedPhoto,
   line,
   logSession,
@@ -67,6 +71,11 @@ const ACTS = {
   delete: (diary, { session }) => deleteSession(diary, session.id),
   "photo import": async (diary, { session }) =>
     addLatePhoto(diary, session.id, await importedPhoto(diary, "after")),
+  "follow-up": async (diary, { session }) =>
+    saveFollowUp(diary, followUpDraft(session, { text: "Bruise" }, [await importedPhoto(diary)])),
+  "follow-up's delete": (diary, { session }) => deleteFollowUp(diary, session.id, "first"),
+  "photo removal": (diary, { session }) =>
+    changeSavedPhoto(diary, { id: session.photos[0].id, sessionId: session.id }, null),
   restore: (diary, { backup }) => restoreBytes(diary, backup),
   "delete-all": (diary) => deleteAllData(diary),
 }
@@ -85,6 +94,7 @@ describe.each(Object.entries(ACTS))("%s", (_, act) => {
         photos: [await importedPhoto(diary)],
       })
       const session = await logSession(diary, await filled())
+      await saveFollowUp(diary, { ...followUpDraft(session, { text: "Red" }), id: "first" })
       const backup = await exportBytes(diary)
       await editSession(diary, session.id, { notes: "since the backup" })
       const draft = newDraft(await filled())
@@ -159,4 +169,19 @@ describe("a database that cannot be opened", () => {
       cause: { code: "SQLITE_CONSTRAINT_FOREIGNKEY" },
     })
   })
+})
+
+test("a full disk is named, and the next try works on a fresh connection", async () => {
+  const diary = await openDiary()
+  const change = { treatmentId: await addTreatment(diary), maps: faceMap(point()) }
+  const [first] = phone.connections
+  phone.fault = { at: /insert into "mapPoints"/, message: "database or disk is full" }
+  expect(describeError(await logSession(diary, change).catch((error) => error))).toMatch(
+    /storage is full/,
+  )
+  phone.fault = null
+  await logSession(diary, change)
+  const [second] = phone.connections
+  expect([first.open, second.pragma("foreign_keys", { simple: true })]).toEqual([false, 1])
+  expect((await allRecords(diary)).sessions).toHaveLength(1)
 })

@@ -1,13 +1,16 @@
 import { scheduleNotificationAsync } from "expo-notifications"
-import { listDrafts } from "app/db/drafts"
+import { listSketches } from "app/db/sketches"
 import { listTreatments } from "app/db/treatments"
 import { isOverdue } from "app/rules/due-dates"
 import { sessionClockTime } from "app/rules/session-time"
+import { newSketchDraft } from "app/rules/sketch-drafts"
 import { deleteAllData } from "app/services/delete-all"
 import { openDiary } from "app/services/diary"
+import { draftTools } from "app/services/draft-tools"
 import { keepDraft } from "app/services/drafts"
 import { mendReminders } from "app/services/reminders"
 import { deleteSession } from "app/services/sessions"
+import { saveSketch } from "app/services/sketches"
 import { deleteTreatment, moveTreatment, setTreatmentArchived } from "app/services/treatments"
 import { setClock } from "test/support/clock"
 import {
@@ -91,20 +94,42 @@ describe("the regimen", () => {
       archived ? `(${name})` : name,
     )
 
-  test("deleting archives a treatment that has sessions, and clears one that has none from drafts", async () => {
-    const [used, unused] = [
-      await addTreatment(diary, { name: "A" }),
-      await addTreatment(diary, { name: "B" }),
-    ]
-    await logSession(diary, { treatmentId: used })
-    await keepDraft(diary, newDraft({ treatmentId: unused, notes: "kept" }))
-    await deleteTreatment(diary, used)
-    await deleteTreatment(diary, unused)
-    expect(await listed()).toEqual(["(A)"])
-    expect((await diary.db.read(listDrafts))[0].fields).toMatchObject({
-      treatmentId: null,
-      notes: "kept",
-    })
+  test("deleting archives a treatment that a session, a sketch or a draft uses", async () => {
+    const ids = []
+    for (const name of "ABCD") ids.push(await addTreatment(diary, { name }))
+    await logSession(diary, { treatmentId: ids[0] })
+    await saveSketch(diary, newSketchDraft(null, { treatmentId: ids[1] }, draftTools()))
+    await keepDraft(diary, newDraft({ treatmentId: ids[2] }))
+    for (const id of ids) await deleteTreatment(diary, id)
+    expect(await listed()).toEqual(["(A)", "(B)", "(C)"])
+  })
+
+  test("a second active treatment of one name is refused, also from the archive", async () => {
+    const first = await addTreatment(diary, { name: "Peel" })
+    await expect(addTreatment(diary, { name: " PEEL" })).rejects.toMatchObject(
+      refusal("treatmentNameTaken"),
+    )
+    await setTreatmentArchived(diary, first, true)
+    await addTreatment(diary, { name: "peel" })
+    await expect(setTreatmentArchived(diary, first, false)).rejects.toMatchObject(
+      refusal("treatmentNameTaken"),
+    )
+  })
+
+  test("a reminder is off while its treatment is not tracked", async () => {
+    await addTreatment(diary, { tracked: false, reminderOn: true })
+    expect(await diary.db.read(listTreatments)).toMatchObject([{ reminderOn: false }])
+  })
+
+  test("sketches are listed by planned date, and undated ones last", async () => {
+    for (const plannedDate of ["2027-05-01", null, "2027-04-01"])
+      await saveSketch(diary, newSketchDraft(null, { plannedDate }, draftTools()))
+    const sketches = await diary.db.read((sql) => listSketches(sql, true))
+    expect(sketches.map(({ plannedDate }) => plannedDate)).toEqual([
+      "2027-04-01",
+      "2027-05-01",
+      null,
+    ])
   })
 
   test("reordering steps over archived treatments, and stops at the ends", async () => {
@@ -127,7 +152,11 @@ describe("reminders", () => {
     )
   }
   const remindOn = (anchorDate, reminderTime, id) =>
-    addTreatment(diary, { reminderOn: true, frequencyDays: "1", anchorDate, reminderTime }, id)
+    addTreatment(
+      diary,
+      { name: anchorDate, reminderOn: true, frequencyDays: "1", anchorDate, reminderTime },
+      id,
+    )
 
   test("fire at the local time, and follow a change of time zone", async () => {
     await remindOn("2027-03-30", "09:00")
@@ -155,6 +184,30 @@ describe("reminders", () => {
     expect(await scheduled()).toEqual(["2027-03-10T10:00:00.000Z"])
   })
 
+  test("each run schedules its own, since a force-stop leaves dead ones listed", async () => {
+    await remindOn("2027-03-09", "09:00")
+    await scheduled()
+    await scheduled()
+    expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1)
+    phone.kill()
+    diary = await openDiary()
+    expect(await scheduled()).toEqual(["2027-03-10T09:00:00.000Z"])
+    expect(scheduleNotificationAsync).toHaveBeenCalledTimes(2)
+  })
+
+  test("logging a treatment takes its reminder out of the tray, and no other", async () => {
+    const ids = []
+    for (const name of "AB") ids.push(await addTreatment(diary, { name, reminderOn: true }))
+    await scheduled()
+    setClock("2027-03-29T09:30")
+    Object.assign(phone, { tray: phone.notifications, notifications: new Map() })
+    await logSession(diary, { treatmentId: ids[0] })
+    await scheduled()
+    expect([...phone.tray.values()].map(({ content }) => content.data.treatmentId)).toEqual([
+      ids[1],
+    ])
+  })
+
   test("a time that has passed schedules nothing", async () => {
     await remindOn("2027-03-02", "07:59")
     expect(await scheduled()).toEqual([])
@@ -168,13 +221,13 @@ describe("reminders", () => {
   })
 
   test("the text names no treatment", async () => {
-    await remindOn("2027-03-09", "09:00")
+    const treatmentId = await remindOn("2027-03-09", "09:00")
     await mendReminders(diary)
     const [{ content }] = phone.notifications.values()
     expect(content).toEqual({
       title: "Diary",
       body: "Something in your diary is due.",
-      data: { day: "2027-03-10" },
+      data: { day: "2027-03-10", treatmentId },
     })
   })
 

@@ -1,4 +1,4 @@
-import { openShop } from "app/platform/billing"
+import { openShop } from "app/platform/shop"
 import { readPreference } from "app/platform/preferences"
 import { createStandInShop } from "app/platform/stand-in-shop"
 import { createPurchaseService } from "app/services/purchases"
@@ -97,7 +97,9 @@ describe("time", () => {
 
   test("a person may take minutes in the store's sheet, and a late answer still counts", async () => {
     billing.checkout.mockImplementation(after(300_000, "completed"))
-    billing.listPurchases.mockImplementation(after(25_000, [billing.PAID]))
+    billing.listPurchases
+      .mockResolvedValueOnce([])
+      .mockImplementation(after(25_000, [billing.PAID]))
     const buying = service.buy().catch((error) => error)
     await jest.advanceTimersByTimeAsync(320_000)
     expect([(await buying).problem.code, await unlocked()]).toEqual(["storeSlow", false])
@@ -127,4 +129,13 @@ test("a release uses the store's module where a product is configured, and nothi
   expect(await openShop()).toEqual({ billing, productId: "lifetime", charges: true })
   delete process.env.EXPO_PUBLIC_INSIGHTS_PRODUCT_ID
   development.restore()
+})
+
+test("Buy never charges for what the store says is paid", async () => {
+  billing.purchases = [billing.PAID]
+  expect([await service.buy(), await unlocked(), billing.checkout.mock.calls]).toEqual([
+    "order-1",
+    true,
+    [],
+  ])
 })

@@ -161,7 +161,8 @@ test("after any run of saves, edits, deletes and restocks, each quantity equals 
         const id = [...sessions.keys()][target % sessions.size]
         if (act === "save") sessions.set((await logSession(diary, { treatmentId, lines })).id, uses)
         if (act === "edit" && id) sessions.set((await editSession(diary, id, { lines })).id, uses)
-        if (act === "delete" && id) await deleteSession(diary, id).then(() => sessions.delete(id))
+        if (act === "delete" && id)
+          await deleteSession(diary, id, false).then(() => sessions.delete(id))
         if (act === "restock" || act === "correct") {
           await adjustStock(
             diary,

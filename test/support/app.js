@@ -2,10 +2,11 @@ import AsyncStorage from "@react-native-async-storage/async-storage"
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { act, configure, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
 import { AppState, BackHandler, Platform } from "react-native"
-import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 import { setUpTests } from "react-native-reanimated"
 import { startApp } from "app/app"
 import { openDiary } from "app/services/diary"
+import { setKeyboardVisible } from "./fakes/keyboard"
 import { phone } from "./phone"
 
 setUpTests()
@@ -26,6 +27,7 @@ for (const level of ["warn", "error"]) {
 }
 
 beforeEach(() => {
+  setKeyboardVisible(false)
   AppState.addEventListener = listenIn(listeners.appState)
   BackHandler.addEventListener = listenIn(listeners.back)
 })
@@ -92,9 +94,18 @@ export async function openMap() {
   await layOut()
 }
 
-export const gesture = (testId, events) =>
-  act(async () => fireGestureHandler(getByGestureTestId(testId), events))
-export const tapMap = (x, y) => gesture("tap", [{ x, y }])
+/** Each frame lists where the fingers are. They lift after the last. */
+export async function touchMap(frames, beforeLift) {
+  const { onTouchesDown, onTouchesMove, onTouchesUp } = getByGestureTestId("touches").handlers
+  await act(async () => {
+    onTouchesDown({ allTouches: frames[0] })
+    for (const allTouches of frames.slice(1)) onTouchesMove({ allTouches })
+    await beforeLift?.()
+    onTouchesUp({ numberOfTouches: 0 }, { end() {} })
+  })
+  await settle()
+}
+export const tapMap = (x, y) => touchMap([[{ x, y }]])
 
 export async function setAppState(...states) {
   for (const state of states)

@@ -77,6 +77,7 @@ export function arbitraryDiary(seed) {
     productId: maybe(pick(products).id),
     amount: maybe(amount()),
     unit: maybe(pick(UNITS)),
+    technique: text(),
     note: text(),
   })
   const maps = () =>
@@ -91,6 +92,9 @@ export function arbitraryDiary(seed) {
     performedAt: instant(),
     localDate: day(),
     utcOffsetMinutes: pick([0, -720, 345, 840]),
+    touchUp: chance(0.3),
+    technique: text(),
+    countAnswers: some(2, () => ({ countId: id(), alreadyCounted: chance(0.5) })),
     notes: text(),
     status: "logged",
     sourceSketchId: null,
@@ -110,12 +114,22 @@ export function arbitraryDiary(seed) {
       id: id(),
       fileName: `${id()}.jpg`,
       tag: pick(PHOTO_TAGS),
+      view: maybe(pick(["Front", `v${pick(PIECES)}`])),
       takenAt: instant(),
       localDate: day(),
       width: int(1, 3000),
       height: int(1, 3000),
     })),
   }))
+  for (const session of sessions) {
+    session.followUps = some(2, () => ({
+      id: id(),
+      localDate: day(),
+      text: text(),
+      pointId: maybe(session.maps[0]?.points[0].id ?? null),
+      createdAt: instant(),
+    }))
+  }
   const anySession = () => maybe(pick(sessions)?.id ?? null)
   const sketches = some(2, () => ({
     id: id(),
@@ -139,6 +153,7 @@ export function arbitraryDiary(seed) {
       reason: pick(MOVE_REASONS),
       sessionId: anySession(),
       at: instant(),
+      countedOn: maybe(day()),
     }
   })
   return { treatments, products, sessions, sketches, stockMoves }

@@ -5,8 +5,10 @@ import { listProducts } from "app/db/products"
 import { readSession } from "app/db/sessions"
 import { listTreatments } from "app/db/treatments"
 import { readAllRecords } from "app/db/whole-diary"
-import { pickImages } from "app/platform/photo-picker"
+import { discardImage, pickImages } from "app/platform/photo-picker"
+import { dayOf } from "app/rules/days"
 import { nextDueDate } from "app/rules/due-dates"
+import { newFollowUpDraft } from "app/rules/follow-ups"
 import { blankSessionDraft, draftOfSession } from "app/rules/session-drafts"
 import { draftTools } from "app/services/draft-tools"
 import { importPhoto } from "app/services/photo-import"
@@ -65,27 +67,34 @@ export const point = (more) => ({
   productId: null,
   unit: null,
   amount: "",
+  technique: "",
   note: "",
   ...more,
 })
 export const faceMap = (...points) => [{ baseOutline: "face-front", points }]
 
-function changed(draft, { date, time, notes, treatmentId, ...rest }) {
-  const fields = Object.entries({ date, time, notes, treatmentId }).filter(
+function changed(draft, { date, time, notes, treatmentId, touchUp, technique, ...rest }) {
+  const fields = Object.entries({ date, time, notes, treatmentId, touchUp, technique }).filter(
     ([, value]) => value !== undefined,
   )
   return { ...draft, ...rest, fields: { ...draft.fields, ...Object.fromEntries(fields) } }
 }
 
 export const newDraft = (change) => changed(blankSessionDraft(randomUUID(), Date.now()), change)
-export const logSession = (diary, change) => saveSession(diary, newDraft(change))
+/** Where a count is in question, this and editSession take from the Shelf. */
+export const logSession = (diary, change) => saveSession(diary, newDraft(change), false)
+export function followUpDraft(session, fields, photos = []) {
+  const draft = newFollowUpDraft(randomUUID(), session, null, dayOf(Date.now()))
+  return { ...draft, fields: { ...draft.fields, ...fields }, photos }
+}
 export const loadSession = (diary, id) => diary.db.read((sql) => readSession(sql, id))
 
+export async function editedDraft(diary, id, change) {
+  return changed(draftOfSession(await loadSession(diary, id), draftTools()), change)
+}
+
 export async function editSession(diary, id, change) {
-  return saveSession(
-    diary,
-    changed(draftOfSession(await loadSession(diary, id), draftTools()), change),
-  )
+  return saveSession(diary, await editedDraft(diary, id, change), false)
 }
 
 export async function quantities(diary) {
@@ -130,8 +139,9 @@ export async function pickerAsset({ fileName = "IMG.jpg", bytes, exif, ...image 
 
 export async function importedPhoto(diary, tag = "before", asset) {
   phone.pickerAssets.push(await pickerAsset(asset))
-  const [picked] = await pickImages("library", 1)
-  return importPhoto(diary, picked, tag)
+  const [image] = await pickImages("library", 1)
+  const arrival = { id: randomUUID(), image, destination: { tag, view: null } }
+  return importPhoto(diary, arrival).finally(() => discardImage(image))
 }
 
 export const refusal = (code, values) => ({ problem: { code, ...(values && { values }) } })

@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup"
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import { forgetLocale } from "app/i18n/format"
+import { followDevice } from "app/models/stores/app-store"
+import { setDiaryInSight } from "app/platform/system-prompts"
 import { phone } from "./phone"
 
 // Hermes has none of these, and Expo gives it this polyfill of streams.
@@ -29,6 +30,10 @@ jest.mock("expo-localization", () => require("./fakes/devices").localization)
 jest.mock("expo-network", () => require("./fakes/devices").network)
 jest.mock("expo-local-authentication", () => require("./fakes/devices").localAuthentication)
 jest.mock("expo-screen-capture", () => require("./fakes/devices").screenCapture)
+jest.mock("expo-keep-awake", () => require("./fakes/devices").keepAwake)
+jest.mock("expo-print", () => require("./fakes/devices").print)
+jest.mock("expo-camera", () => require("./fakes/camera"))
+jest.mock("react-native-keyboard-controller", () => require("./fakes/keyboard"))
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }))
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }))
 jest.mock("expo", () =>
@@ -69,7 +74,8 @@ beforeEach(async () => {
   jest.clearAllMocks()
   setTimeZone("Europe/London")
   phone.reset()
-  forgetLocale()
+  followDevice()
+  setDiaryInSight(true)
   await AsyncStorage.clear()
 })
 

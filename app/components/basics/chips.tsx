@@ -1,5 +1,12 @@
 import { type ReactElement, type ReactNode, type Ref, useRef } from "react"
-import { type LayoutChangeEvent, ScrollView, View, type ViewStyle } from "react-native"
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+  type ViewStyle,
+} from "react-native"
+import { visibleOn } from "app/rules/colours"
 import { $row, $wrapRow, colours, radius, space } from "app/theme/tokens"
 import { AppText } from "./app-text"
 import { Glyph, type GlyphName } from "./glyph"
@@ -17,17 +24,33 @@ interface ChipProps extends TappableProps {
   chosen?: boolean
   colour?: string
   icon?: GlyphName
+  /** It opens a list of choices. */
+  opens?: boolean
 }
 
-export function Chip({ label, chosen, colour, icon, ...rest }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  chosen,
+  colour,
+  icon,
+  opens,
+  style,
+  ...rest
+}: ChipProps): ReactElement {
   const ink = chosen ? colours.card : icon ? colours.action : colours.text
   return (
-    <Tappable repeatable aria-checked={chosen} style={[$chip, chosen && $chosen]} {...rest}>
+    <Tappable
+      repeatable={chosen !== undefined}
+      aria-checked={chosen}
+      style={[$chip, chosen && $chosen, style]}
+      {...rest}
+    >
       {icon && <Glyph name={icon} size={18} colour={ink} />}
-      {colour && <View style={[$swatch, { backgroundColor: colour }]} />}
-      <AppText preset="small" colour={ink}>
+      {colour && <View style={[$swatch, { backgroundColor: visibleOn(colours.card, colour) }]} />}
+      <AppText preset="small" colour={ink} numberOfLines={opens ? 1 : undefined}>
         {label}
       </AppText>
+      {opens && <Glyph name="expand-more" size={18} colour={ink} />}
     </Tappable>
   )
 }
@@ -39,11 +62,13 @@ export interface ChipGroupProps<Value> {
   onChange(value: Value): void
   /** One line that scrolls sideways, instead of wrapping. */
   oneLine?: boolean
+  /** A second tap on a chip undoes the first, so a double tap must count as one. */
+  once?: boolean
   children?: ReactNode
 }
 
 export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
-  const { label, choices, value, onChange, oneLine, children } = props
+  const { label, choices, value, onChange, oneLine, once, children } = props
   const scroller = useRef<ScrollView>(null)
   // The chosen chip starts in view, with a glimpse of the one before it.
   const reveal = ({ nativeEvent }: LayoutChangeEvent) =>
@@ -54,6 +79,7 @@ export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
         <Chip
           key={index}
           role="radio"
+          repeatable={!once}
           label={choice.label}
           colour={choice.colour}
           chosen={choice.value === value}
@@ -67,27 +93,50 @@ export function ChipGroup<Value>(props: ChipGroupProps<Value>): ReactElement {
   return oneLine ? <SideScroller ref={scroller}>{group}</SideScroller> : group
 }
 
-export function SideScroller({
-  children,
-  ref,
-}: {
-  children: ReactNode
-  ref?: Ref<ScrollView>
-}): ReactElement {
+type SideScrollerProps = ScrollViewProps & { ref?: Ref<ScrollView> }
+
+export function SideScroller(props: SideScrollerProps): ReactElement {
   return (
     <ScrollView
-      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={$scroller}
       contentContainerStyle={$row}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+      style={[$scroller, props.style]}
+    />
   )
 }
 
+/** Two or three choices that share one bar. */
+export function Segments<Value>({
+  label,
+  choices,
+  value,
+  onChange,
+}: ChipGroupProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={$segments}>
+      {choices.map((choice) => (
+        <Chip
+          key={choice.label}
+          role="radio"
+          label={choice.label}
+          chosen={choice.value === value}
+          style={$segment}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
+    </View>
+  )
+}
+
+const $segments: ViewStyle = {
+  flexDirection: "row",
+  borderRadius: radius.bar,
+  backgroundColor: colours.card,
+}
+const $segment: ViewStyle = { flex: 1, borderWidth: 0 }
 const $chip: ViewStyle = {
   ...$row,
   justifyContent: "center",

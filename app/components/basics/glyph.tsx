@@ -1,9 +1,9 @@
-import glyphs from "@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialIcons.json"
+import MaterialIcons from "@expo/vector-icons/MaterialIcons"
 import type { ReactElement } from "react"
 import { Text, type TextStyle } from "react-native"
 import { colours, fonts } from "app/theme/tokens"
 
-export type GlyphName = keyof typeof glyphs
+export type GlyphName = keyof typeof MaterialIcons.glyphMap
 
 interface GlyphProps {
   name: GlyphName
@@ -11,7 +11,10 @@ interface GlyphProps {
   colour?: string
 }
 
-/** A Material icon. It is decoration: the control around it carries the name. */
+/**
+ * A Material icon, from the font that a build embeds. The library's component would load its own.
+ * It is decoration: the control around it carries the name.
+ */
 export function Glyph({ name, size = 24, colour = colours.text }: GlyphProps): ReactElement {
   return (
     <Text
@@ -19,7 +22,7 @@ export function Glyph({ name, size = 24, colour = colours.text }: GlyphProps): R
       allowFontScaling={false}
       style={[$glyph, { color: colour, fontSize: size, lineHeight: size, width: size }]}
     >
-      {String.fromCodePoint(glyphs[name])}
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
     </Text>
   )
 }

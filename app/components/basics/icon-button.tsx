@@ -19,7 +19,7 @@ export function IconButton({
   ...rest
 }: IconButtonProps): ReactElement {
   return (
-    <Tappable repeatable aria-label={label} style={[$centred, filled && $filled]} {...rest}>
+    <Tappable aria-label={label} style={[$centred, filled && $filled]} {...rest}>
       <Glyph name={icon} colour={filled ? colours.card : colour} />
     </Tappable>
   )

@@ -1,10 +1,8 @@
 import { createContext, type ReactNode, useContext } from "react"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
-import type { Choice } from "app/components/basics/chips"
-import type { GlyphName } from "app/components/basics/glyph"
-import { MenuRow } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
+import { ChoiceList, type MenuChoice } from "./choice-list"
 
 export type Close<Result> = (result?: Result) => void
 
@@ -23,8 +21,6 @@ interface Confirmation {
   verb: string
   cancel?: string
 }
-
-export type MenuChoice<Value> = Choice<Value> & { detail?: string; icon?: GlyphName }
 
 export interface Dialogs extends DialogHandles {
   /** Asks before something that cannot be undone. */
@@ -49,11 +45,7 @@ export function createDialogs({ show, toast }: DialogHandles): Dialogs {
         </>
       )).then(Boolean),
     choose: (title, choices, current) =>
-      show(title, (close) =>
-        choices.map(({ value, ...row }, index) => (
-          <MenuRow key={index} {...row} chosen={value === current} onPress={() => close(value)} />
-        )),
-      ),
+      show(title, (close) => <ChoiceList {...{ choices, current }} onChoose={close} />),
   }
 }
 

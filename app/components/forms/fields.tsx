@@ -7,26 +7,30 @@ import {
   View,
   type ViewStyle,
 } from "react-native"
-import { $fill, $inputBox, $inputText, $row, colours, radius, space } from "app/theme/tokens"
 import { useAnnouncement } from "app/components/basics/announce"
 import { AppText, TextGrowth } from "app/components/basics/app-text"
 import { Glyph, type GlyphName } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
+import { $fill, $inputBox, $inputText, $row, colours, radius, space } from "app/theme/tokens"
+import { useFault } from "./faults"
 
 export interface FieldProps {
   label: string
   required?: boolean
   hint?: string
   error?: string
+  /** What a refused save calls the field, where its label alone would not find it. */
+  longName?: string
   /** For fields in a tight space. */
   compact?: boolean
   style?: StyleProp<ViewStyle>
 }
 
 export function FieldFrame(props: FieldProps & { children: ReactNode }): ReactElement {
-  const { label, required, hint, error, compact, style, children } = props
+  const { label, required, hint, error, longName, compact, style, children } = props
+  const view = useFault(longName ?? label, !!error)
   return (
-    <View style={[compact ? $compactFrame : $frame, style]}>
+    <View ref={view} collapsable={false} style={[compact ? $compactFrame : $frame, style]}>
       <AppText preset={compact ? "caption" : "label"}>
         {label}
         {required && <AppText colour={colours.error}> *</AppText>}
@@ -64,9 +68,9 @@ export function BareInput({ invalid, style, ...input }: BareInputProps): ReactEl
 export type InputFieldProps = FieldProps & Omit<BareInputProps, "style">
 
 export function InputField(props: InputFieldProps): ReactElement {
-  const { label, required, hint, error, compact, style, ...input } = props
+  const { label, required, hint, error, longName, compact, style, ...input } = props
   return (
-    <FieldFrame {...{ label, required, hint, error, compact, style }}>
+    <FieldFrame {...{ label, required, hint, error, longName, compact, style }}>
       <BareInput aria-label={label} invalid={!!error} {...input} />
     </FieldFrame>
   )
@@ -98,14 +102,23 @@ export interface SwitchRowProps {
   icon?: GlyphName
   label: string
   hint?: string
+  disabled?: boolean
   value: boolean
   onChange(value: boolean): void
 }
 
-export function SwitchRow({ icon, label, hint, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({
+  icon,
+  label,
+  hint,
+  disabled,
+  value,
+  onChange,
+}: SwitchRowProps): ReactElement {
   return (
     <Tappable
       repeatable
+      disabled={disabled}
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -126,7 +139,12 @@ export function SwitchRow({ icon, label, hint, value, onChange }: SwitchRowProps
 
 const $frame: ViewStyle = { gap: space.xs }
 const $compactFrame: ViewStyle = { gap: space.hair }
-const $multiline: TextStyle = { minHeight: 112, textAlignVertical: "top", paddingTop: space.sm }
+const $multiline: TextStyle = {
+  minHeight: 112,
+  maxHeight: 200,
+  textAlignVertical: "top",
+  paddingTop: space.sm,
+}
 const $invalid = { borderColor: colours.error, borderWidth: 2 } satisfies ViewStyle
 const $select: ViewStyle = { ...$row, gap: 0, paddingRight: space.tiny }
 const $switchRow: ViewStyle = { ...$row, gap: space.md }

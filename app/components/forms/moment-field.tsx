@@ -1,12 +1,13 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { ActionButton } from "app/components/basics/action-button"
+import { IconButton } from "app/components/basics/icon-button"
+import { deviceLocale, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { MomentInput, type MomentInputProps } from "app/platform/moment-input"
 import { dayOf } from "app/rules/days"
 import { $fill, $row } from "app/theme/tokens"
-import { ActionButton } from "app/components/basics/action-button"
 import { FieldFrame, type FieldProps } from "./fields"
-import { IconButton } from "app/components/basics/icon-button"
 
 export interface MomentFieldProps extends FieldProps, Pick<MomentInputProps, "mode" | "onChange"> {
   value: string | null
@@ -29,7 +30,11 @@ export function MomentField(props: MomentFieldProps): ReactElement {
       ) : (
         <View style={$row}>
           <View style={$fill}>
-            <MomentInput {...{ mode, label, value, onChange }} />
+            <MomentInput
+              {...{ mode, label, value, onChange }}
+              spell={mode === "date" ? formatDay : formatClockTime}
+              is24Hour={deviceLocale().uses24hourClock}
+            />
           </View>
           {onClear && (
             <IconButton icon="close" label={t("field.clear", { label })} onPress={onClear} />

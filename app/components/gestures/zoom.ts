@@ -1,6 +1,6 @@
 import { useState } from "react"
-import { Gesture, type GestureTouchEvent, type PinchGesture } from "react-native-gesture-handler"
-import { makeMutable, type SharedValue } from "react-native-reanimated"
+import type { ManualGesture } from "react-native-gesture-handler"
+import { makeMutable } from "react-native-reanimated"
 import {
   centreOf,
   place,
@@ -8,105 +8,76 @@ import {
   type Position,
   type Stage,
   toFraction,
+  toScreen,
 } from "app/rules/map-geometry"
+import type { Grip, TouchResult, TouchState } from "app/rules/touches"
+import { touchGesture, type TouchValues } from "./touch-gesture"
 
 const MIDDLE: Position = { x: 0.5, y: 0.5 }
 
-function between(a: Position, b: Position): { middle: Position; gap: number } {
-  return {
-    middle: { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 },
-    gap: Math.hypot(a.x - b.x, a.y - b.y),
-  }
-}
-
-/** Zoom and pan of a picture. While fingers move, only Reanimated hears of it. */
+/** Zoom and pan of a picture. While fingers move, JavaScript hears nothing. */
 export class Zoom {
-  placement: Placement
-  readonly live: SharedValue<Placement>
-  /** Where the first finger came down. */
-  touchDown: Position = { x: 0, y: 0 }
-  /** Whether the present touch has had a second finger. */
-  pinched = false
-  private held: Position = MIDDLE
-  private zoomAtStart = 1
-  private gapAtStart = 1
+  readonly values: TouchValues
+  readonly gesture: ManualGesture
+  private listener?: (result: TouchResult) => void
 
   constructor(
     private stage: Stage,
+    /** Where the picture last came to rest. */
+    public placement: Placement,
     private readonly onSettle: (placement: Placement) => void,
   ) {
-    this.placement = place(stage, 1, MIDDLE, centreOf(stage.frame))
-    this.live = makeMutable(this.placement)
+    this.values = {
+      stage: makeMutable(stage),
+      live: makeMutable(placement),
+      grips: makeMutable<Grip[]>([]),
+      touch: makeMutable<TouchState | null>(null),
+      hold: makeMutable(0),
+    }
+    this.gesture = touchGesture(this.values, (result, rest) => {
+      if (result.kind === "pan" || result.kind === "pinch") this.settle(rest)
+      this.listener?.(result)
+    })
   }
 
-  /** Keeps the zoom, and puts the focus in the middle. */
-  resize(stage: Stage, focus = this.middle()): void {
+  listen(listener: (result: TouchResult) => void): void {
+    this.listener = listener
+  }
+
+  /** Keeps the zoom, and what is in the middle. */
+  resize(stage: Stage): void {
+    const { frame } = this.stage
+    if (frame.width === stage.frame.width && frame.height === stage.frame.height) return
+    const focus = this.middle()
     this.stage = stage
+    this.values.stage.set(stage)
     this.zoomTo(this.placement.zoom, focus)
   }
 
   zoomTo(zoom: number, focus = this.middle()): void {
-    this.show(zoom, focus, centreOf(this.stage.frame))
-    this.settle()
+    const placement = place(this.stage, zoom, focus, centreOf(this.stage.frame))
+    this.values.live.set(placement)
+    this.settle(placement)
   }
 
-  /** Takes hold of the picture at a place on screen. */
-  grab(at: Position): void {
-    this.held = toFraction(at, this.placement)
-    this.zoomAtStart = this.placement.zoom
+  isInView(point: Position): boolean {
+    const { x, y } = toScreen(point, this.placement)
+    return x >= 0 && x <= this.stage.frame.width && y >= 0 && y <= this.stage.frame.height
   }
 
-  /** Keeps what was grabbed under the fingers. */
-  carry(to: Position, scale = 1): void {
-    this.show(this.zoomAtStart * scale, this.held, to)
-  }
-
-  readonly settle = (): void => {
-    this.onSettle(this.placement)
-  }
-
-  // Reanimated's Babel plugin turns an inline gesture callback into a worklet, which has no `this`.
-  pinchGesture(): PinchGesture {
-    return Gesture.Pinch()
-      .withTestId("pinch")
-      .runOnJS(true)
-      .onTouchesDown(this.fingerDown)
-      .onTouchesMove(this.fingersMoved)
-      .onFinalize(this.settle)
-  }
-
-  private readonly fingerDown = ({ allTouches: [first, second] }: GestureTouchEvent) => {
-    this.pinched = !!second
-    if (!second) {
-      this.touchDown = { x: first.x, y: first.y }
-      return
-    }
-    const { middle, gap } = between(first, second)
-    this.gapAtStart = Math.max(gap, 1)
-    this.grab(middle)
-  }
-
-  // The fingers themselves, since the gesture's own focus and scale differ between platforms.
-  private readonly fingersMoved = ({ allTouches: [first, second] }: GestureTouchEvent) => {
-    if (!second) return
-    const { middle, gap } = between(first, second)
-    this.carry(middle, gap / this.gapAtStart)
+  private settle(placement: Placement): void {
+    this.placement = placement
+    this.onSettle(placement)
   }
 
   private middle(): Position {
     return toFraction(centreOf(this.stage.frame), this.placement)
   }
-
-  private show(zoom: number, fraction: Position, at: Position): void {
-    this.placement = place(this.stage, zoom, fraction, at)
-    this.live.set(this.placement)
-  }
 }
 
 /** The controller, and the placement at which the picture last came to rest. */
-export function useZoom(stage: Stage): [Zoom, Placement] {
-  const [settled, setSettled] = useState<Placement>()
-  const [zoom] = useState(() => new Zoom(stage, setSettled))
-  const [first] = useState(zoom.placement)
-  return [zoom, settled ?? first]
+export function useZoom(stage: Stage, start?: () => Placement): [Zoom, Placement] {
+  const [settled, setSettled] = useState(start ?? place(stage, 1, MIDDLE, centreOf(stage.frame)))
+  const [zoom] = useState(() => new Zoom(stage, settled, setSettled))
+  return [zoom, settled]
 }

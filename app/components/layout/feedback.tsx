@@ -32,6 +32,25 @@ export function Callout({ text, tone = "error", children }: CalloutProps): React
   )
 }
 
+/** Says what was just removed, with the way back. */
+export function UndoNote({ text, onUndo }: { text: string; onUndo?(): void }): ReactElement {
+  useAnnouncement(text)
+  return (
+    <View style={$undo}>
+      <AppText role="status" preset="small" style={$fill}>
+        {text}
+      </AppText>
+      <ActionButton
+        preset="plain"
+        label={t("map.undo")}
+        aria-label={t("action.undoNamed", { what: text })}
+        disabled={!onUndo}
+        onPress={onUndo}
+      />
+    </View>
+  )
+}
+
 interface NothingHereProps {
   icon: GlyphName
   title?: string
@@ -110,6 +129,12 @@ const $callout: ViewStyle = {
   padding: space.sm,
   borderWidth: 1,
   borderRadius: radius.control,
+}
+const $undo: ViewStyle = {
+  ...$row,
+  paddingLeft: space.sm,
+  borderRadius: radius.control,
+  backgroundColor: colours.card,
 }
 const $calloutLine: ViewStyle = { ...$row, alignItems: "flex-start" }
 const $nothing: ViewStyle = { ...$centred, gap: space.xs, paddingVertical: space.xs }

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react"
 import { type TextStyle, View, type ViewProps, type ViewStyle } from "react-native"
-import { $centred, $fill, $row, $stack, $wrapRow, colours, radius, space } from "app/theme/tokens"
 import { AppText } from "app/components/basics/app-text"
 import { Glyph, type GlyphName } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
+import { visibleOn } from "app/rules/colours"
+import { $centred, $fill, $row, $stack, $wrapRow, colours, radius, space } from "app/theme/tokens"
 
 export function Panel({ style, ...rest }: ViewProps): ReactElement {
   return <View style={[$panel, style]} {...rest} />
@@ -50,7 +51,7 @@ interface BadgeProps {
 export function Badge({ icon, colour = colours.action }: BadgeProps): ReactElement {
   return (
     <View style={$badge}>
-      <Glyph name={icon} colour={colour} />
+      <Glyph name={icon} colour={visibleOn(colours.page, colour)} />
     </View>
   )
 }
@@ -58,6 +59,8 @@ export function Badge({ icon, colour = colours.action }: BadgeProps): ReactEleme
 interface RowCardProps {
   title: string
   detail?: string
+  /** A further quiet line, cut short if it is long. */
+  more?: string
   leading?: ReactNode
   /** Controls of their own, beside the row's tap area. */
   trailing?: ReactNode
@@ -70,7 +73,7 @@ interface RowCardProps {
 }
 
 export function RowCard(props: RowCardProps): ReactElement {
-  const { title, detail, leading, trailing, alert, verb, onPress, testID } = props
+  const { title, detail, more, leading, trailing, alert, verb, onPress, testID } = props
   return (
     <View testID={testID} style={[$rowCard, !!alert && $alerted]}>
       <Tappable onPress={onPress} style={$rowBody}>
@@ -78,6 +81,11 @@ export function RowCard(props: RowCardProps): ReactElement {
         <View style={$fill}>
           <AppText preset="label">{title}</AppText>
           {!!detail && <AppText preset="quiet">{detail}</AppText>}
+          {!!more && (
+            <AppText preset="quiet" numberOfLines={2}>
+              {more}
+            </AppText>
+          )}
           {!!alert && (
             <View style={$alertLine}>
               <Glyph name="warning" size={16} colour={colours.error} />

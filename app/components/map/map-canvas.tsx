@@ -1,112 +1,132 @@
 import {
   type ReactElement,
   type Ref,
-  useEffect,
   useEffectEvent,
   useImperativeHandle,
-  useState,
+  useLayoutEffect,
 } from "react"
 import { View, type ViewStyle } from "react-native"
-import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler"
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated"
 import { useZoom } from "app/components/gestures/zoom"
-import { MagnifiedLayer, StretchedLayer } from "app/components/gestures/zoom-layers"
+import { MagnifiedLayer, ZoomFrame } from "app/components/gestures/zoom-frame"
+import { framedPlacement, viewBoxOf } from "app/rules/map-framing"
 import {
+  dragged,
   fittedSize,
+  isInBox,
   OUTLINE_BOX,
   type Placement,
+  pointAt,
   type Position,
-  toScreen,
+  storable,
+  toFraction,
 } from "app/rules/map-geometry"
+import { DOT_SIZE, LABEL_HEIGHT, overlaps } from "app/rules/map-labels"
 import type { Size } from "app/rules/photos"
 import type { Outline } from "app/rules/records"
-import { $fill, $overlay, colours, radius } from "app/theme/tokens"
-import { type CanvasActions, CanvasTouches } from "./canvas-touches"
-import {
-  type DrawnPoint,
-  FaintMarkers,
-  Marker,
-  MARKER_SIZE,
-  Markers,
-  productColour,
-  SideLabels,
-  spotAt,
-} from "./markers"
+import { REACH, type TouchResult } from "app/rules/touches"
+import { $overlay, colours, TOUCH_TARGET } from "app/theme/tokens"
+import { FingerRing } from "./finger-ring"
+import { boxAt, layOutMarks, type MarkedPoints, Markers } from "./markers"
 import { OutlinePicture } from "./outline-picture"
+import { SideLabels } from "./side-labels"
 
 export interface CanvasHandle {
   zoomBy(factor: number): void
 }
 
-interface MapCanvasProps {
+export interface CanvasEdits {
+  add(position: Position): void
+  move(id: string, position: Position): void
+  remove(id: string): void
+}
+
+interface MapCanvasProps extends MarkedPoints {
   frame: Size
-  outline: Outline
-  points: DrawnPoint[]
-  order: string[]
-  selected: DrawnPoint | undefined
-  faintPoints?: DrawnPoint[]
-  actions: CanvasActions
+  selectedId: string | undefined
+  showsMidline?: boolean
+  onSelect(id: string): void
+  /** Without them the map is only looked at, and opens framed to its points. */
+  edits?: CanvasEdits
   ref: Ref<CanvasHandle>
 }
 
+/** A map that zooms. Fingers move one layer by its transform, and markers are laid out at rest. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { frame, outline, points, order, selected, faintPoints, actions, ref } = props
+  const { frame, selectedId, showsMidline, onSelect, edits, ref, ...marked } = props
+  const { outline, points } = marked
   const stage = { picture: OUTLINE_BOX, frame }
   const fitted = fittedSize(stage)
-  const [zoom, settled] = useZoom(stage)
-  const [draggedId, setDraggedId] = useState<string>()
-  const [touches] = useState(() => new CanvasTouches(zoom, actions, setDraggedId))
+  const [zoom, settled] = useZoom(stage, edits ? undefined : () => framedPlacement(points, frame))
+  const { live, grips } = zoom.values
+  const box = { width: fitted.width * settled.zoom, height: fitted.height * settled.zoom }
+  const marks = layOutMarks(marked, { ...settled, ...box, left: 0, top: 0 }, box)
+  const selected = points.find(({ id }) => id === selectedId)
+  const ring = marks.own.find(({ id }) => id === selectedId)
 
-  const isInView = (point: Position) => {
-    const { x, y } = toScreen(point, zoom.placement)
-    return x >= 0 && x <= frame.width && y >= 0 && y <= frame.height
-  }
   useImperativeHandle(ref, () => ({
     zoomBy: (factor) =>
       zoom.zoomTo(
         zoom.placement.zoom * factor,
-        selected && isInView(selected) ? selected : undefined,
+        selected && zoom.isInView(selected) ? selected : undefined,
       ),
   }))
 
+  useLayoutEffect(() => {
+    grips.set(
+      edits ? points.map(({ id, x, y }) => ({ id, x, y, selected: id === selectedId })) : [],
+    )
+  }, [grips, edits, points, selectedId])
+
   // Neither the keyboard nor a choice from the list may leave the selected point out of sight.
-  const refit = useEffectEvent(() => zoom.resize(stage, selected))
-  useEffect(() => refit(), [frame.width, frame.height])
   const reveal = useEffectEvent(() => {
-    if (selected && !isInView(selected)) zoom.zoomTo(zoom.placement.zoom, selected)
+    zoom.resize(stage)
+    if (selected && !zoom.isInView(selected)) zoom.zoomTo(zoom.placement.zoom, selected)
   })
-  useEffect(() => reveal(), [selected?.id])
+  useLayoutEffect(() => reveal(), [selectedId, frame.width, frame.height])
 
-  const draggedIndex = draggedId ? points.findIndex(({ id }) => id === draggedId) : -1
-  const draggedPoint = points[draggedIndex] as DrawnPoint | undefined
+  function tap(at: Position) {
+    const { placement } = zoom
+    const finger = { x: at.x - placement.left, y: at.y - placement.top, width: 0, height: 0 }
+    const id =
+      pointAt(points, at, placement, REACH)?.id ??
+      marks.own.find(({ label }) => label && overlaps(label, finger))?.id ??
+      (edits ? undefined : pointAt(points, at, placement, TOUCH_TARGET / 2)?.id)
+    const fraction = toFraction(at, placement)
+    if (id) onSelect(id)
+    else if (isInBox(fraction)) edits?.add(storable(fraction))
+  }
 
+  function onTouch(result: TouchResult) {
+    if (result.kind === "tap") tap(result.at)
+    if (result.kind === "hold") edits?.remove(result.id)
+    if (result.kind !== "drag") return
+    const point = points.find(({ id }) => id === result.id)
+    if (point) edits?.move(point.id, dragged(point, result.by, zoom.placement))
+  }
+
+  const { width, height } = ring?.label?.onPoint
+    ? ring.label
+    : { width: DOT_SIZE, height: DOT_SIZE }
   return (
-    <GestureHandlerRootView style={$fill}>
-      <GestureDetector gesture={touches.gesture}>
-        <View collapsable={false} style={$frame}>
-          <MagnifiedLayer live={zoom.live} size={fitted}>
-            <OutlinePicture outline={outline} {...fitted} />
-          </MagnifiedLayer>
-          {settled.zoom > 1 && <SharpOutline live={zoom.live} {...{ outline, settled, frame }} />}
-          <StretchedLayer testID="map-canvas" live={zoom.live}>
-            {faintPoints && <FaintMarkers points={faintPoints} />}
-            <Markers {...{ outline, points, order }} hiddenId={draggedId} />
-            {selected && !draggedPoint && (
-              <View style={[$ring, spotAt(selected, MARKER_SIZE + 10)]} />
-            )}
-            {draggedPoint && (
-              <DraggedMarker
-                point={draggedPoint}
-                number={draggedIndex + 1}
-                colour={productColour(order, draggedPoint.productId)}
-                offset={touches.dragOffset}
-              />
-            )}
-          </StretchedLayer>
-          <SideLabels outline={outline} />
+    <ZoomFrame zoom={zoom} onTouch={onTouch}>
+      <MagnifiedLayer live={live} size={fitted}>
+        <OutlinePicture outline={outline} {...fitted} />
+      </MagnifiedLayer>
+      {settled.zoom > 1 && <SharpOutline {...{ live, outline, settled, frame }} />}
+      <MagnifiedLayer testID="map-canvas" live={live} size={fitted}>
+        {/* Shrunk by as much as the layer is magnified, so that markers keep their size. */}
+        <View style={[$markers, box, { transform: [{ scale: 1 / settled.zoom }] }]}>
+          {showsMidline && <View style={$midline} />}
+          <Markers {...marked} marks={marks} />
+          {ring && (
+            <View style={[$ring, boxAt(ring.at, { width: width + 10, height: height + 10 })]} />
+          )}
         </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+      </MagnifiedLayer>
+      {edits && <FingerRing values={zoom.values} />}
+      <SideLabels outline={outline} style={$sides} />
+    </ZoomFrame>
   )
 }
 
@@ -124,45 +144,20 @@ function SharpOutline({ outline, live, settled, frame }: SharpOutlineProps): Rea
     const same = left === settled.left && top === settled.top && width === settled.width
     return { opacity: same ? 1 : 0 }
   })
-  const unit = OUTLINE_BOX.width / settled.width
-  const viewBox = [-settled.left, -settled.top, frame.width, frame.height].map((px) => px * unit)
   return (
     <Animated.View style={[$sharp, atRest]}>
-      <OutlinePicture outline={outline} {...frame} viewBox={viewBox.join(" ")} />
+      <OutlinePicture outline={outline} {...frame} viewBox={viewBoxOf(settled, frame)} />
     </Animated.View>
   )
 }
 
-interface DraggedMarkerProps {
-  point: Position
-  number: number
-  colour: string
-  offset: SharedValue<Position>
-}
-
-function DraggedMarker({ point, number, colour, offset }: DraggedMarkerProps): ReactElement {
-  const follow = useAnimatedStyle(() => ({
-    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }],
-  }))
-  // The ring is wide enough to show around the finger.
-  return (
-    <Animated.View testID="dragged-point" style={[$ring, spotAt(point, 72), follow]}>
-      <Marker x={0.5} y={0.5} number={number} colour={colour} />
-    </Animated.View>
-  )
-}
-
-const $frame: ViewStyle = {
-  flex: 1,
-  overflow: "hidden",
-  direction: "ltr",
-  backgroundColor: colours.card,
-}
+const $markers: ViewStyle = { position: "absolute", left: 0, top: 0, transformOrigin: "top left" }
+const $midline: ViewStyle = { ...$overlay, left: "50%", width: 1, backgroundColor: colours.border }
+const $sides: ViewStyle = { ...$overlay, bottom: undefined }
 const $sharp: ViewStyle = { ...$overlay, backgroundColor: colours.card, pointerEvents: "none" }
 const $ring: ViewStyle = {
-  position: "absolute",
   borderWidth: 2,
-  borderRadius: radius.round,
+  borderRadius: LABEL_HEIGHT / 2 + 5,
   borderColor: colours.text,
   pointerEvents: "none",
 }

@@ -1,62 +1,44 @@
 import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
-import { outlineHeight } from "app/rules/map-geometry"
-import type { Outline } from "app/rules/records"
+import { framedPlacement, frameFor, viewBoxOf } from "app/rules/map-framing"
+import type { Position } from "app/rules/map-geometry"
 import { colours } from "app/theme/tokens"
-import {
-  type DrawnPoint,
-  FaintMarkers,
-  Markers,
-  productColour,
-  SideLabels,
-  spotAt,
-} from "./markers"
+import { layOutMarks, type MarkedPoints, Markers } from "./markers"
 import { OutlinePicture } from "./outline-picture"
+import { SideLabels } from "./side-labels"
 
-interface MapDrawingProps {
-  outline: Outline
-  points: DrawnPoint[]
-  order: string[]
-  faintPoints?: DrawnPoint[]
+interface MapDrawingProps extends MarkedPoints {
+  /** Before `scale`. */
   width: number
-  /** Enlarges the markers and labels, for an image. */
+  tallest?: number
+  /** The points to frame, where they are not the ones shown. */
+  framed?: Position[]
+  /** Enlarges everything, for an image. */
   scale?: number
-  /** Too small for numbers and labels: points are plain dots. */
-  miniature?: boolean
 }
 
-/** A map to look at. The editor's canvas is built from the same parts. */
+/** A map to look at, framed to its points. The editor's canvas is built from the same parts. */
 export function MapDrawing({
-  faintPoints,
   width,
-  miniature,
-  ...markers
+  tallest,
+  framed,
+  scale = 1,
+  ...marked
 }: MapDrawingProps): ReactElement {
-  const size = { width, height: outlineHeight(width) }
+  const { outline, points } = marked
+  const frame = frameFor(framed ?? points, width, tallest)
+  const placement = framedPlacement(framed ?? points, frame)
+  const size = { width: width * scale, height: frame.height * scale }
   return (
-    <View style={[$drawing, size]}>
-      <OutlinePicture outline={markers.outline} {...size} />
-      {faintPoints && <FaintMarkers points={faintPoints} />}
-      {miniature ? (
-        markers.points.map((point) => (
-          <View
-            key={point.id}
-            style={[
-              $dot,
-              spotAt(point, 4),
-              { backgroundColor: productColour(markers.order, point.productId) },
-            ]}
-          />
-        ))
-      ) : (
-        <>
-          <SideLabels outline={markers.outline} scale={markers.scale} />
-          <Markers {...markers} />
-        </>
-      )}
+    <View style={$drawing}>
+      <SideLabels outline={outline} scale={scale} />
+      <View style={[$clipped, size]}>
+        <OutlinePicture outline={outline} {...size} viewBox={viewBoxOf(placement, frame)} />
+        <Markers {...marked} marks={layOutMarks(marked, placement, frame)} scale={scale} />
+      </View>
     </View>
   )
 }
 
 const $drawing: ViewStyle = { alignSelf: "center", direction: "ltr", backgroundColor: colours.card }
-const $dot: ViewStyle = { position: "absolute", borderRadius: 2 }
+const $clipped: ViewStyle = { overflow: "hidden" }

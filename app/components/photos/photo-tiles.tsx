@@ -1,66 +1,95 @@
 import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
-import { dotted } from "app/i18n/format"
+import { AppText } from "app/components/basics/app-text"
+import { SideScroller } from "app/components/basics/chips"
+import { Glyph } from "app/components/basics/glyph"
+import { Tappable } from "app/components/basics/tappable"
 import { t } from "app/i18n/i18n"
-import { checkDay, daysBetween } from "app/rules/days"
+import { photoCaption } from "app/i18n/photo-words"
 import type { DraftPhoto } from "app/rules/drafts"
 import type { Day } from "app/rules/records"
 import { $row, $wrapRow, colours, radius, space } from "app/theme/tokens"
-import { AppText } from "app/components/basics/app-text"
-import { Glyph } from "app/components/basics/glyph"
 import { StoredPhoto } from "./stored-photo"
-import { Tappable } from "app/components/basics/tappable"
 
-/** "After · Day 14" */
-export function photoCaption(photo: DraftPhoto, sessionDate: Day): string {
-  const dated = photo.localDate && !checkDay(sessionDate)
-  const count = dated ? daysBetween(sessionDate, photo.localDate!) : 0
-  const when = count > 0 ? t("photo.day", { count }) : t("photo.daysBefore", { count: -count })
-  return dotted(t(`photo.${photo.tag}`), count !== 0 && when)
+interface PhotoTileProps {
+  photo: DraftPhoto
+  caption: string
+  /** What a screen reader says. */
+  name: string
+  /** Makes the tile a choice. */
+  chosen?: boolean
+  style?: ViewStyle
+  onPress(): void
+}
+
+export function PhotoTile({
+  photo,
+  caption,
+  name,
+  chosen,
+  style,
+  onPress,
+}: PhotoTileProps): ReactElement {
+  return (
+    <Tappable
+      testID="photo"
+      role={chosen === undefined ? "button" : "radio"}
+      aria-checked={chosen}
+      aria-label={name}
+      onPress={onPress}
+      style={[$tile, style]}
+    >
+      <StoredPhoto fileName={photo.fileName} style={[$picture, chosen && $chosen]} />
+      <View style={$caption}>
+        {chosen && <Glyph name="check-circle" size={16} colour={colours.action} />}
+        <AppText preset="caption">{caption}</AppText>
+      </View>
+    </Tappable>
+  )
 }
 
 interface PhotoTilesProps<Picture> {
+  /** In the order to show them. */
   photos: Picture[]
   sessionDate: Day
   /** Makes the tiles a choice of one. */
   choice?: { label: string; chosenId: string }
-  onPress(photo: Picture, index: number): void
+  /** One row that scrolls sideways, under a heading that gives the day. */
+  strip?: boolean
+  onPress(photo: Picture): void
 }
 
 export function PhotoTiles<Picture extends DraftPhoto>(
   props: PhotoTilesProps<Picture>,
 ): ReactElement | null {
-  const { photos, sessionDate, choice, onPress } = props
+  const { photos, sessionDate, choice, strip, onPress } = props
   if (!photos.length) return null
-  return (
-    <View role={choice && "radiogroup"} aria-label={choice?.label} style={$tiles}>
+  const tiles = (
+    <View role={choice && "radiogroup"} aria-label={choice?.label} style={strip ? $strip : $tiles}>
       {photos.map((photo, index) => {
         const caption = photoCaption(photo, sessionDate)
-        const chosen = choice && choice.chosenId === photo.id
         return (
-          <Tappable
+          <PhotoTile
             key={photo.id}
-            testID="photo"
-            role={choice ? "radio" : "button"}
-            aria-checked={chosen}
-            aria-label={t("photo.name", { number: index + 1, caption })}
-            onPress={() => onPress(photo, index)}
-            style={$tile}
-          >
-            <StoredPhoto fileName={photo.fileName} style={[$picture, chosen && $chosen]} />
-            <View style={$caption}>
-              {chosen && <Glyph name="check-circle" size={16} colour={colours.action} />}
-              <AppText preset="caption">{caption}</AppText>
-            </View>
-          </Tappable>
+            photo={photo}
+            caption={strip ? photoCaption(photo, photo.localDate ?? sessionDate) : caption}
+            name={t("photo.name", { number: index + 1, caption })}
+            chosen={choice && choice.chosenId === photo.id}
+            style={strip ? $inStrip : $inTiles}
+            onPress={() => onPress(photo)}
+          />
         )
       })}
     </View>
   )
+  return strip ? <SideScroller>{tiles}</SideScroller> : tiles
 }
 
 const $tiles: ViewStyle = { ...$wrapRow, alignItems: "flex-start" }
-const $tile: ViewStyle = { width: "31%", maxWidth: 140, gap: space.hair }
+const $strip: ViewStyle = { ...$row, alignItems: "flex-start" }
+const $tile: ViewStyle = { gap: space.hair }
+const $inTiles: ViewStyle = { width: "31%", maxWidth: 140 }
+const $inStrip: ViewStyle = { width: 96 }
 const $picture: ViewStyle = { aspectRatio: 4 / 5, borderRadius: radius.control }
 const $chosen: ViewStyle = { borderWidth: 3, borderColor: colours.action }
 const $caption: ViewStyle = { ...$row, gap: space.tiny }

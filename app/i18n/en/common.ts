@@ -18,6 +18,7 @@ export const common = {
     retry: "Try again",
     save: "Save",
     share: "Share",
+    undoNamed: "Undo: %{what}",
   },
   tab: {
     Calendar: "Calendar",
@@ -32,8 +33,10 @@ export const common = {
     clear: "Clear: %{label}",
     name: "Name",
     none: "None",
+    note: "Note",
     notes: "Notes",
     product: "Product",
+    technique: "Technique",
     treatment: "Treatment",
     unit: "Unit",
   },
@@ -49,9 +52,12 @@ export const common = {
   error: {
     crashed: "Something went wrong",
     crashedBody: "Your saved records and drafts are untouched.",
+    damaged: "The diary's file on this device is damaged.",
     diskFull: "This device's storage is full. Free some space, then try again.",
-    fixFields: "Not saved yet. Check the fields marked in red.",
-    other: "That did not work: %{cause}",
+    unwritable:
+      "This device's storage is full, or cannot be written. Free some space, then try again.",
+    fixFields: "Not saved yet. Check: %{fields}",
+    other: "That did not work. Try again.",
   },
   unit: { ml: "ml", units: "units", vials: "vials", pcs: "pcs", g: "g" },
   unitOf: {
@@ -63,6 +69,7 @@ export const common = {
   },
   count: {
     days: { one: "1 day", other: "%{count} days" },
+    moreSessions: { one: "and 1 more session", other: "and %{count} more sessions" },
     photos: { one: "1 photo", other: "%{count} photos" },
     points: { one: "1 point", other: "%{count} points" },
     sessions: { one: "1 session", other: "%{count} sessions" },

@@ -30,11 +30,13 @@ export const insights = {
     slot: "Photo to change",
     sideBySide: "Side by side",
     slider: "Slider",
+    choose: "Choose photos",
     divider: "Divider",
-    empty: "Log two photos to compare them here.",
+    empty: "Once the diary holds two photos, you can compare them here.",
   },
   intervals: {
-    empty: "Log two sessions of this treatment to see the days between them.",
+    empty: "This treatment has one full session. An interval needs two, and touch-ups make none.",
+    noSessions: "The days between a treatment's sessions appear here, once it has two.",
     target: "Your frequency: %{days}",
     until: "To %{date}",
     chart: "Days between sessions: %{days}",
@@ -43,15 +45,17 @@ export const insights = {
   },
   history: {
     empty: "No session has points on this outline.",
+    noMatch: "No session of this treatment and date has points on this outline.",
     sessions: "Sessions shown",
     date: "Date",
-    key: "Solid points are that session's. Faint ones are earlier.",
+    key: "Markers are that session's points. Rings are earlier ones.",
     noneChosen: "Choose a session below.",
   },
   overview: {
     since: "First session",
     spend: "Estimated spend",
     spendHow: "What sessions took from the Shelf, at the prices that you entered.",
+    noProducts: "No session has used a product.",
     noSpend: "No used product has a price.",
     unpriced: {
       one: "1 used product has no price, and is left out.",
@@ -59,5 +63,10 @@ export const insights = {
     },
     empty: "Log a session to see totals here.",
   },
-  picker: { upTo: "Sessions up to", more: "Show more" },
+  picker: {
+    upTo: "Sessions up to",
+    more: "Show more",
+    noMatch: "Nothing matches.",
+    searchForMore: "Search to find the others.",
+  },
 }

@@ -2,6 +2,17 @@ export const planner = {
   calendar: {
     previous: "Previous month",
     next: "Next month",
+    chooseMonth: "Choose month",
+    year: "Year",
+    earlierYears: "Earlier years",
+    laterYears: "Later years",
+    pickDay: "Tap a day to see it.",
+    upNext: "Up next",
+    daysOverdue: { one: "1 day overdue", other: "%{count} days overdue" },
+    dueIn: { one: "Due tomorrow", other: "Due in %{count} days" },
+    dueToday: "Due today",
+    logsNow: "Logs it now",
+    wasDue: "%{name} was due on this day.",
     today: "Today",
     logged: "logged",
     due: "due",
@@ -37,7 +48,8 @@ export const planner = {
 
     deleteTitle: "Delete this treatment?",
     deleteBody: "It goes for good.",
-    deleteArchives: "It has sessions, so it is archived instead, and they keep its name.",
+    deleteArchives:
+      "A session, sketch or draft uses it, so it is archived instead, and they keep its name.",
   },
   category: {
     microneedling: "Microneedling",
@@ -60,9 +72,27 @@ export const planner = {
     time: "Reminder time",
     off: "Notifications off — open settings",
     needsPhone: "Reminders need a phone. None is shown in a browser.",
+    needsTracking: "Needs Tracked, since it fires on the due date",
     channel: "Due dates",
     title: "Diary",
     body: "Something in your diary is due.",
+  },
+  stock: {
+    questionTitle: "Does the Shelf already show this?",
+    takeBody:
+      "You counted these after this session. If that count already leaves out what it used, choose Already counted.",
+    returnBody:
+      "You counted these after this session. If that count is still right, choose Already counted.",
+    countedOn: "Counted %{date} · %{amount} on the Shelf now",
+    take: "Take from Shelf",
+    return: "Return to Shelf",
+    alreadyCounted: "Already counted",
+    moves: "Latest moves",
+    opening: "Opening quantity",
+    count: "Counted",
+    offset: "Already counted: %{session}",
+    deletedSession: "A deleted session",
+    left: "Entered %{date} · left %{amount}",
   },
   shelf: {
     add: "Add product",

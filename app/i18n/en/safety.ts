@@ -27,6 +27,7 @@ export const safety = {
     deleteAllTitle: "Delete all data?",
     deleteAllBody:
       "Every session, photo, sketch, draft, treatment and product on this device goes for good. A purchase of Insights stays.",
+    deleting: "Deleting every record and photo",
     deletedAll: "All data was deleted",
   },
   lock: {
@@ -39,7 +40,14 @@ export const safety = {
   },
   export: {
     title: "Export diary",
-    body: "One ZIP file with every record and photo, for the system's share sheet. Drafts are left out.",
+    body: "One ZIP file with every record and photo, for the system's share sheet.",
+    drafts: {
+      one: "1 unsaved draft will be left out. Save it first to include it.",
+      other: "%{count} unsaved drafts will be left out. Save them first to include them.",
+    },
+    ask: "Recent changes are in no export.",
+    now: "Export",
+    later: "Later",
     warning: "The file is not encrypted. Anyone who has it can read your diary.",
     never: "No export prepared yet",
     last: "Last prepared %{date}",
@@ -47,8 +55,8 @@ export const safety = {
     prepared:
       "The file was prepared. The app cannot tell whether you kept it, so check that you did.",
     missing: {
-      one: "1 photo's file is missing on this device, and is not in the export.",
-      other: "%{count} photos' files are missing on this device, and are not in the export.",
+      one: "1 photo's file is missing or damaged on this device, and so in the export:",
+      other: "%{count} photos' files are missing or damaged on this device, and so in the export:",
     },
   },
   restore: {
@@ -63,14 +71,15 @@ export const safety = {
     loses: "Replacing removes everything under “Now” from this device.",
     exportFirst: "Export present diary first",
     replace: "Replace diary",
+    replacing: "Replacing the diary",
     replaced: "The diary was restored",
     missing: {
-      one: "1 photo is missing from the backup. It will show as a placeholder.",
-      other: "%{count} photos are missing from the backup. They will show as placeholders.",
+      one: "1 photo is missing from the backup. It will show as “Photo missing”, in:",
+      other: "%{count} photos are missing from the backup. They will show as “Photo missing”, in:",
     },
     damaged: {
-      one: "1 photo in the backup is damaged. It will show as a placeholder.",
-      other: "%{count} photos in the backup are damaged. They will show as placeholders.",
+      one: "1 photo in the backup is damaged. It will show as “Photo missing”, in:",
+      other: "%{count} photos in the backup are damaged. They will show as “Photo missing”, in:",
     },
   },
   records: {
@@ -86,6 +95,7 @@ export const safety = {
     failed: "The diary could not be opened",
     untouched: "Nothing was deleted or changed.",
     shareRaw: "Share the raw file",
+    upgrading: "Bringing your diary up to date. Closing the app now loses nothing.",
     waiting: "Opening the diary. In a browser, close any other tab that has it open.",
   },
 }

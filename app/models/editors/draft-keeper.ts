@@ -4,30 +4,36 @@ import type { Draft } from "app/rules/drafts"
 import type { Diary } from "app/services/diary"
 import { discardDraft, keepDraft } from "app/services/drafts"
 import { coalesce } from "app/utils/coalesce"
-import { MapEditor } from "./map-editor"
+
+function differ<Content extends Draft>(a: Content, b: Content): boolean {
+  const parts = Object.keys(a) as (keyof Content)[]
+  return parts.some((key) => a[key] !== b[key] && JSON.stringify(a[key]) !== JSON.stringify(b[key]))
+}
 
 /** An open editor's draft. Every change goes to the database at once. */
 export abstract class DraftKeeper<Content extends Draft> {
-  readonly map: MapEditor
   /** Why the last change could not be kept. */
   keepError: string | undefined = undefined
   /** Whether the database holds this draft. */
   isKept: boolean
   /** Set once the draft was saved or discarded. */
   ended = false
-  /** Keeps even an untouched draft, while Android could close the app behind a picker. */
-  protected pinned = false
+  readonly id: string
+  readonly isNew: boolean
   private ending = false
-  private readonly untouched: string | null
+  private lastKept: Content | undefined
+  private readonly untouched: Content | null
 
   constructor(
     protected readonly diary: Diary,
     public draft: Content,
     readonly resumed: boolean,
   ) {
+    this.id = draft.id
+    this.isNew = draft.isNew
     this.isKept = resumed
-    this.untouched = resumed ? null : JSON.stringify(draft)
-    this.map = new MapEditor(draft.maps, (maps) => this.update({ maps } as Partial<Content>))
+    this.untouched = resumed ? null : draft
+    this.lastKept = resumed ? draft : undefined
     makeObservable(this, {
       draft: observableRef,
       keepError: observable,
@@ -49,10 +55,13 @@ export abstract class DraftKeeper<Content extends Draft> {
   /** Resolves once the database matches the form, or keepError says why not. */
   readonly keep = coalesce(async () => {
     if (this.ending) return
-    const wanted = this.pinned || JSON.stringify(this.draft) !== this.untouched
+    const { draft, untouched } = this
+    // While photos are on their way, even an untouched draft must be there for a rescue to find.
+    const wanted = this.busy || !untouched || differ(draft, untouched)
     try {
-      if (wanted) await keepDraft(this.diary, this.draft)
-      else if (this.isKept) await discardDraft(this.diary, this.draft)
+      if (wanted && draft !== this.lastKept) await keepDraft(this.diary, draft, this.lastKept)
+      else if (!wanted && this.isKept) await discardDraft(this.diary, draft)
+      this.lastKept = wanted ? draft : undefined
       runInAction(() => Object.assign(this, { isKept: wanted, keepError: undefined }))
     } catch (error) {
       runInAction(() => (this.keepError = describeError(error)))

@@ -1,8 +1,19 @@
 import { makeAutoObservable, observableRef } from "mobx"
+import { deviceLocale } from "app/i18n/format"
 import { hapticTick } from "app/platform/haptics"
 import { newId } from "app/platform/ids"
 import { checkPointCount } from "app/rules/draft-maps"
 import type { DraftMap, DraftPoint } from "app/rules/drafts"
+import {
+  completed,
+  findTwin,
+  isOnMidline,
+  mirrored,
+  pointsOn,
+  type Repeated,
+  repeatedFrom,
+  withPoints,
+} from "app/rules/map-edits"
 import type { Position } from "app/rules/map-geometry"
 import { allPoints } from "app/rules/map-totals"
 import type { Problem } from "app/rules/problem"
@@ -11,18 +22,36 @@ import type { Outline } from "app/rules/records"
 interface Snapshot {
   maps: DraftMap[]
   outline: Outline
+  /** On another outline, it is only what the next point repeats. */
   selectedId: string | null
 }
 
-type PointDetails = Partial<Pick<DraftPoint, "productId" | "unit" | "amount" | "note">>
+/** Both halves show the outline that was changed, so that no undo or redo acts out of sight. */
+interface Change {
+  before: Snapshot
+  after: Snapshot
+}
 
-const isEmpty = (point: DraftPoint) => !point.productId && !point.amount
+type PointDetails = Partial<Repeated & Pick<DraftPoint, "note">>
+type Switch = "mirror" | "numbered" | "showsPrevious" | "showsPreviousAmounts"
 
-/** The maps of one session or sketch, with undo. A map exists only while it has points. */
+function changed(maps: DraftMap[], change: (point: DraftPoint) => DraftPoint | []): DraftMap[] {
+  return maps
+    .map((map) => ({ ...map, points: map.points.flatMap(change) }))
+    .filter((map) => map.points.length)
+}
+
+/** The maps of one session or sketch, with undo. */
 export class MapEditor {
   now: Snapshot
-  past: Snapshot[] = []
-  future: Snapshot[] = []
+  past: Change[] = []
+  future: Change[] = []
+  mirror = false
+  numbered = false
+  showsPrevious = false
+  showsPreviousAmounts = false
+  /** The number of the point that the last change deleted. */
+  deletedNumber: number | null = null
   problem: Problem | undefined = undefined
   /** True from a save that failed over a point until the next change. */
   showsEveryProblem = false
@@ -33,31 +62,40 @@ export class MapEditor {
     maps: DraftMap[],
     private readonly onChange: (maps: DraftMap[]) => void,
   ) {
-    this.now = { maps, outline: maps[0]?.baseOutline ?? "face-front", selectedId: null }
+    const outline = maps[0]?.baseOutline ?? "face-front"
+    this.now = { maps, outline, selectedId: maps[0]?.points.at(-1)?.id ?? null }
     makeAutoObservable(this, { now: observableRef, past: observableRef, future: observableRef })
   }
 
   get points(): DraftPoint[] {
-    return this.pointsOn(this.now.outline)
+    return pointsOn(this.now.maps, this.now.outline)
   }
 
-  /** The last point stands in when none was picked. */
   get selected(): DraftPoint | undefined {
-    return this.points.find(({ id }) => id === this.now.selectedId) ?? this.points.at(-1)
+    return this.points.find(({ id }) => id === this.now.selectedId)
   }
 
-  /** How many points could take the selected one's product and amount. */
-  get fillable(): number {
-    return this.selected?.productId ? this.points.filter(isEmpty).length : 0
+  /** The points with a blank that the selected one could fill. */
+  get fillable(): DraftPoint[] {
+    if (!this.selected) return []
+    const { repeated } = this
+    return this.points.filter((point) => completed(point, repeated) !== point)
   }
 
-  pointsOn(outline: Outline): DraftPoint[] {
-    return this.now.maps.find((map) => map.baseOutline === outline)?.points ?? []
+  private get repeated(): Repeated {
+    const all = allPoints(this.now.maps)
+    const source =
+      all.find(({ id }) => id === this.now.selectedId) ?? this.points.at(-1) ?? all.at(-1)
+    return repeatedFrom(source, deviceLocale().decimalMark)
   }
 
-  show(outline: Outline, selectedId: string | null = null): void {
-    this.typingIn = null
-    this.now = { ...this.now, outline, selectedId }
+  toggle(name: Switch): void {
+    this[name] = !this[name]
+  }
+
+  show(outline: Outline, id = pointsOn(this.now.maps, outline).at(-1)?.id): void {
+    Object.assign(this, { typingIn: null, deletedNumber: null, problem: undefined })
+    this.now = { ...this.now, outline, selectedId: id ?? this.now.selectedId }
   }
 
   showInvalid(outline: Outline, id: string): void {
@@ -69,82 +107,96 @@ export class MapEditor {
     this.show(this.now.outline, id)
   }
 
-  /** A new point repeats the product and amount of the one before. */
+  /** A new point repeats the selected one's product, amount and technique. */
   add({ x, y }: Position): void {
-    this.problem = checkPointCount(this.points.length + 1)
-    if (this.problem) return
-    const before = this.points.at(-1) ?? allPoints(this.now.maps).at(-1)
-    const { productId = null, unit = null, amount = "" } = before ?? {}
-    const point = { id: newId(), x, y, productId, unit, amount, note: "" }
-    this.commit([...this.points, point], point.id)
+    const spot = { outline: this.now.outline, x, y }
+    const twinned = this.mirror && !isOnMidline(spot) && !findTwin(this.now.maps, spot)
+    const ids: string[] = []
+    let { maps } = this.now
+    for (const { outline, ...at } of twinned ? [spot, mirrored(spot)] : [spot]) {
+      const points = [
+        ...pointsOn(maps, outline),
+        { id: newId(), ...at, ...this.repeated, note: "" },
+      ]
+      this.problem = checkPointCount(points.length)
+      if (this.problem) return
+      ids.push(points.at(-1)!.id)
+      maps = withPoints(maps, outline, points)
+    }
+    this.commit(maps, ids[0])
     hapticTick()
   }
 
   move(id: string, { x, y }: Position): void {
-    this.commit(this.changed(id, { x, y }), id)
+    const twin = this.twinOf(id)
+    const { outline, ...twinAt } = mirrored({ outline: this.now.outline, x, y })
+    const moved = (point: DraftPoint) =>
+      point.id === id ? { ...point, x, y } : point === twin ? { ...point, ...twinAt } : point
+    this.commit(changed(this.now.maps, moved), id)
   }
 
   edit(id: string, details: PointDetails): void {
-    const typed = "amount" in details || "note" in details
-    this.commit(this.changed(id, details), id, typed ? `${id} ${Object.keys(details)}` : null)
+    const typed = !("unit" in details)
+    const maps = this.withTwins([id], (point) => ({ ...point, ...details }))
+    this.commit(maps, id, typed ? `${id} ${Object.keys(details)}` : null)
   }
 
+  /** Selects nothing afterwards, so that a second tap on the bin has nothing to delete. */
   remove(id: string): void {
+    const number = this.points.findIndex((point) => point.id === id) + 1
+    if (!number) return
     this.commit(
-      this.points.filter((point) => point.id !== id),
+      this.withTwins([id], () => []),
       null,
     )
+    this.deletedNumber = number
     hapticTick()
   }
 
-  fillEmpty(): void {
-    if (!this.selected) return
-    const { id, productId, unit, amount } = this.selected
-    this.commit(
-      this.points.map((point) => (isEmpty(point) ? { ...point, productId, unit, amount } : point)),
-      id,
+  fill(): void {
+    const { repeated, fillable } = this
+    const maps = this.withTwins(
+      fillable.map(({ id }) => id),
+      (point) => completed(point, repeated),
     )
+    this.commit(maps, this.now.selectedId)
   }
 
   undo(): void {
-    const snapshot = this.past.at(-1)
-    if (snapshot) this.travel(this.past.slice(0, -1), snapshot, [...this.future, this.now])
+    const change = this.past.at(-1)
+    if (change) this.travel(this.past.slice(0, -1), change.before, [...this.future, change])
   }
 
   redo(): void {
-    const snapshot = this.future.at(-1)
-    if (snapshot) this.travel([...this.past, this.now], snapshot, this.future.slice(0, -1))
+    const change = this.future.at(-1)
+    if (change) this.travel([...this.past, change], change.after, this.future.slice(0, -1))
   }
 
-  private changed(id: string, change: Partial<DraftPoint>): DraftPoint[] {
-    return this.points.map((point) => (point.id === id ? { ...point, ...change } : point))
+  private twinOf(id: string): DraftPoint | undefined {
+    const point = this.mirror && this.points.find((candidate) => candidate.id === id)
+    return point ? findTwin(this.now.maps, { ...point, outline: this.now.outline }) : undefined
+  }
+
+  private withTwins(ids: string[], change: (point: DraftPoint) => DraftPoint | []): DraftMap[] {
+    const affected = new Set(ids.flatMap((id) => [id, this.twinOf(id)?.id]))
+    return changed(this.now.maps, (point) => (affected.has(point.id) ? change(point) : point))
   }
 
   private commit(
-    points: DraftPoint[],
+    maps: DraftMap[],
     selectedId: string | null,
     typingIn: string | null = null,
   ): void {
-    const { maps, outline } = this.now
-    const edited = { baseOutline: outline, points }
-    const next = this.points.length
-      ? maps.map((map) => (map.baseOutline === outline ? edited : map))
-      : [...maps, edited]
     const continues = typingIn !== null && typingIn === this.typingIn
-    const snapshot = { maps: next.filter((map) => map.points.length), outline, selectedId }
-    this.travel(continues ? this.past : [...this.past, this.now], snapshot, [])
+    const before = continues ? this.past.at(-1)!.before : this.now
+    const after = { maps, outline: this.now.outline, selectedId }
+    this.travel([...(continues ? this.past.slice(0, -1) : this.past), { before, after }], after, [])
     this.typingIn = typingIn
   }
 
-  private travel(past: Snapshot[], now: Snapshot, future: Snapshot[]): void {
-    Object.assign(this, {
-      past,
-      now,
-      future,
-      typingIn: null,
-      problem: undefined,
-      showsEveryProblem: false,
-    })
+  private travel(past: Change[], now: Snapshot, future: Change[]): void {
+    Object.assign(this, { past, now, future, typingIn: null, deletedNumber: null })
+    Object.assign(this, { problem: undefined, showsEveryProblem: false })
     this.onChange(now.maps)
   }
 }

@@ -1,27 +1,33 @@
 import { makeAutoObservable, runInAction } from "mobx"
-import { readSession } from "app/db/sessions"
+import type { Arrival } from "app/db/arrivals"
 import { describeError, describeProblem } from "app/i18n/describe"
-import type { PhotoSource, PickedImage } from "app/platform/photo-picker"
-import type { DraftPhoto } from "app/rules/drafts"
+import type { PhotoSource } from "app/platform/photo-picker"
+import type { DraftPhoto, PhotoDestination, PhotoPlace } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
+import { checkPhotoCount, type PickedImage } from "app/rules/photos"
 import { refuseIf } from "app/rules/problem"
 import type { PhotoTag } from "app/rules/records"
-import { checkPhotoCount } from "app/rules/session-drafts"
 import type { Diary } from "app/services/diary"
-import { importPhoto, pickPhotos } from "app/services/photo-import"
-import { addLatePhoto } from "app/services/sessions"
+import {
+  deliverPhoto,
+  dropArrival,
+  expectImages,
+  pickPhotos,
+  readDestination,
+  takeIn,
+} from "app/services/photo-arrivals"
 
 interface Receiver {
-  destination: { draftKey: string } | { sessionId: string }
+  place: PhotoPlace
   count(): Promise<number>
   receive(photo: DraftPhoto): Promise<void>
-  /** Runs around the system's picker. */
-  aroundPicker?<T>(pick: () => Promise<T>): Promise<T>
+  /** Runs before photos can arrive, and when none is on its way any more. */
+  sync?(): Promise<void>
 }
 
 const limit = LIMITS.photosInSession
 
-/** Picks photos and imports them in the background, for the editor and the detail screen. */
+/** Picks photos and imports them in the background, for the editors and the saved session. */
 export class PhotoIntake {
   done = 0
   total = 0
@@ -50,49 +56,76 @@ export class PhotoIntake {
     this.tag = tag
   }
 
-  async add(source: PhotoSource): Promise<void> {
-    if (this.picking) return
-    Object.assign(this, { picking: true, denied: null, messages: [] })
+  /** Drops what was said about the last choice. */
+  forget(): void {
+    Object.assign(this, { denied: null, messages: [] })
+  }
+
+  async room(): Promise<number> {
+    return Math.max(0, limit - (await this.receiver.count()) - this.waiting)
+  }
+
+  add(source: PhotoSource): Promise<void> {
+    if (this.picking) return Promise.resolve()
+    this.forget()
+    return this.admit(null, async (destination, room) => {
+      const picked = await pickPhotos(this.diary, source, room, destination)
+      if (picked === "denied") runInAction(() => (this.denied = source))
+      return picked === "denied" ? [] : picked
+    })
+  }
+
+  addShot(image: PickedImage, view: string | null): Promise<void> {
+    return this.admit(view, (destination) => expectImages(this.diary, [image], destination))
+  }
+
+  private async admit(
+    view: string | null,
+    collect: (destination: PhotoDestination, room: number) => Promise<Arrival[]>,
+  ): Promise<void> {
     const { tag, receiver } = this
+    this.picking = true
     try {
       const room = await this.room()
       refuseIf(checkPhotoCount(limit - room + 1))
-      const pick = () => pickPhotos(source, room, { ...receiver.destination, tag })
-      const picked = await (receiver.aroundPicker?.(pick) ?? pick())
-      if (picked === "denied") runInAction(() => (this.denied = source))
-      else void this.importAll(picked, await this.room(), tag)
+      await receiver.sync?.()
+      const arrivals = await collect({ ...receiver.place, tag, view }, room)
+      void this.importAll(arrivals, await this.room())
     } catch (error) {
       this.say(describeError(error))
     } finally {
       runInAction(() => (this.picking = false))
+      void receiver.sync?.()
     }
   }
 
-  private async room(): Promise<number> {
-    return Math.max(0, limit - (await this.receiver.count()) - this.waiting)
-  }
-
   /** A file that is refused leaves its place to the next one. */
-  private async importAll(images: PickedImage[], room: number, tag: PhotoTag): Promise<void> {
-    const spare = images.splice(room)
-    this.total += images.length
-    for (const image of images) {
+  private async importAll(arrivals: Arrival[], room: number): Promise<void> {
+    const spare = arrivals.splice(room)
+    this.total += arrivals.length
+    for (const arrival of arrivals) {
       try {
-        await this.receiver.receive(await importPhoto(this.diary, image, tag))
+        await takeIn(this.diary, arrival, this.receiver.receive)
       } catch (error) {
         this.say(describeError(error))
         const next = spare.splice(0, 1)
-        images.push(...next)
+        arrivals.push(...next)
         runInAction(() => (this.total += next.length))
       }
+      if (arrival === arrivals.at(-1)) await this.leaveOut(spare.splice(0))
       runInAction(() => {
         this.done += 1
         if (!this.waiting) this.done = this.total = 0
       })
     }
-    for (const image of spare) image.discard()
-    const values = { count: spare.length, limit }
-    if (spare.length) this.say(describeProblem({ code: "photosLeftOut", values }))
+    await this.leaveOut(spare)
+    void this.receiver.sync?.()
+  }
+
+  private async leaveOut(arrivals: Arrival[]): Promise<void> {
+    if (!arrivals.length) return
+    this.say(describeProblem({ code: "photosLeftOut", values: { count: arrivals.length, limit } }))
+    for (const arrival of arrivals) await dropArrival(this.diary, arrival)
   }
 
   private say(message: string): void {
@@ -100,13 +133,16 @@ export class PhotoIntake {
   }
 }
 
-/** Adds photos straight to a saved session, each in a transaction of its own. */
-export function lateIntake(diary: Diary, sessionId: string): PhotoIntake {
+/** Adds photos straight to a saved session or a stored draft, each in a transaction of its own. */
+export function storedIntake(
+  diary: Diary,
+  place: PhotoPlace,
+  tag: PhotoTag = "after",
+): PhotoIntake {
   const receiver: Receiver = {
-    destination: { sessionId },
-    count: async () =>
-      (await diary.db.read((sql) => readSession(sql, sessionId)))?.photos.length ?? 0,
-    receive: (photo) => addLatePhoto(diary, sessionId, photo),
+    place,
+    count: async () => (await readDestination(diary, place))?.photos.length ?? 0,
+    receive: (photo) => deliverPhoto(diary, place, photo),
   }
-  return new PhotoIntake(diary, receiver, "after")
+  return new PhotoIntake(diary, receiver, tag)
 }

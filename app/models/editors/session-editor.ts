@@ -1,31 +1,47 @@
-import { computed, makeObservable, when } from "mobx"
+import { computed, computedStruct, makeObservable } from "mobx"
 import type { Sql } from "app/db/database"
 import { readDraft } from "app/db/drafts"
+import type { Standing } from "app/db/session-neighbours"
 import { readSession } from "app/db/sessions"
 import { readSketch } from "app/db/sketches"
 import { listTreatments } from "app/db/treatments"
 import { deviceLocale } from "app/i18n/format"
+import {
+  type EarlierSessions,
+  type EditorCatalogue,
+  readEarlierSessions,
+  standingOf,
+} from "app/models/queries/editor-context"
 import { newId } from "app/platform/ids"
+import { countIncludes } from "app/rules/counts"
 import { draftTotals } from "app/rules/draft-maps"
-import { draftKey, type DraftLine, type DraftPhoto, type SessionDraft } from "app/rules/drafts"
-import { type MapTotal } from "app/rules/map-totals"
+import { draftKey, type DraftLine, type DraftMap, type SessionDraft } from "app/rules/drafts"
+import type { MapTotal } from "app/rules/map-totals"
 import { Refusal } from "app/rules/problem"
 import type { Day, Product, ProductUnit, Session } from "app/rules/records"
 import {
   blankSessionDraft,
   conversionOfSketch,
+  dateOnOffer,
   draftOfSession,
   repeatOfSession,
   withLatePhotos,
-  withPhoto,
 } from "app/rules/session-drafts"
-import { blankLine, editLine, overdrawnProducts, sameKey, shownLines } from "app/rules/usage-lines"
+import {
+  blankLine,
+  editLine,
+  isUntouched,
+  lineProblems,
+  overdrawnProducts,
+  releaseCopies,
+  sameKey,
+  shownLines,
+} from "app/rules/usage-lines"
 import type { Diary } from "app/services/diary"
 import { draftTools } from "app/services/draft-tools"
-import { releasePhotos } from "app/services/photo-sweep"
 import { deleteSession, saveSession } from "app/services/sessions"
-import { DraftKeeper } from "./draft-keeper"
-import { PhotoIntake } from "./photo-intake"
+import { MapEditor } from "./map-editor"
+import { PhotoDraftKeeper } from "./photo-draft-keeper"
 
 /** A session to edit, or what a new one starts from. A stored draft comes before any of it. */
 export interface SessionStart {
@@ -49,27 +65,27 @@ async function firstDraft(sql: Sql, start: SessionStart): Promise<SessionDraft> 
   return draft
 }
 
-export class SessionEditor extends DraftKeeper<SessionDraft> {
-  readonly intake: PhotoIntake
+export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
+  readonly map: MapEditor
 
   private constructor(
     diary: Diary,
     draft: SessionDraft,
     resumed: boolean,
     readonly stored: Session | null,
+    /** Read with the draft, so that nothing appears under a thumb just after the form has. */
+    readonly earlierAtFirst: EarlierSessions,
   ) {
-    super(diary, draft, resumed)
-    makeObservable(this, { totals: computed, lines: computed })
-    this.intake = new PhotoIntake(
-      diary,
-      {
-        destination: { draftKey: draftKey(draft) },
-        count: async () => this.draft.photos.length,
-        receive: async (photo) => this.update(withPhoto(this.draft, photo, Date.now())),
-        aroundPicker: (pick) => this.whilePinned(pick),
-      },
-      draft.isNew ? "before" : "after",
-    )
+    super(diary, draft, resumed, draft.isNew ? "before" : "after")
+    this.map = new MapEditor(draft.maps, (maps) => this.update({ maps }))
+    // Each stays the same while only the notes change, so that typing redraws none of them.
+    makeObservable<SessionEditor, "maps">(this, {
+      maps: computed,
+      totals: computed,
+      lines: computedStruct,
+      standing: computedStruct,
+      dateOnOffer: computed,
+    })
   }
 
   static open(diary: Diary, start: SessionStart): Promise<SessionEditor> {
@@ -79,33 +95,58 @@ export class SessionEditor extends DraftKeeper<SessionDraft> {
       const kept = await readDraft<SessionDraft>(sql, draftKey({ kind: "session", id: start.id }))
       const draft =
         kept ?? (stored ? draftOfSession(stored, draftTools()) : await firstDraft(sql, start))
-      return new SessionEditor(diary, withLatePhotos(draft, stored), !!kept, stored)
+      const earlier = await readEarlierSessions(sql, standingOf(draft, stored))
+      return new SessionEditor(diary, withLatePhotos(draft, stored), !!kept, stored, earlier)
     })
   }
 
+  private get maps(): DraftMap[] {
+    return this.draft.maps
+  }
+
   get totals(): MapTotal[] {
-    return draftTotals(this.draft.maps, deviceLocale().decimalMark)
+    return draftTotals(this.maps, deviceLocale().decimalMark)
   }
 
   get lines(): DraftLine[] {
     return shownLines(this.draft, this.totals, deviceLocale().decimalMark)
   }
 
-  override get busy(): boolean {
-    return this.intake.busy
+  get standing(): Standing | null {
+    return standingOf(this.draft, this.stored)
   }
 
-  overdrawn(products: Map<string, Product>): Product[] {
-    return overdrawnProducts(
-      this.lines,
-      this.stored?.usages ?? [],
-      products,
-      deviceLocale().decimalMark,
+  get dateOnOffer(): Day | null {
+    return dateOnOffer(this.draft)
+  }
+
+  /** What saving would surely take below zero. A count may yet spare a product. */
+  overdrawn({ products, counts }: EditorCatalogue): Product[] {
+    const { createdAt = Infinity, countAnswers = [], usages = [] } = this.stored ?? {}
+    const session = { localDate: this.date, createdAt, countAnswers }
+    return overdrawnProducts(this.lines, usages, products, deviceLocale().decimalMark).filter(
+      ({ id }) =>
+        countIncludes(
+          counts.find(({ productId }) => productId === id),
+          session,
+        ) === false,
     )
   }
 
+  linesAreValid(products: Map<string, Product>): boolean {
+    return this.lines.every((line) => {
+      const problems = lineProblems(
+        line,
+        products.get(line.productId ?? ""),
+        deviceLocale().decimalMark,
+      )
+      return isUntouched(line) || !Object.values(problems).some(Boolean)
+    })
+  }
+
   addLine(): void {
-    this.update({ lines: [...this.lines, blankLine(newId())] })
+    const released = releaseCopies(this.draft, this.totals)
+    this.update({ ...released, lines: [...this.lines, blankLine(newId())] })
   }
 
   /** With null, removes the line. */
@@ -119,49 +160,11 @@ export class SessionEditor extends DraftKeeper<SessionDraft> {
     })
   }
 
-  changePhoto(id: string, change: Partial<DraftPhoto>): void {
-    const changed = (photo: DraftPhoto) => (photo.id === id ? { ...photo, ...change } : photo)
-    this.update({ photos: this.draft.photos.map(changed) })
+  save(alreadyCounted?: boolean): Promise<Session> {
+    return this.endWithPhotos(() => saveSession(this.diary, this.draft, alreadyCounted))
   }
 
-  async removePhoto({ id, fileName }: DraftPhoto): Promise<void> {
-    this.update({ photos: this.draft.photos.filter((photo) => photo.id !== id) })
-    await this.keep()
-    await releasePhotos(this.diary, [fileName])
-  }
-
-  /** Waits for photos. If one of them then fails, the form stays, so that the user hears of it. */
-  save(): Promise<Session> {
-    const known = this.intake.messages.length
-    return this.end(async () => {
-      if (this.intake.messages.length > known) throw new Refusal({ code: "photoNotAdded" })
-      return saveSession(this.diary, this.draft)
-    })
-  }
-
-  delete(): Promise<void> {
-    return this.end(() => deleteSession(this.diary, this.draft.id))
-  }
-
-  override async settle(): Promise<void> {
-    await when(() => !this.busy)
-    await super.settle()
-  }
-
-  override async close(): Promise<void> {
-    await super.close()
-    await releasePhotos(
-      this.diary,
-      this.draft.photos.map((photo) => photo.fileName),
-    )
-  }
-
-  private async whilePinned<T>(pick: () => Promise<T>): Promise<T> {
-    this.pinned = true
-    await this.keep()
-    return pick().finally(() => {
-      this.pinned = false
-      void this.keep()
-    })
+  delete(alreadyCounted?: boolean): Promise<void> {
+    return this.end(() => deleteSession(this.diary, this.draft.id, alreadyCounted))
   }
 }

@@ -1,6 +1,8 @@
 import { readDraft } from "app/db/drafts"
+import type { Standing } from "app/db/session-neighbours"
 import { readSession } from "app/db/sessions"
 import { readSketch } from "app/db/sketches"
+import { standingOf } from "app/models/queries/editor-context"
 import { draftKey, type SketchDraft } from "app/rules/drafts"
 import type { Day } from "app/rules/records"
 import { draftOfSketch, newSketchDraft } from "app/rules/sketch-drafts"
@@ -8,6 +10,7 @@ import type { Diary } from "app/services/diary"
 import { draftTools } from "app/services/draft-tools"
 import { deleteSketch, saveSketch } from "app/services/sketches"
 import { DraftKeeper } from "./draft-keeper"
+import { MapEditor } from "./map-editor"
 
 /** A sketch to edit, or what a new one starts from. A stored draft comes before any of it. */
 export interface SketchStart {
@@ -19,6 +22,12 @@ export interface SketchStart {
 }
 
 export class SketchEditor extends DraftKeeper<SketchDraft> {
+  readonly map = new MapEditor(this.draft.maps, (maps) => this.update({ maps }))
+
+  get standing(): Standing | null {
+    return standingOf(this.draft, null)
+  }
+
   static open(diary: Diary, { id, baseId, ...fields }: SketchStart): Promise<SketchEditor> {
     return diary.db.read(async (sql) => {
       const kept = await readDraft<SketchDraft>(sql, draftKey({ kind: "sketch", id }))

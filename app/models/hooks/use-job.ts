@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react"
-import { Cancelled, type Job } from "app/services/backup/job"
+import { Cancelled, type Job } from "app/services/job"
 import { type Task, useTask } from "./use-task"
 
-interface LongTask extends Omit<Task, "run"> {
+export interface LongTask extends Omit<Task, "run"> {
   /** Null while no job runs. */
   progress: { done: number; total: number } | null
   start(work: (job: Job) => Promise<unknown>): Promise<void>

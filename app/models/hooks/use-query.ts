@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native"
 import { reaction } from "mobx"
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from "react"
+import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from "react"
 import type { Sql } from "app/db/database"
 import { describeError } from "app/i18n/describe"
 import { useAppStore } from "app/models/stores/app-store"
@@ -12,9 +12,11 @@ export interface Loading<Data> {
   retry(): void
 }
 
-/** Calls back with the diary's revision: now, on each write, and on return to the screen. */
+/** Calls back with the diary's revision: now, on each write while in front, and on return. */
 export function useRevisions(onRevision: (revision: number) => void): void {
   const store = useAppStore()
+  // A tab can be mounted before it is in front, and a read can start before the first paint.
+  useLayoutEffect(() => onRevision(store.revision), [store, onRevision])
   useFocusEffect(
     useCallback(
       () =>
@@ -69,6 +71,21 @@ export function useSeededQuery<Data, Args extends unknown[]>(
   return { ...result, retry: () => store.reload() }
 }
 
+/** Reads once, for a form that must not change under its user. */
+export function useQueryOnce<Data, Args extends unknown[]>(
+  query: (sql: Sql, ...args: Args) => Promise<Data>,
+  ...args: Args
+): Loading<Data> {
+  const { db } = useAppStore().diary
+  return useOnce(() => db.read((sql) => query(sql, ...args)))
+}
+
+/** Reads on demand, as after a tap. */
+export function useReader(): <Data>(query: (sql: Sql) => Promise<Data>) => Promise<Data> {
+  const { db } = useAppStore().diary
+  return (query) => db.read(query)
+}
+
 /** Loads something once, for as long as the screen lives. */
 export function useOnce<Data>(load: () => Promise<Data>): Loading<Data> {
   const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({})
@@ -78,6 +95,6 @@ export function useOnce<Data>(load: () => Promise<Data>): Loading<Data> {
       (error) => setResult({ error: describeError(error) }),
     )
   const startOnMount = useEffectEvent(start)
-  useEffect(() => void startOnMount(), [])
+  useLayoutEffect(() => void startOnMount(), [])
   return { ...result, retry: start }
 }

@@ -1,11 +1,14 @@
 import type { Sql } from "app/db/database"
 import { listDrafts } from "app/db/drafts"
-import { listMonthMarks, listSessionsOn, type SessionSummary } from "app/db/session-list"
+import { readFact } from "app/db/facts"
+import { listMonthMarks, listSessionsOn } from "app/db/session-list"
 import { listTreatments } from "app/db/treatments"
+import { listUnexported } from "app/db/unexported"
 import { byId } from "app/rules/collections"
 import type { Draft } from "app/rules/drafts"
 import { type DueItem, dueItems, type TreatmentStatus } from "app/rules/due-dates"
-import type { Day } from "app/rules/records"
+import { SESSIONS_AT_RISK } from "app/rules/keeping-a-copy"
+import type { Day, Instant, SessionSummary } from "app/rules/records"
 
 export interface CalendarPage {
   month: string
@@ -15,15 +18,19 @@ export interface CalendarPage {
   marks: { localDate: Day; treatmentId: string }[]
   sessions: SessionSummary[]
   drafts: Draft[]
+  unexported: Instant[]
+  quietUntil: Day | null
 }
 
 /** All that start-up reads. None of it grows with the diary. */
 export async function readCalendarPage(sql: Sql, month: string, day: Day): Promise<CalendarPage> {
-  const [treatments, marks, sessions, drafts] = await Promise.all([
+  const [treatments, marks, sessions, drafts, unexported, quietUntil] = await Promise.all([
     listTreatments(sql),
     listMonthMarks(sql, month),
     listSessionsOn(sql, day),
     listDrafts(sql),
+    listUnexported(sql, SESSIONS_AT_RISK),
+    readFact(sql, "quietUntil"),
   ])
   return {
     month,
@@ -33,5 +40,7 @@ export async function readCalendarPage(sql: Sql, month: string, day: Day): Promi
     marks,
     sessions,
     drafts,
+    unexported,
+    quietUntil,
   }
 }

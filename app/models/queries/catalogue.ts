@@ -1,6 +1,8 @@
 import type { Sql } from "app/db/database"
-import { listProducts } from "app/db/products"
-import { listTreatments } from "app/db/treatments"
+import { listProducts, readProductUse } from "app/db/products"
+import { listLatestMoves } from "app/db/stock-moves"
+import { isTreatmentUsed, listTreatments } from "app/db/treatments"
+import { readLocalCurrency } from "app/platform/locale"
 import { byId } from "app/rules/collections"
 import type { TreatmentStatus } from "app/rules/due-dates"
 import type { Product } from "app/rules/records"
@@ -22,4 +24,27 @@ export function choosable<Item extends { id: string; archived: boolean }>(
   chosenId?: string | null,
 ): Item[] {
   return [...items.values()].filter((item) => !item.archived || item.id === chosenId)
+}
+
+export async function readTreatmentUse(sql: Sql, id: string) {
+  return { all: await listTreatments(sql), used: await isTreatmentUsed(sql, id) }
+}
+
+export async function readProductForm(sql: Sql, id: string) {
+  const [products, use] = await Promise.all([listProducts(sql), readProductUse(sql, id)])
+  return { products, use, currency: await readLocalCurrency() }
+}
+
+const MOVES_SHOWN = 20
+
+export type LatestMove = Awaited<ReturnType<typeof listLatestMoves>>[number]
+
+/** Null once the product is deleted. */
+export async function readStock(sql: Sql, id: string) {
+  const [{ products, treatments }, moves] = await Promise.all([
+    readCatalogue(sql),
+    listLatestMoves(sql, id, MOVES_SHOWN),
+  ])
+  const product = products.get(id)
+  return product ? { product, moves, treatments } : null
 }

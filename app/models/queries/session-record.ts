@@ -1,6 +1,11 @@
 import type { Sql } from "app/db/database"
+import { listDraftsOfSession } from "app/db/drafts"
+import { findEarlier, listTouchUps } from "app/db/session-neighbours"
+import { IS_FULL } from "app/db/session-order"
 import { readSession } from "app/db/sessions"
-import type { Session } from "app/rules/records"
+import { readSketch } from "app/db/sketches"
+import type { Draft } from "app/rules/drafts"
+import type { Session, SessionSummary } from "app/rules/records"
 import { type Catalogue, readCatalogue } from "./catalogue"
 
 export interface SessionRecord extends Catalogue {
@@ -11,4 +16,30 @@ export interface SessionRecord extends Catalogue {
 export async function readSessionRecord(sql: Sql, id: string): Promise<SessionRecord | null> {
   const [session, catalogue] = await Promise.all([readSession(sql, id), readCatalogue(sql)])
   return session && { session, ...catalogue }
+}
+
+export interface SessionStory extends SessionRecord {
+  /** The full session that this one touches up. */
+  parent: SessionSummary | undefined
+  touchUps: SessionSummary[]
+  /** Its unsaved edit and follow-ups. */
+  drafts: Draft[]
+}
+
+export async function readSessionStory(sql: Sql, id: string): Promise<SessionStory | null> {
+  const [record, drafts] = await Promise.all([
+    readSessionRecord(sql, id),
+    listDraftsOfSession(sql, id),
+  ])
+  if (!record) return null
+  const { session } = record
+  const parent = session.touchUp ? await findEarlier(sql, session, IS_FULL) : undefined
+  return { ...record, drafts, parent, touchUps: parent ? [] : await listTouchUps(sql, session) }
+}
+
+/** A session's maps or a sketch's. Null once it is deleted. */
+export async function readMapOwner(sql: Sql, id: string) {
+  const [session, { products }] = await Promise.all([readSession(sql, id), readCatalogue(sql)])
+  const owner = session ?? (await readSketch(sql, id))
+  return owner && { maps: owner.maps, session, products }
 }

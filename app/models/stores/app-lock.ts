@@ -1,4 +1,4 @@
-import { makeAutoObservable, runInAction } from "mobx"
+import { makeAutoObservable, reaction, runInAction } from "mobx"
 import { createContext, useContext } from "react"
 import { AppState, type AppStateStatus, Platform } from "react-native"
 import { t } from "app/i18n/i18n"
@@ -8,8 +8,8 @@ import {
   hideFromAppSwitcher,
   type OwnerCheck,
 } from "app/platform/device-lock"
-import { forgetOwnPrompts, ownPromptIsOpen } from "app/platform/own-prompts"
 import { readPreference, writePreference } from "app/platform/preferences"
+import { forgetPrompts, promptIsOpen, setDiaryInSight } from "app/platform/system-prompts"
 
 // Past this, whoever returns from our picker or share sheet may be someone else.
 const OWN_PROMPT_GRACE_MS = 5 * 60 * 1000
@@ -28,16 +28,25 @@ export class AppLock {
   }
 
   static async open(): Promise<AppLock> {
-    forgetOwnPrompts()
+    forgetPrompts()
     return new AppLock(!!(await readPreference("lockEnabled")))
   }
 
+  /** Whether the app is in front and unlocked. */
+  get inSight(): boolean {
+    return !this.locked && !this.covered
+  }
+
   watch(): () => void {
+    const stopTelling = reaction(() => this.inSight, setDiaryInSight, { fireImmediately: true })
     // The opaque cover does not depend on this.
     hideFromAppSwitcher().catch(() => undefined)
     const subscription = AppState.addEventListener("change", (state) => this.follow(state))
     if (this.locked) void this.unlock()
-    return () => subscription.remove()
+    return () => {
+      stopTelling()
+      subscription.remove()
+    }
   }
 
   /** A phone whose passcode was removed opens, or its owner would be locked out for good. */
@@ -66,7 +75,7 @@ export class AppLock {
     if (state === "background") {
       this.inBackground = true
       // On iOS our prompts never background the app, so there the person really left.
-      const forPrompt = Platform.OS === "android" && ownPromptIsOpen()
+      const forPrompt = Platform.OS === "android" && promptIsOpen()
       if (forPrompt) this.leftForPromptAt ??= Date.now()
       else this.locked = this.enabled
       if (this.locked) void closeShareSheet()

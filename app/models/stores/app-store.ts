@@ -1,21 +1,43 @@
 import { action, makeObservable, observable } from "mobx"
 import { createContext, useContext } from "react"
 import { AppState } from "react-native"
-import { forgetLocale } from "app/i18n/format"
+import { adoptLocale } from "app/i18n/format"
+import { type CalendarPage, readCalendarPage } from "app/models/queries/calendar-page"
+import { readLocale } from "app/platform/locale"
 import { readPreference, writePreference } from "app/platform/preferences"
-import { dayOf, localMoment, monthOf, shiftDay } from "app/rules/days"
+import { openShop } from "app/platform/shop"
+import { readTrueZone } from "app/platform/time-zone"
+import { adoptZone, dayOf, instantOf, monthOf, shiftDay } from "app/rules/days"
 import type { Day } from "app/rules/records"
 import { type Diary, openDiary } from "app/services/diary"
-import { type CalendarPage, readCalendarPage } from "app/models/queries/calendar-page"
-import type { Chores } from "./chores"
+import { tidyAfterStart } from "app/services/housekeeping"
+import { once } from "app/utils/once"
+import { PurchaseStore } from "./purchase-store"
+
+/** How far the upgrade of an older diary has come, while one runs. */
+export const upgradeProgress = observable.box<{ done: number; total: number } | null>(null)
+const showUpgrade = action((done: number, total: number) =>
+  upgradeProgress.set(done < total ? { done, total } : null),
+)
+
+/** Takes on the phone's locale and time zone as they are now. */
+export function followDevice(): void {
+  adoptLocale(readLocale())
+  adoptZone(readTrueZone())
+}
 
 /** What every screen shares. SQLite is the truth: this holds no records. */
 export class AppStore {
   /** Rises with each write, and tells the screens to reload. */
   revision = 0
   today: Day = dayOf(Date.now())
+  /** Until the Sessions tab has made sure that its filter does not hide it. */
+  private justSavedId: string | null = null
   private midnight?: ReturnType<typeof setTimeout>
-  private startedChores?: Promise<Chores>
+
+  /** Finishes the last run's work. Gives the day of each photo that it could not keep. */
+  readonly tidied = once(() => tidyAfterStart(this.diary))
+  readonly purchases = once(async () => new PurchaseStore(await openShop()))
 
   private constructor(
     readonly diary: Diary,
@@ -34,7 +56,9 @@ export class AppStore {
   }
 
   static async open(): Promise<AppStore> {
-    const [noticeSeen, diary] = await Promise.all([readPreference("noticeSeen"), openDiary()])
+    const opening = Promise.all([readPreference("noticeSeen"), openDiary(showUpgrade)])
+    followDevice()
+    const [noticeSeen, diary] = await opening
     const today = dayOf(Date.now())
     const firstPage = await diary.db.read((sql) => readCalendarPage(sql, monthOf(today), today))
     return new AppStore(diary, !!noticeSeen, firstPage)
@@ -44,28 +68,24 @@ export class AppStore {
   watch(): () => void {
     const stopReloading = this.diary.db.onWrite(() => this.reload())
     const onReturn = AppState.addEventListener("change", (state) => {
-      if (state !== "active") return
-      forgetLocale()
-      this.readClock()
+      if (state === "active") this.readClock()
     })
-    this.readClock()
+    this.awaitMidnight()
     return () => {
       stopReloading()
       onReturn.remove()
       clearTimeout(this.midnight)
-      void this.startedChores?.then((chores) => chores.stop())
-      this.startedChores = undefined
     }
   }
 
-  /** What runs beside the screens. It starts on first use, which is after the first screen shows. */
-  chores(): Promise<Chores> {
-    return (this.startedChores ??= import("./chores")
-      .then(({ startChores }) => startChores(this))
-      .catch((error) => {
-        this.startedChores = undefined
-        throw error
-      }))
+  noteSaved(sessionId: string): void {
+    this.justSavedId = sessionId
+  }
+
+  takeJustSaved(): string | null {
+    const id = this.justSavedId
+    this.justSavedId = null
+    return id
   }
 
   reload(): void {
@@ -79,8 +99,13 @@ export class AppStore {
   }
 
   private readClock(): void {
+    followDevice()
     this.today = dayOf(Date.now())
-    const wait = localMoment(shiftDay(this.today, 1), "00:00").getTime() - Date.now()
+    this.awaitMidnight()
+  }
+
+  private awaitMidnight(): void {
+    const wait = instantOf(shiftDay(this.today, 1), "00:00") - Date.now()
     clearTimeout(this.midnight)
     this.midnight = setTimeout(() => this.readClock(), wait)
   }

@@ -1,29 +1,28 @@
 import { observer } from "mobx-react-lite"
-import { type ReactElement, useState } from "react"
+import { useState } from "react"
 import type { ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
-import { NothingHere, Pending } from "app/components/layout/feedback"
 import { IconButton } from "app/components/basics/icon-button"
 import { MonthStepper } from "app/components/forms/month-stepper"
-import { Panel, RowCard, Section } from "app/components/layout/surfaces"
-import { formatDay } from "app/i18n/format"
+import { NothingHere, Pending } from "app/components/layout/feedback"
+import { Panel } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import { type CalendarPage, readCalendarPage } from "app/models/queries/calendar-page"
 import { useSeededQuery } from "app/models/hooks/use-query"
+import { readCalendarPage } from "app/models/queries/calendar-page"
+import { useAppStore } from "app/models/stores/app-store"
 import type { TabProps } from "app/navigators/routes"
 import { newId } from "app/platform/ids"
 import { monthOf } from "app/rules/days"
-import { type DueItem, isOverdue } from "app/rules/due-dates"
+import { asksForExport } from "app/rules/keeping-a-copy"
 import type { Day } from "app/rules/records"
-import { canLogOn } from "app/rules/session-time"
-import { DraftRows } from "app/screens/shared/draft-rows"
+import { DraftRows, isSketchDraft } from "app/screens/shared/draft-rows"
 import { TabPage } from "app/screens/shared/pages"
-import { SessionRow } from "app/screens/shared/session-row"
-import { TreatmentBadge } from "app/screens/shared/treatment-badge"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { space } from "app/theme/tokens"
+import { DayList } from "./day-list"
+import { DueStrip } from "./due-strip"
+import { ExportRow } from "./export-row"
 import { MonthGrid } from "./month-grid"
 
 export const CalendarTab = observer(function CalendarTab({
@@ -36,12 +35,17 @@ export const CalendarTab = observer(function CalendarTab({
   const [picked, setPicked] = useState<{ day?: Day; month?: string; under?: object }>({})
   const view = picked.under === route.params ? picked : { day: route.params?.day }
   const pick = (change: typeof picked) => setPicked({ ...view, ...change, under: route.params })
+  // A selected day that was today moves with it.
+  const [knownToday, setKnownToday] = useState(today)
+  if (knownToday !== today) {
+    setKnownToday(today)
+    if (view.day === knownToday) pick({ day: undefined, month: undefined })
+  }
   const day = view.day ?? today
   const month = view.month ?? monthOf(day)
 
   const seed = { args: [firstPage.month, firstPage.day] as [string, Day], data: firstPage }
   const { data: page, error, retry } = useSeededQuery(seed, readCalendarPage, month, day)
-  const overdue = page?.due.filter((item) => isOverdue(item.day, today)) ?? []
   const away = day !== today || month !== monthOf(today)
 
   return (
@@ -73,7 +77,12 @@ export const CalendarTab = observer(function CalendarTab({
               />
             </NothingHere>
           )}
-          <DraftRows kind="session" drafts={page.drafts} treatments={page.treatments} />
+          <DueStrip due={page.due} today={today} />
+          <DraftRows
+            drafts={page.drafts.filter((draft) => !isSketchDraft(draft))}
+            treatments={page.treatments}
+          />
+          {asksForExport(page.unexported, page.quietUntil, today) && <ExportRow />}
           <Panel style={$month}>
             <MonthStepper
               month={month}
@@ -84,16 +93,13 @@ export const CalendarTab = observer(function CalendarTab({
               page={page}
               today={today}
               selected={day}
-              onSelect={(next) => pick({ day: next })}
+              onSelect={(next) => pick({ day: next, month: undefined })}
             />
           </Panel>
-          <DayList page={page} today={today} />
-          {overdue.length > 0 && (
-            <Section title={t("calendar.overdue")}>
-              {overdue.map((item) => (
-                <DueRow key={item.treatment.id} item={item} logOn={today} today={today} />
-              ))}
-            </Section>
+          {monthOf(page.day) === page.month ? (
+            <DayList page={page} today={today} />
+          ) : (
+            <AppText preset="quiet">{t("calendar.pickDay")}</AppText>
           )}
         </>
       ) : (
@@ -102,62 +108,6 @@ export const CalendarTab = observer(function CalendarTab({
     </TabPage>
   )
 })
-
-function DayList({ page, today }: { page: CalendarPage; today: Day }): ReactElement {
-  const { day, sessions, treatments } = page
-  const { newSession, newSketch } = useStartEditor()
-  const due = page.due.filter((item) => item.day === day)
-  return (
-    <Section title={formatDay(day, "fullDay")}>
-      {sessions.map((session) => (
-        <SessionRow
-          key={session.id}
-          inDay
-          session={session}
-          treatment={treatments.get(session.treatmentId)}
-        />
-      ))}
-      {due.map((item) => (
-        <DueRow key={item.treatment.id} item={item} logOn={day} today={today} />
-      ))}
-      {!sessions.length && !due.length && <AppText preset="quiet">{t("calendar.nothing")}</AppText>}
-      {canLogOn(day, today) ? (
-        <ActionButton
-          preset={treatments.size ? "primary" : "tinted"}
-          label={t("session.log")}
-          onPress={() => newSession({ date: day })}
-        />
-      ) : (
-        <>
-          <AppText preset="quiet">{t("calendar.planAhead")}</AppText>
-          <ActionButton label={t("sketch.add")} onPress={() => newSketch({ plannedDate: day })} />
-        </>
-      )}
-    </Section>
-  )
-}
-
-function DueRow({ item, logOn, today }: { item: DueItem; logOn: Day; today: Day }): ReactElement {
-  const { newSession, newSketch } = useStartEditor()
-  const { treatment } = item
-  const treatmentId = treatment.id
-  const loggable = canLogOn(logOn, today)
-  const date = formatDay(item.day)
-  return (
-    <RowCard
-      testID="due-row"
-      leading={<TreatmentBadge treatment={treatment} />}
-      title={treatment.name}
-      detail={t(isOverdue(item.day, today) ? "calendar.overdueSince" : "calendar.dueOn", { date })}
-      verb={t(loggable ? "session.log" : "sketch.add")}
-      onPress={() =>
-        loggable
-          ? newSession({ date: logOn, treatmentId })
-          : newSketch({ plannedDate: logOn, treatmentId })
-      }
-    />
-  )
-}
 
 const $month: ViewStyle = {
   gap: 0,

@@ -5,6 +5,7 @@ import { Tappable } from "app/components/basics/tappable"
 import { deviceLocale, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { CalendarPage } from "app/models/queries/calendar-page"
+import { visibleOn } from "app/rules/colours"
 import { monthWeeks } from "app/rules/month-grid"
 import type { Day, Treatment } from "app/rules/records"
 import { $fill, $row, colours, fonts, radius, space } from "app/theme/tokens"
@@ -122,7 +123,9 @@ function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProp
   )
 }
 
-function Dot({ colour, filled }: { colour: string; filled?: boolean }): ReactElement {
+function Dot(props: { colour: string; filled?: boolean }): ReactElement {
+  const { filled } = props
+  const colour = visibleOn(colours.card, props.colour)
   return <View style={[$dot, { borderColor: colour }, filled && { backgroundColor: colour }]} />
 }
 

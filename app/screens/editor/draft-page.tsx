@@ -1,56 +1,54 @@
 import { usePreventRemove } from "@react-navigation/native"
+import { reaction } from "mobx"
 import { observer } from "mobx-react-lite"
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react"
+import { type ReactElement, type ReactNode, useEffect } from "react"
 import type { FieldValues, UseFormReturn } from "react-hook-form"
 import { ActionButton } from "app/components/basics/action-button"
-import { TextGrowth } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
+import { FaultContext, useFaultFinder } from "app/components/forms/faults"
 import { Callout } from "app/components/layout/feedback"
-import type { PageHandle } from "app/components/layout/page"
-import { deviceLocale } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import type { Catalogue } from "app/models/queries/catalogue"
-import type { DraftKeeper } from "app/models/editors/draft-keeper"
-import { momentOf } from "app/models/queries/previous-points"
+import { DraftKeeper } from "app/models/editors/draft-keeper"
 import { useTask } from "app/models/hooks/use-task"
+import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
-import { findInvalidPoint } from "app/rules/draft-maps"
 import type { Draft } from "app/rules/drafts"
-import type { Session } from "app/rules/records"
 import { StackPage } from "app/screens/shared/pages"
-import { MapPage } from "./map-page"
-import { MapSummary } from "./map-summary"
+
+/** A screen that takes the form's place for a while, such as its map. */
+export interface Cover {
+  page: ReactElement
+  close(): void
+}
 
 interface DraftPageProps<Fields extends FieldValues> {
   title: string
   editor: DraftKeeper<Draft>
-  stored: Session | null
   form: UseFormReturn<Fields>
-  catalogue: Catalogue
-  /** Runs once the fields and points are valid. */
-  onSave(): Promise<void>
+  cover?: Cover | null
+  /** Checks what lies outside the form's own fields, and shows what is wrong there. */
+  checkRest?(): boolean
+  /** Runs once everything is valid. */
+  onSave(): Promise<unknown>
   /** A second way to finish, which needs a valid form too. */
   alsoFinish?: { label: string; act(): Promise<void> }
-  /** The fields, around the button that opens the map. */
-  children(mapButton: ReactElement): ReactNode
+  children: ReactNode
 }
 
-/** What the session and sketch editors share: the draft, the map, saving and leaving. */
+/** What the editors with a draft share: keeping it, saving and leaving. */
 export const DraftPage = observer(function DraftPage<Fields extends FieldValues>(
   props: DraftPageProps<Fields>,
 ) {
-  const { title, editor, stored, form, catalogue, onSave, alsoFinish, children } = props
+  const { title, editor, form, cover, checkRest, onSave, alsoFinish, children } = props
   const navigation = useStack()
   const dialogs = useDialogs()
   const task = useTask()
-  const page = useRef<PageHandle>(null)
-  const [mapOpen, setMapOpen] = useState(false)
-  const { draft, keepError } = editor
-  useDraftLife(editor, form)
+  const { signIn, page, summary, show } = useFaultFinder()
+  const { keepError, isNew } = editor
+  useDraftLife(editor, form, task.forget)
 
-  usePreventRemove(mapOpen || editor.busy || !!keepError, async ({ data }) => {
-    if (mapOpen) return setMapOpen(false)
+  usePreventRemove(!!cover || editor.busy || !!keepError, async ({ data }) => {
+    if (cover) return cover.close()
     // A save that is waiting for photos leaves by itself.
     if (task.busy && !editor.ended) return
     await editor.settle()
@@ -60,23 +58,19 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
       navigation.dispatch(data.action)
   })
 
-  async function finishWith(act: () => Promise<void>) {
-    const invalid = findInvalidPoint(editor.draft.maps, deviceLocale().decimalMark)
-    if (!invalid) return editor.ended ? undefined : act()
-    editor.map.showInvalid(invalid.outline, invalid.id)
-    setMapOpen(true)
-  }
-  const submit = (act: () => Promise<void>) =>
-    task.run(
-      form.handleSubmit(
-        () => finishWith(act),
-        // The notes field is scrolled to by taking the focus. The others are at the top.
-        (errors) => !errors.notes && page.current?.scrollToTop(),
-      ),
-    )
+  const submit = (act: () => Promise<unknown>) =>
+    task.run(async () => {
+      // A follow-up's fields depend on whether its photos arrive.
+      if (editor.draft.kind === "followUp") await editor.settle()
+      const restIsValid = checkRest?.() ?? true
+      await form.handleSubmit(
+        () => (!restIsValid ? show() : editor.ended ? undefined : act()),
+        show,
+      )()
+    })
 
   async function discard() {
-    const body = t(draft.isNew ? "draft.discardNew" : "draft.discardEdit")
+    const body = t(isNew ? "draft.discardNew" : "draft.discardEdit")
     if (
       await dialogs.confirm({ title: t("draft.discardTitle"), body, verb: t("action.discard") })
     ) {
@@ -84,19 +78,7 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
     }
   }
 
-  if (mapOpen) {
-    return (
-      // The outline needs the room. The list of points takes any text size.
-      <TextGrowth value={1.2}>
-        <MapPage
-          map={editor.map}
-          products={catalogue.products}
-          moment={momentOf(draft, stored)}
-          onDone={() => setMapOpen(false)}
-        />
-      </TextGrowth>
-    )
-  }
+  if (cover) return cover.page
   return (
     <StackPage
       ref={page}
@@ -113,7 +95,9 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
       }
       footer={
         <>
-          <Callout text={task.error ?? (keepError && t("draft.notKept", { cause: keepError }))} />
+          <Callout
+            text={summary ?? task.error ?? (keepError && t("draft.notKept", { cause: keepError }))}
+          />
           {alsoFinish && (
             <ActionButton label={alsoFinish.label} onPress={() => submit(alsoFinish.act)} />
           )}
@@ -126,8 +110,8 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
         </>
       }
     >
-      <Callout tone="info" text={editor.resumed && !draft.isNew && t("draft.resumed")} />
-      {children(<MapSummary maps={draft.maps} onPress={() => setMapOpen(true)} />)}
+      <Callout tone="info" text={editor.resumed && !isNew && t("draft.resumed")} />
+      <FaultContext value={signIn}>{children}</FaultContext>
     </StackPage>
   )
 })
@@ -136,22 +120,25 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
 function useDraftLife<Fields extends FieldValues>(
   editor: DraftKeeper<Draft>,
   form: UseFormReturn<Fields>,
+  onChange: () => void,
 ): void {
   const store = useAppStore()
   const { toast } = useDialogs()
   useEffect(() => {
-    const stop = form.subscribe({
+    const stopTelling = reaction(() => editor.draft, onChange)
+    const stopFeeding = form.subscribe({
       formState: { values: true },
       callback: ({ values }) =>
         editor.update({ fields: { ...editor.draft.fields, ...values } } as Partial<Draft>),
     })
     return () => {
-      stop()
+      stopTelling()
+      stopFeeding()
       void editor.close().then(() => {
         if (editor.ended || !editor.isKept) return
         store.reload()
         if (!editor.keepError) toast(t("draft.kept"))
       })
     }
-  }, [editor, form, store, toast])
+  }, [editor, form, store, toast, onChange])
 }

@@ -1,88 +1,125 @@
 import { observer } from "mobx-react-lite"
-import { useState } from "react"
-import type { ViewStyle } from "react-native"
+import { Fragment, type ReactNode, useState } from "react"
+import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
-import { ChipGroup } from "app/components/basics/chips"
+import { IconButton } from "app/components/basics/icon-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { FieldFrame } from "app/components/forms/fields"
-import { MomentField } from "app/components/forms/moment-field"
+import { UndoNote } from "app/components/layout/feedback"
+import { Section } from "app/components/layout/surfaces"
 import { PhotoTiles } from "app/components/photos/photo-tiles"
 import { StoredPhoto } from "app/components/photos/stored-photo"
-import { Section } from "app/components/layout/surfaces"
-import { describeProblem } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import type { SessionEditor } from "app/models/editors/session-editor"
-import { localMoment } from "app/rules/days"
-import type { DraftPhoto } from "app/rules/drafts"
+import { PhotoDraftKeeper } from "app/models/editors/photo-draft-keeper"
+import { useQuery } from "app/models/hooks/use-query"
+import { readViews } from "app/models/queries/photos"
+import type { DraftPhoto, PhotoDraft } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
-import { checkPhotoDay, shrinkTo } from "app/rules/photos"
-import { PhotoAdder, tagChoices } from "app/screens/shared/photo-adder"
-import { radius } from "app/theme/tokens"
+import { inPhotoOrder } from "app/rules/photo-order"
+import { type PhotoChange, shrinkTo } from "app/rules/photos"
+import { IntakeStatus, PhotoButtons } from "app/screens/photos/photo-adder"
+import { PhotoFields, ViewChips } from "app/screens/photos/photo-fields"
+import { $row, radius } from "app/theme/tokens"
 
-export const PhotoSection = observer(function PhotoSection({ editor }: { editor: SessionEditor }) {
+type Editor = PhotoDraftKeeper<PhotoDraft>
+
+interface PhotoSectionProps {
+  editor: Editor
+  /** Further ways to add one, and what follows from those that were added. */
+  children?: ReactNode
+}
+
+export const PhotoSection = observer(function PhotoSection({
+  editor,
+  children,
+}: PhotoSectionProps) {
   const dialogs = useDialogs()
-  const { photos, fields } = editor.draft
-  const open = (photo: DraftPhoto) =>
+  const { data: views = [] } = useQuery(readViews)
+  const { photos, photoCount: count, date, removedPhotos } = editor
+  const open = ({ id }: DraftPhoto) =>
     dialogs.show(t("photo.single"), (close) => (
-      <PhotoDetails editor={editor} id={photo.id} onDone={close} />
+      <PhotoDetails {...{ editor, views }} firstId={id} onDone={close} />
     ))
   return (
     <Section
       title={t("photo.title")}
-      aside={t("photo.countOf", { count: photos.length, limit: LIMITS.photosInSession })}
+      aside={t("photo.countOf", { count, limit: LIMITS.photosInSession })}
     >
       {/* Above the photos, so that an arriving one never moves a button from under a thumb. */}
-      <PhotoAdder intake={editor.intake} />
-      <PhotoTiles photos={photos} sessionDate={fields.date} onPress={open} />
+      <PhotoButtons intake={editor.intake} />
+      {children}
+      <IntakeStatus intake={editor.intake} count={count} />
+      {removedPhotos.length > 0 && (
+        <UndoNote
+          text={t("photo.removed", { count: removedPhotos.length })}
+          onUndo={count < LIMITS.photosInSession ? () => editor.bringBackPhoto() : undefined}
+        />
+      )}
+      <PhotoTiles
+        photos={inPhotoOrder(photos, date)}
+        sessionDate={editor.sessionDate}
+        onPress={open}
+      />
     </Section>
   )
 })
 
 interface PhotoDetailsProps {
-  editor: SessionEditor
-  id: string
+  editor: Editor
+  views: string[]
+  firstId: string
   onDone(): void
 }
 
-const PhotoDetails = observer(function PhotoDetails({ editor, id, onDone }: PhotoDetailsProps) {
-  const photo = editor.draft.photos.find((candidate) => candidate.id === id)
-  const [day, setDay] = useState(photo?.localDate ?? editor.draft.fields.date)
-  const { today } = useAppStore()
-  if (!photo) return null
-
-  function correctDate(localDate: string) {
-    setDay(localDate)
-    if (!checkPhotoDay(localDate, today))
-      editor.changePhoto(id, { localDate, takenAt: localMoment(localDate).getTime() })
-  }
-  function remove(unwanted: DraftPhoto) {
+const PhotoDetails = observer(function PhotoDetails({
+  editor,
+  views,
+  firstId,
+  onDone,
+}: PhotoDetailsProps) {
+  const [id, setId] = useState(firstId)
+  const photos = inPhotoOrder(editor.photos, editor.date)
+  const index = photos.findIndex((candidate) => candidate.id === id)
+  if (index < 0) return null
+  const photo = photos[index]
+  const change = (edit: PhotoChange) => editor.changePhoto(id, edit)
+  const stepper = (step: -1 | 1) => (
+    <IconButton
+      repeatable
+      icon={step < 0 ? "chevron-left" : "chevron-right"}
+      label={t(step < 0 ? "photo.previous" : "photo.next")}
+      disabled={!photos[index + step]}
+      onPress={() => setId(photos[index + step].id)}
+    />
+  )
+  function remove() {
     onDone()
-    void editor.removePhoto(unwanted)
+    editor.removePhoto(photo)
   }
 
   return (
     <>
-      <StoredPhoto fileName={photo.fileName} style={[$preview, shrinkTo(photo, 180)]} />
-      <FieldFrame label={t("photo.tag")}>
-        <ChipGroup
-          label={t("photo.tag")}
-          choices={tagChoices()}
-          value={photo.tag}
-          onChange={(tag) => editor.changePhoto(id, { tag })}
-        />
-      </FieldFrame>
-      <MomentField
-        mode="date"
-        label={t("photo.date")}
-        value={day}
-        error={describeProblem(checkPhotoDay(day, today))}
-        onChange={correctDate}
-      />
+      <View style={$stage}>
+        {stepper(-1)}
+        <StoredPhoto fileName={photo.fileName} style={[$preview, shrinkTo(photo, PREVIEW)]} />
+        {stepper(1)}
+      </View>
+      <Fragment key={id}>
+        <FieldFrame label={t("photo.view")}>
+          <ViewChips
+            value={photo.view}
+            known={[...views, ...photos.flatMap(({ view }) => view ?? [])]}
+            onChange={(view) => change({ view })}
+          />
+        </FieldFrame>
+        <PhotoFields tag={photo.tag} date={photo.localDate ?? editor.date} onChange={change} />
+      </Fragment>
       <ActionButton preset="primary" label={t("action.done")} onPress={() => onDone()} />
-      <ActionButton preset="danger" label={t("photo.remove")} onPress={() => remove(photo)} />
+      <ActionButton preset="danger" label={t("photo.remove")} onPress={remove} />
     </>
   )
 })
 
-const $preview: ViewStyle = { alignSelf: "center", borderRadius: radius.control }
+const PREVIEW = 160
+const $stage: ViewStyle = { ...$row, justifyContent: "space-between", height: PREVIEW }
+const $preview: ViewStyle = { borderRadius: radius.control }

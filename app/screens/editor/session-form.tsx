@@ -1,32 +1,46 @@
+import { untracked } from "mobx"
+import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
 import { useForm } from "react-hook-form"
 import { View, type ViewStyle } from "react-native"
+import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { FormInput, FormMoment, ruleResolver } from "app/components/forms/form-fields"
+import { FormInput, FormMoment, FormSwitch, ruleResolver } from "app/components/forms/form-fields"
+import { Callout } from "app/components/layout/feedback"
+import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
 import { SessionEditor } from "app/models/editors/session-editor"
-import { useOnce, useQuery } from "app/models/hooks/use-query"
+import { useOnce, useQuery, useReader } from "app/models/hooks/use-query"
+import { readCatalogue } from "app/models/queries/catalogue"
+import {
+  type EditorCatalogue,
+  readEarlierSessions,
+  readEditorCatalogue,
+} from "app/models/queries/editor-context"
+import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
 import type { SessionFields } from "app/rules/drafts"
+import type { Photo } from "app/rules/records"
 import { sessionFieldProblems } from "app/rules/session-drafts"
+import { MatchCamera } from "app/screens/photos/match-camera"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
+import { useCountQuestion } from "app/screens/shared/use-count-question"
 import { space } from "app/theme/tokens"
 import { DraftPage } from "./draft-page"
 import { PhotoSection } from "./photo-section"
 import { TreatmentField } from "./treatment-field"
 import { UsageSection } from "./usage-section"
+import { useMapCover } from "./use-map-cover"
 
 export function SessionEditorPage({ route }: StackProps<"SessionEditor">): ReactElement {
   const store = useAppStore()
   const title = t(route.params.id ? "session.edit" : "session.new")
-  // The chores may still be adding a photo from the camera to this draft.
+  // A photo from before the app last closed may still be on its way into this draft.
   const editor = useOnce(() =>
-    store.chores().then(() => SessionEditor.open(store.diary, route.params)),
+    store.tidied().then(() => SessionEditor.open(store.diary, route.params)),
   )
-  const catalogue = useQuery(readCatalogue)
+  const catalogue = useQuery(readEditorCatalogue)
   if (!editor.data) return <WaitingPage title={title} loading={editor} />
   if (!catalogue.data) return <WaitingPage title={title} loading={catalogue} />
   return <SessionForm title={title} editor={editor.data} catalogue={catalogue.data} />
@@ -35,66 +49,123 @@ export function SessionEditorPage({ route }: StackProps<"SessionEditor">): React
 interface SessionFormProps {
   title: string
   editor: SessionEditor
-  catalogue: Catalogue
+  catalogue: EditorCatalogue
 }
 
-function SessionForm({ title, editor, catalogue }: SessionFormProps): ReactElement {
+const SessionForm = observer(function SessionForm({ title, editor, catalogue }: SessionFormProps) {
   const navigation = useStack()
   const store = useAppStore()
+  const read = useReader()
   const { toast } = useDialogs()
+  const withCounts = useCountQuestion()
   const [triedSaving, setTriedSaving] = useState(false)
-  const { stored } = editor
+  const [toMatch, setToMatch] = useState<Photo[] | null>(null)
+  const [firstFields] = useState(() => untracked(() => editor.draft.fields))
+  const { stored, dateOnOffer } = editor
   const { products } = catalogue
+  const { data: earlier = editor.earlierAtFirst } = useQuery(readEarlierSessions, editor.standing)
+  const map = useMapCover(editor, products)
   const form = useForm<SessionFields>({
-    defaultValues: editor.draft.fields,
+    defaultValues: firstFields,
     mode: "onChange",
     resolver: ruleResolver((fields) => sessionFieldProblems(fields, store.today, stored)),
   })
   const { control } = form
 
-  async function save() {
+  function checkRest() {
     setTriedSaving(true)
-    const names = editor
-      .overdrawn(products)
-      .map(({ name }) => name)
-      .join(", ")
-    await editor.save()
-    toast(names ? t("session.savedBelowZero", { names }) : t("session.saved"))
+    return map.checkPoints() && editor.linesAreValid(products)
+  }
+
+  async function save(alreadyCounted?: boolean) {
+    const { id } = await editor.save(alreadyCounted)
+    store.noteSaved(id)
     if (stored) navigation.goBack()
     else navigation.popToTop()
+    const now = await read(readCatalogue)
+    const names = [...now.products.values()]
+      .filter(({ id: key, quantity }) => quantity < Math.min(0, products.get(key)?.quantity ?? 0))
+      .map(({ name }) => name)
+      .join(", ")
+    toast(names ? t("session.savedBelowZero", { names }) : t("session.saved"))
+  }
+
+  function match(photos: Photo[]) {
+    const missing = photos.filter(
+      ({ view }) =>
+        !view || !editor.photos.some((own) => own.view === view && own.tag === editor.intake.tag),
+    )
+    setToMatch(missing.length ? missing : photos)
+  }
+  const closeCamera = () => setToMatch(null)
+  const camera = toMatch && {
+    close: closeCamera,
+    page: (
+      <MatchCamera
+        photos={toMatch}
+        intake={editor.intake}
+        destination={t("match.goesToEditor")}
+        onDone={closeCamera}
+      />
+    ),
   }
 
   return (
-    <DraftPage {...{ title, editor, stored, form, catalogue }} onSave={save}>
-      {(mapButton) => (
-        <>
-          <TreatmentField required form={form} treatments={catalogue.treatments} />
-          <View style={$when}>
-            <FormMoment
-              control={control}
-              name="date"
-              mode="date"
-              label={t("session.date")}
-              style={$date}
-            />
-            <FormMoment
-              control={control}
-              name="time"
-              mode="time"
-              label={t("session.time")}
-              style={$time}
-            />
-          </View>
-          {mapButton}
-          <PhotoSection editor={editor} />
-          <UsageSection editor={editor} products={products} showProblems={triedSaving} />
-          <FormInput control={control} name="notes" label={t("field.notes")} multiline />
-          {stored && <DeleteButton kind="session" remove={() => editor.delete()} />}
-        </>
+    <DraftPage
+      {...{ title, editor, form, checkRest }}
+      cover={camera ?? map.cover}
+      onSave={() => withCounts(save)}
+    >
+      <TreatmentField required form={form} treatments={catalogue.treatments} />
+      <View style={$when}>
+        <FormMoment
+          control={control}
+          name="date"
+          mode="date"
+          label={t("session.date")}
+          style={$date}
+        />
+        <FormMoment
+          control={control}
+          name="time"
+          mode="time"
+          label={t("session.time")}
+          style={$time}
+        />
+      </View>
+      {earlier.exist && (
+        <FormSwitch
+          control={control}
+          name="touchUp"
+          label={t("session.touchUp")}
+          hint={t("session.touchUpHint")}
+        />
       )}
+      {map.button}
+      <PhotoSection editor={editor}>
+        {earlier.photos.length > 0 && (
+          <ActionButton
+            icon="filter-center-focus"
+            label={t("match.open")}
+            onPress={() => match(earlier.photos)}
+          />
+        )}
+        {dateOnOffer && (
+          <Callout tone="info" text={t("session.photoDay", { date: formatDay(dateOnOffer) })}>
+            <ActionButton
+              label={t("session.usePhotoDay", { date: formatDay(dateOnOffer) })}
+              onPress={() => form.setValue("date", dateOnOffer, { shouldValidate: true })}
+            />
+          </Callout>
+        )}
+      </PhotoSection>
+      <UsageSection editor={editor} catalogue={catalogue} showProblems={triedSaving} />
+      <FormInput control={control} name="technique" label={t("field.technique")} />
+      <FormInput control={control} name="notes" label={t("field.notes")} multiline />
+      {stored && <DeleteButton kind="session" remove={(answer) => editor.delete(answer)} />}
     </DraftPage>
   )
-}
+})
 
 const $when: ViewStyle = { flexDirection: "row", flexWrap: "wrap", gap: space.xs }
 const $date: ViewStyle = { flexGrow: 1, flexBasis: 150 }

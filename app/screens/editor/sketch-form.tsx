@@ -2,10 +2,10 @@ import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 import { FormInput, FormMoment, ruleResolver } from "app/components/forms/form-fields"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
 import { SketchEditor } from "app/models/editors/sketch-editor"
 import { useOnce, useQuery } from "app/models/hooks/use-query"
+import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
+import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
 import type { SketchFields } from "app/rules/drafts"
 import { sketchFieldProblems } from "app/rules/sketch-drafts"
@@ -14,6 +14,7 @@ import { WaitingPage } from "app/screens/shared/pages"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { DraftPage } from "./draft-page"
 import { TreatmentField } from "./treatment-field"
+import { useMapCover } from "./use-map-cover"
 
 export function SketchEditorPage({ route }: StackProps<"SketchEditor">): ReactElement {
   const { diary } = useAppStore()
@@ -41,6 +42,7 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
     resolver: ruleResolver(sketchFieldProblems),
   })
   const { control } = form
+  const map = useMapCover(editor, catalogue.products)
 
   async function save() {
     await editor.save()
@@ -50,26 +52,23 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
 
   return (
     <DraftPage
-      {...{ title, editor, form, catalogue }}
-      stored={null}
+      {...{ title, editor, form }}
+      cover={map.cover}
+      checkRest={map.checkPoints}
       onSave={save}
       alsoFinish={{ label: t("sketch.convert"), act: convert }}
     >
-      {(mapButton) => (
-        <>
-          <TreatmentField form={form} treatments={catalogue.treatments} />
-          <FormMoment
-            optional
-            control={control}
-            name="plannedDate"
-            mode="date"
-            label={t("sketch.plannedDate")}
-          />
-          {mapButton}
-          <FormInput control={control} name="notes" label={t("field.notes")} multiline />
-          {!isNew && <DeleteButton kind="sketch" remove={() => editor.delete()} />}
-        </>
-      )}
+      <TreatmentField form={form} treatments={catalogue.treatments} />
+      <FormMoment
+        optional
+        control={control}
+        name="plannedDate"
+        mode="date"
+        label={t("sketch.plannedDate")}
+      />
+      {map.button}
+      <FormInput control={control} name="notes" label={t("field.notes")} multiline />
+      {!isNew && <DeleteButton kind="sketch" remove={() => editor.delete()} />}
     </DraftPage>
   )
 }

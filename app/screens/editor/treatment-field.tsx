@@ -1,12 +1,13 @@
 import type { ReactElement } from "react"
-import { type FieldValues, type Path, type PathValue, type UseFormReturn } from "react-hook-form"
-import { Chip } from "app/components/basics/chips"
-import { FormChips } from "app/components/forms/form-fields"
+import { type FieldValues, type Path, useController, type UseFormReturn } from "react-hook-form"
+import { Chip, ChipGroup } from "app/components/basics/chips"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { FieldFrame, SelectField } from "app/components/forms/fields"
 import { t } from "app/i18n/i18n"
 import { choosable } from "app/models/queries/catalogue"
 import type { Treatment } from "app/rules/records"
 import { treatmentChoices } from "app/screens/shared/choices"
-import { useNewRecord } from "./use-new-record"
+import { useNewRecord } from "app/screens/shared/use-new-record"
 
 interface TreatmentFieldProps<Fields extends FieldValues> {
   form: UseFormReturn<Fields>
@@ -14,26 +15,46 @@ interface TreatmentFieldProps<Fields extends FieldValues> {
   required?: boolean
 }
 
+/** Past this many, chips would push the rest of the form out of sight. */
+const MOST_CHIPS = 6
+const ADD = Symbol("add")
+
 export function TreatmentField<Fields extends { treatmentId: string | null }>(
   props: TreatmentFieldProps<Fields>,
 ): ReactElement {
   const { form, treatments, required } = props
   const name = "treatmentId" as Path<Fields>
   const newTreatment = useNewRecord("TreatmentEditor", treatments)
-  const choices = treatmentChoices(
+  const dialogs = useDialogs()
+  const { field, fieldState } = useController({ control: form.control, name })
+  const { value, onChange } = field
+  const frame = { label: t("field.treatment"), required, error: fieldState.error?.message }
+  const own = treatmentChoices(
     choosable(treatments, form.formState.defaultValues?.treatmentId as string),
   )
-  const take = ({ id }: Treatment) =>
-    form.setValue(name, id as PathValue<Fields, typeof name>, { shouldValidate: true })
+  const choices = required ? own : [{ value: null, label: t("field.none") }, ...own]
+  const add = () => newTreatment(({ id }) => onChange(id))
+
+  async function choose() {
+    const adding = { value: ADD, label: t("regimen.add"), icon: "add" } as const
+    const chosen = await dialogs.choose<string | null | typeof ADD>(
+      frame.label,
+      [...choices, adding],
+      value,
+    )
+    if (chosen === ADD) add()
+    else if (chosen !== undefined) onChange(chosen)
+  }
+
+  if (own.length > MOST_CHIPS) {
+    const chosen = choices.find((choice) => choice.value === value)
+    return <SelectField {...frame} value={chosen?.label ?? t("usage.choose")} onPress={choose} />
+  }
   return (
-    <FormChips
-      control={form.control}
-      name={name}
-      label={t("field.treatment")}
-      required={required}
-      choices={required ? choices : [{ value: null, label: t("field.none") }, ...choices]}
-    >
-      <Chip icon="add" label={t("regimen.add")} onPress={() => newTreatment(take)} />
-    </FormChips>
+    <FieldFrame {...frame}>
+      <ChipGroup<string | null> label={frame.label} {...{ choices, value, onChange }}>
+        <Chip icon="add" label={t("regimen.add")} onPress={add} />
+      </ChipGroup>
+    </FieldFrame>
   )
 }

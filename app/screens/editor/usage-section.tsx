@@ -2,40 +2,44 @@ import { observer } from "mobx-react-lite"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
-import { Callout } from "app/components/layout/feedback"
-import { InputField } from "app/components/forms/fields"
+import { Chip } from "app/components/basics/chips"
 import { IconButton } from "app/components/basics/icon-button"
+import { InputField } from "app/components/forms/fields"
+import { Callout } from "app/components/layout/feedback"
 import { Panel, Section } from "app/components/layout/surfaces"
 import { describeProblem } from "app/i18n/describe"
 import { deviceLocale, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { SessionEditor } from "app/models/editors/session-editor"
+import { useQuery } from "app/models/hooks/use-query"
+import { type EditorCatalogue, readBatchOffer } from "app/models/queries/editor-context"
 import type { DraftLine } from "app/rules/drafts"
 import { productUnitKey } from "app/rules/map-totals"
-import type { Product } from "app/rules/records"
 import {
   asksTaken,
+  followsMap,
   isUntouched,
   lineProblems,
   totalFor,
   totalsWithoutLine,
 } from "app/rules/usage-lines"
+import { ProductAmountFields } from "app/screens/shared/product-amount-fields"
 import { $fill, $row, space } from "app/theme/tokens"
-import { ProductAmountFields } from "./product-amount-fields"
 
 interface UsageProps {
   editor: SessionEditor
-  products: Map<string, Product>
+  catalogue: EditorCatalogue
   /** A line is not called wrong before the user has tried to save. */
   showProblems: boolean
 }
 
 export const UsageSection = observer(function UsageSection(props: UsageProps) {
-  const { editor, products } = props
+  const { editor, catalogue } = props
+  const { products } = catalogue
   return (
     <Section title={t("usage.title")}>
-      {editor.lines.map((line) => (
-        <UsageCard key={line.id} line={line} {...props} />
+      {editor.lines.map((line, index) => (
+        <UsageCard key={line.id} line={line} number={index + 1} {...props} />
       ))}
       {totalsWithoutLine(editor.lines, editor.totals).map((total) => (
         <Callout
@@ -54,22 +58,34 @@ export const UsageSection = observer(function UsageSection(props: UsageProps) {
   )
 })
 
-const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftLine }) {
-  const { editor, products, showProblems, line } = props
+const UsageCard = observer(function UsageCard(
+  props: UsageProps & { line: DraftLine; number: number },
+) {
+  const { editor, catalogue, showProblems, line, number } = props
+  const { products } = catalogue
   const { decimalMark } = deviceLocale()
   const product = products.get(line.productId ?? "")
   const problems =
     showProblems && !isUntouched(line) ? lineProblems(line, product, decimalMark) : {}
   const total = totalFor(line, editor.totals)
-  const short = editor.overdrawn(products).find(({ id }) => id === line.productId)
+  const short = editor.overdrawn(catalogue).find(({ id }) => id === line.productId)
   const change = (edit: Partial<DraftLine> | null) => editor.changeLine(line.id, edit)
+  const nameOf = (label: string) => t("usage.fieldOfLine", { label, number })
+  const { data: offer } = useQuery(readBatchOffer, line.productId, editor.id)
+  const lastBatch = !line.batch && offer?.productId === line.productId && offer.batch
 
   return (
     <Panel testID="usage-line" style={$card}>
-      <ProductAmountFields value={line} products={products} problems={problems} onChange={change} />
+      <ProductAmountFields
+        value={line}
+        products={products}
+        problems={problems}
+        nameOf={nameOf}
+        onChange={change}
+      />
       {total && (
         <AppText preset="quiet">
-          {line.source === "typed"
+          {!followsMap(line, editor.lines)
             ? t("usage.mapTotal", { amount: formatAmount(total.amount, total.unit) })
             : t("usage.fromMap")}
         </AppText>
@@ -79,6 +95,7 @@ const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftL
           compact
           required
           label={t("usage.taken", { unit: t(`unit.${product.unit}`) })}
+          longName={nameOf(t("usage.takenBrief"))}
           inputMode="decimal"
           value={line.taken}
           error={describeProblem(problems.taken)}
@@ -89,6 +106,7 @@ const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftL
         <InputField
           compact
           label={t("usage.batch")}
+          longName={nameOf(t("usage.batch"))}
           autoCapitalize="characters"
           autoCorrect={false}
           value={line.batch}
@@ -96,17 +114,17 @@ const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftL
           onChangeText={(batch) => change({ batch })}
           style={$fill}
         />
-        <IconButton
-          repeatable={false}
-          icon="delete-outline"
-          label={t("usage.remove")}
-          onPress={() => change(null)}
-        />
+        <IconButton icon="delete-outline" label={t("usage.remove")} onPress={() => change(null)} />
       </View>
-      <Callout
-        tone="warning"
-        text={product?.archived && editor.draft.isNew && t("usage.archived")}
-      />
+      {lastBatch && (
+        <Chip
+          icon="history"
+          label={t("usage.lastBatch", { batch: lastBatch })}
+          style={$offer}
+          onPress={() => change({ batch: lastBatch })}
+        />
+      )}
+      <Callout tone="warning" text={product?.archived && editor.isNew && t("usage.archived")} />
       {short && (
         <Callout
           tone="warning"
@@ -118,4 +136,5 @@ const UsageCard = observer(function UsageCard(props: UsageProps & { line: DraftL
 })
 
 const $card: ViewStyle = { gap: space.xs, padding: space.sm }
+const $offer: ViewStyle = { alignSelf: "flex-start" }
 const $last: ViewStyle = { ...$row, alignItems: "flex-end" }

@@ -1,55 +1,53 @@
 import { type ReactElement, useState } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
+import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
-import { ChipGroup } from "app/components/basics/chips"
-import { NothingHere, Pending } from "app/components/layout/feedback"
+import { Segments } from "app/components/basics/chips"
 import { Measured } from "app/components/basics/measured"
-import { PhotoTiles } from "app/components/photos/photo-tiles"
+import { useDialogs } from "app/components/dialogs/dialogs"
 import { Scrubber } from "app/components/gestures/scrubber"
+import { NothingHere, Pending } from "app/components/layout/feedback"
 import { StoredPhoto } from "app/components/photos/stored-photo"
-import { readPhotoPair } from "app/db/insights"
+import { describeError } from "app/i18n/describe"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import type { Catalogue } from "app/models/queries/catalogue"
 import { useQuery } from "app/models/hooks/use-query"
-import { useSessionBrowser } from "app/models/hooks/use-session-browser"
+import { readComparedPair } from "app/models/queries/photos"
+import { useAppStore } from "app/models/stores/app-store"
+import { type StackProps, useStack } from "app/navigators/routes"
 import { fittedSize } from "app/rules/map-geometry"
 import type { Size } from "app/rules/photos"
 import type { Photo } from "app/rules/records"
-import { $centred, $row, $stack, colours, space } from "app/theme/tokens"
-import { sessionLabel, SessionPicker } from "./session-picker"
+import { PairChooser } from "app/screens/photos/pair-chooser"
+import { StackPage, WaitingPage } from "app/screens/shared/pages"
+import { keepComparedPair } from "app/services/session-photos"
+import { $centred, $row, $stack, $wrapRow, colours, space } from "app/theme/tokens"
+import { usePictureHeight } from "./use-picture-height"
 
 const LAYOUTS = ["sideBySide", "slider"] as const
-const SLOTS = ["first", "second"] as const
 const SLIDER_STEPS = 100
+/** The layout's row, the captions and the buttons. */
+const AROUND_PICTURE = 156
 
-export function CompareView({ treatments }: Catalogue): ReactElement {
-  const browser = useSessionBrowser({ withPhotos: true })
+export function CompareView(): ReactElement {
+  const navigation = useStack()
   const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>("sideBySide")
-  const [slot, setSlot] = useState(0)
-  const [picked, setPicked] = useState<string[]>([])
-  const { data: pair, ...pending } = useQuery(readPhotoPair, picked)
-  if (!pair) return <Pending {...pending} />
-  if (pair.length < 2) return <NothingHere icon="compare" body={t("compare.empty")} />
+  const height = usePictureHeight(AROUND_PICTURE)
+  const { data: pair, ...pending } = useQuery(readComparedPair)
+  if (pair === undefined) return <Pending {...pending} />
+  if (!pair) return <NothingHere icon="compare" body={t("compare.empty")} />
 
+  const Layout = layout === "slider" ? UnderSlider : SideBySide
   return (
     <>
-      <ChipGroup
+      <Segments
         label={t("compare.layout")}
         choices={LAYOUTS.map((value) => ({ value, label: t(`compare.${value}`) }))}
         value={layout}
         onChange={setLayout}
       />
       <View style={$stack}>
-        <Measured>
-          {({ width }) =>
-            layout === "slider" ? (
-              <UnderSlider {...{ pair, width }} />
-            ) : (
-              <SideBySide {...{ pair, width }} />
-            )
-          }
-        </Measured>
+        <Measured>{({ width }) => <Layout pair={pair} room={{ width, height }} />}</Measured>
         <View style={$row}>
           {pair.map((photo, index) => (
             <AppText key={index} preset="quiet" style={$caption}>
@@ -58,28 +56,60 @@ export function CompareView({ treatments }: Catalogue): ReactElement {
           ))}
         </View>
       </View>
-      <ChipGroup
-        label={t("compare.slot")}
-        choices={SLOTS.map((name, value) => ({ value, label: t(`compare.${name}`) }))}
-        value={slot}
-        onChange={setSlot}
-      />
-      <SessionPicker browser={browser}>
-        {(session) => (
-          <>
-            <AppText preset="small">{sessionLabel(session, treatments)}</AppText>
-            <PhotoTiles
-              photos={session.photos}
-              sessionDate={session.localDate}
-              choice={{ label: sessionLabel(session, treatments), chosenId: pair[slot].id }}
-              onPress={(photo) =>
-                setPicked(pair.map((old, index) => (index === slot ? photo : old).id))
-              }
-            />
-          </>
-        )}
-      </SessionPicker>
+      <View style={$wrapRow}>
+        <ActionButton
+          icon="photo-library"
+          label={t("compare.choose")}
+          style={$grow}
+          onPress={() => navigation.navigate("ChoosePair")}
+        />
+        <ActionButton
+          icon="ios-share"
+          label={t("action.share")}
+          style={$grow}
+          onPress={() =>
+            navigation.navigate("Share", {
+              id: pair[1].sessionId,
+              photoIds: pair.map(({ id }) => id),
+            })
+          }
+        />
+      </View>
     </>
+  )
+}
+
+export function ChoosePairPage({ navigation }: StackProps<"ChoosePair">): ReactElement {
+  const { diary } = useAppStore()
+  const { toast } = useDialogs()
+  const title = t("compare.choose")
+  const loading = useQuery(readComparedPair)
+  const pair = loading.data
+  if (!pair) return <WaitingPage title={title} loading={loading} />
+  return (
+    <StackPage
+      fixed
+      title={title}
+      footer={
+        <ActionButton
+          preset="primary"
+          label={t("action.done")}
+          onPress={() => navigation.goBack()}
+        />
+      }
+    >
+      <PairChooser
+        pair={pair}
+        slotNames={[t("compare.first"), t("compare.second")]}
+        preview={(room) => <SideBySide {...{ pair, room }} />}
+        onChange={(next) =>
+          keepComparedPair(
+            diary,
+            next.map(({ id }) => id),
+          ).catch((error) => toast(describeError(error)))
+        }
+      />
+    </StackPage>
   )
 }
 
@@ -100,16 +130,16 @@ function Fitted({ photo, frame }: { photo: Photo; frame: Size }): ReactElement {
 
 interface LayoutProps {
   pair: Photo[]
-  width: number
+  room: Size
 }
 
-function frameFor(pair: Photo[], width: number): Size {
+function frameOf(pair: Photo[], { width, height }: Size): Size {
   const tallest = Math.max(...pair.map((photo) => photo.height / photo.width))
-  return { width, height: width * Math.min(tallest, 1.4) }
+  return { width, height: Math.min(height, width * tallest) }
 }
 
-function SideBySide({ pair, width }: LayoutProps): ReactElement {
-  const frame = frameFor(pair, (width - space.xs) / 2)
+function SideBySide({ pair, room }: LayoutProps): ReactElement {
+  const frame = frameOf(pair, { ...room, width: (room.width - space.xs) / 2 })
   return (
     <View style={$row}>
       {pair.map((photo, index) => (
@@ -119,9 +149,9 @@ function SideBySide({ pair, width }: LayoutProps): ReactElement {
   )
 }
 
-function UnderSlider({ pair, width }: LayoutProps): ReactElement {
+function UnderSlider({ pair, room }: LayoutProps): ReactElement {
   const [value, setValue] = useState(SLIDER_STEPS / 2)
-  const frame = frameFor(pair, width)
+  const frame = frameOf(pair, room)
   return (
     <Scrubber
       size={frame}
@@ -138,3 +168,4 @@ function UnderSlider({ pair, width }: LayoutProps): ReactElement {
 
 const $mat: ViewStyle = { ...$centred, backgroundColor: colours.text }
 const $caption: TextStyle = { flex: 1, textAlign: "center" }
+const $grow: ViewStyle = { flexGrow: 1 }

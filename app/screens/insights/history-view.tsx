@@ -1,131 +1,172 @@
+import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
 import { View, type ViewStyle } from "react-native"
+import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
-import { ChipGroup } from "app/components/basics/chips"
-import { NothingHere, Pending } from "app/components/layout/feedback"
-import { SwitchRow } from "app/components/forms/fields"
-import { MapDrawing } from "app/components/map/map-drawing"
-import { MapLegend } from "app/components/map/map-legend"
-import { WIDEST_DRAWING } from "app/components/map/map-record"
 import { Measured } from "app/components/basics/measured"
-import { Scrubber } from "app/components/gestures/scrubber"
+import { MenuChip } from "app/components/dialogs/menu-chip"
+import { SwitchRow } from "app/components/forms/fields"
+import { MomentField } from "app/components/forms/moment-field"
+import { Slider } from "app/components/gestures/slider"
+import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Panel, Section } from "app/components/layout/surfaces"
-import { readSessions } from "app/db/sessions"
+import { MapDrawing } from "app/components/map/map-drawing"
+import { LabelSwitch, MapLegend } from "app/components/map/map-legend"
+import { WIDEST_DRAWING } from "app/components/map/record-card"
+import { dotted, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { usePages } from "app/models/hooks/use-pages"
 import type { Catalogue } from "app/models/queries/catalogue"
-import { useQuery } from "app/models/hooks/use-query"
-import { useSessionBrowser } from "app/models/hooks/use-session-browser"
+import { readWholeSessionPage } from "app/models/queries/session-lists"
+import { useAppStore } from "app/models/stores/app-store"
+import { pointsOn } from "app/rules/map-edits"
 import { productOrder } from "app/rules/map-totals"
-import { type Outline, OUTLINES, type Session } from "app/rules/records"
-import { colours, radius, TOUCH_TARGET } from "app/theme/tokens"
-import { sessionLabel, SessionPicker } from "./session-picker"
+import { type Day, type Outline, OUTLINES, type Session, type Treatment } from "app/rules/records"
+import { sessionClockTime } from "app/rules/session-time"
+import { markedName, treatmentFilterChoices } from "app/screens/shared/choices"
+import { $row, space } from "app/theme/tokens"
+import { usePictureHeight } from "./use-picture-height"
 
-export function HistoryView(catalogue: Catalogue): ReactElement {
-  const [outline, setOutline] = useState<Outline>("face-front")
-  return (
-    <>
-      <ChipGroup
-        oneLine
-        label={t("map.outlines")}
-        choices={OUTLINES.map((value) => ({ value, label: t(`outline.${value}`) }))}
-        value={outline}
-        onChange={setOutline}
-      />
-      <History key={outline} outline={outline} {...catalogue} />
-    </>
+const SESSIONS_AT_A_TIME = 6
+/** The filters, the session's name, the side labels and the slider. */
+const AROUND_PICTURE = 200
+
+export const HistoryView = observer(function HistoryView({ treatments, products }: Catalogue) {
+  const store = useAppStore()
+  const [filter, setFilter] = useState({
+    withOutline: "face-front" as Outline,
+    treatmentId: null as string | null,
+    upTo: null as Day | null,
+  })
+  // What is listed is shown, unless it was switched off. So nothing shown can go stale.
+  const [hidden, setHidden] = useState<string[]>([])
+  const { rows, shownFilter, hasMore, error, loadMore } = usePages(
+    readWholeSessionPage,
+    filter,
+    SESSIONS_AT_A_TIME,
   )
-}
+  const narrow = (change: Partial<typeof filter>) => setFilter({ ...filter, ...change })
+  if (!shownFilter) return <Pending error={error} retry={() => store.reload()} />
 
-type HistoryProps = Catalogue & { outline: Outline }
-
-function History(props: HistoryProps): ReactElement {
-  const browser = useSessionBrowser({ withOutline: props.outline })
-  const [picked, setPicked] = useState<string[]>()
-  const latest = browser.data?.sessions ?? []
-  // Until the user picks, the sessions listed below are the ones shown.
-  const ids = picked ?? latest.map(({ id }) => id)
-  const { data: reread } = useQuery(readSessions, ids)
-  if (!browser.data) return <Pending {...browser} />
-  if (!latest.length && !browser.upTo)
-    return <NothingHere icon="history" body={t("history.empty")} />
-
-  const chosen = picked ? (reread ?? []) : [...latest].reverse()
-  const others = (session: Session) => ids.filter((id) => id !== session.id)
+  const chosen = rows.filter(({ id }) => !hidden.includes(id)).reverse()
+  const isNarrowed = !!(shownFilter.treatmentId ?? shownFilter.upTo)
+  const logged = [...treatments.values()].filter(
+    ({ id, lastSessionDate }) => lastSessionDate ?? id === filter.treatmentId,
+  )
   return (
     <>
+      <View style={$row}>
+        <MenuChip
+          label={t("map.outlines")}
+          choices={OUTLINES.map((value) => ({ value, label: t(`outline.${value}`) }))}
+          value={filter.withOutline}
+          onChange={(withOutline) => narrow({ withOutline })}
+        />
+        <MenuChip
+          label={t("field.treatment")}
+          choices={treatmentFilterChoices(logged)}
+          value={filter.treatmentId}
+          onChange={(treatmentId) => narrow({ treatmentId })}
+        />
+      </View>
       {chosen.length ? (
-        <Overlay key={chosen.length} sessions={chosen} {...props} />
+        <Overlay
+          sessions={chosen}
+          outline={shownFilter.withOutline!}
+          {...{ treatments, products }}
+        />
       ) : (
-        <NothingHere icon="history" body={t("history.noneChosen")} />
-      )}
-      <Section title={t("history.sessions")} aside={String(chosen.length)}>
-        <SessionPicker browser={browser}>
-          {(session) => (
-            <SwitchRow
-              label={sessionLabel(session, props.treatments)}
-              value={ids.includes(session.id)}
-              onChange={(on) => setPicked([...others(session), ...(on ? [session.id] : [])])}
-            />
+        <NothingHere
+          icon="history"
+          body={t(
+            rows.length ? "history.noneChosen" : isNarrowed ? "history.noMatch" : "history.empty",
           )}
-        </SessionPicker>
-      </Section>
+        />
+      )}
+      {(rows.length > 0 || filter.upTo !== null) && (
+        <Section title={t("history.sessions")} aside={String(chosen.length)}>
+          <Panel>
+            <MomentField
+              compact
+              mode="date"
+              label={t("picker.upTo")}
+              value={filter.upTo}
+              onChange={(upTo) => narrow({ upTo })}
+              onClear={() => narrow({ upTo: null })}
+            />
+            {rows.map((session) => (
+              <SwitchRow
+                key={session.id}
+                label={sessionLabel(session, treatments)}
+                value={!hidden.includes(session.id)}
+                onChange={(on) =>
+                  setHidden(on ? hidden.filter((id) => id !== session.id) : [...hidden, session.id])
+                }
+              />
+            ))}
+            {hasMore && <ActionButton label={t("picker.more")} onPress={loadMore} />}
+          </Panel>
+        </Section>
+      )}
     </>
+  )
+})
+
+function sessionLabel(session: Session, treatments: Map<string, Treatment>): string {
+  const treatment = treatments.get(session.treatmentId)
+  return dotted(
+    formatDay(session.localDate),
+    formatClockTime(sessionClockTime(session)),
+    treatment && markedName(treatment),
   )
 }
 
-function Overlay({
-  sessions,
-  outline,
-  treatments,
-  products,
-}: HistoryProps & { sessions: Session[] }): ReactElement {
+type OverlayProps = Catalogue & { outline: Outline; sessions: Session[] }
+
+function Overlay({ sessions, outline, treatments, products }: OverlayProps): ReactElement {
+  const [shownId, setShownId] = useState<string>()
+  const [numbered, setNumbered] = useState(false)
+  const tallest = usePictureHeight(AROUND_PICTURE)
   const last = sessions.length - 1
-  const [index, setIndex] = useState(last)
-  const pointsOf = ({ maps }: Session) =>
-    maps.find((map) => map.baseOutline === outline)?.points ?? []
+  const found = sessions.findIndex(({ id }) => id === shownId)
+  const index = found < 0 ? last : found
+  const pointsOf = ({ maps }: Session) => pointsOn(maps, outline)
   const points = pointsOf(sessions[index])
-  const order = productOrder(sessions.flatMap(pointsOf))
+  // One frame for them all, so that the picture stands still under the slider.
+  const framed = sessions.flatMap(pointsOf)
+  const order = productOrder(framed)
   const label = sessionLabel(sessions[index], treatments)
+  const marked = new Map(
+    [...products].map(([id, product]) => [id, { ...product, name: markedName(product) }]),
+  )
   return (
-    <Panel>
-      <AppText preset="label" numberOfLines={1}>
+    <Panel style={$panel}>
+      <AppText preset="small" numberOfLines={2}>
         {label}
       </AppText>
       <Measured>
         {({ width }) => (
-          <>
-            <MapDrawing
-              {...{ outline, points, order }}
-              faintPoints={sessions.slice(0, index).flatMap(pointsOf)}
-              width={Math.min(width, WIDEST_DRAWING)}
-            />
-            {last > 0 && (
-              <Scrubber
-                size={{ width, height: TOUCH_TARGET }}
-                label={t("history.date")}
-                valueText={label}
-                steps={last}
-                value={index}
-                onChange={setIndex}
-                revealed={<View style={[$track, $passed]} />}
-              >
-                <View style={$track} />
-              </Scrubber>
-            )}
-          </>
+          <MapDrawing
+            {...{ outline, points, order, numbered, framed, tallest }}
+            faintPoints={sessions.slice(0, index).flatMap(pointsOf)}
+            width={Math.min(width, WIDEST_DRAWING)}
+          />
         )}
       </Measured>
-
-      <MapLegend {...{ points, order, products }} />
+      {last > 0 && (
+        <Slider
+          label={t("history.date")}
+          valueText={label}
+          steps={last}
+          value={index}
+          onChange={(next) => setShownId(sessions[next].id)}
+        />
+      )}
+      <LabelSwitch numbered={numbered} onPress={() => setNumbered(!numbered)} />
+      <MapLegend {...{ points, order, numbered }} products={marked} />
       <AppText preset="quiet">{t("history.key")}</AppText>
     </Panel>
   )
 }
 
-const $track: ViewStyle = {
-  height: 6,
-  marginTop: 19,
-  borderRadius: radius.round,
-  backgroundColor: colours.divider,
-}
-const $passed: ViewStyle = { backgroundColor: colours.action }
+const $panel: ViewStyle = { gap: space.tiny, padding: space.sm }

@@ -26,8 +26,7 @@ const VIEWS: Record<ViewName, ComponentType<Catalogue>> = {
 
 export const InsightsTab = observer(function InsightsTab() {
   const store = useAppStore()
-  const { data: chores, ...pending } = useOnce(() => store.chores())
-  const purchases = chores?.purchases
+  const { data: purchases, ...pending } = useOnce(store.purchases)
   return (
     <GestureHandlerRootView>
       <TabPage title={t("tab.Insights")}>
@@ -50,6 +49,7 @@ function Unlocked(): ReactElement {
   return (
     <>
       <ChipGroup
+        oneLine
         label={t("tab.Insights")}
         choices={VIEW_NAMES.map((value) => ({ value, label: t(`insight.${value}`) }))}
         value={name}

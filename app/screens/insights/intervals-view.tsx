@@ -7,7 +7,7 @@ import { NothingHere, Pending } from "app/components/layout/feedback"
 import { IntervalChart } from "app/components/charts/interval-chart"
 import { Measured } from "app/components/basics/measured"
 import { Panel, ValueLine } from "app/components/layout/surfaces"
-import { readIntervals } from "app/db/insights"
+import { readIntervals } from "app/models/queries/totals"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { Catalogue } from "app/models/queries/catalogue"
@@ -22,7 +22,7 @@ export function IntervalsView({ treatments }: Catalogue): ReactElement {
   const logged = [...treatments.values()].filter((treatment) => treatment.lastSessionDate)
   const [chosenId, setChosenId] = useState<string | null>(null)
   const treatment = logged.find(({ id }) => id === chosenId) ?? logged.at(0)
-  if (!treatment) return <NothingHere icon="bar-chart" body={t("intervals.empty")} />
+  if (!treatment) return <NothingHere icon="bar-chart" body={t("intervals.noSessions")} />
   return (
     <>
       <ChipGroup

@@ -1,16 +1,17 @@
 import { type ReactElement, useState } from "react"
 import { AppText } from "app/components/basics/app-text"
-import { NothingHere, Pending } from "app/components/layout/feedback"
 import { MonthStepper } from "app/components/forms/month-stepper"
+import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Panel, Section, ValueLine } from "app/components/layout/surfaces"
-import { readMonthSummary } from "app/db/insights"
+import { readMonthSummary } from "app/models/queries/totals"
 import { formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import type { Catalogue } from "app/models/queries/catalogue"
 import { useQuery } from "app/models/hooks/use-query"
+import type { Catalogue } from "app/models/queries/catalogue"
+import { useAppStore } from "app/models/stores/app-store"
 import { monthOf } from "app/rules/days"
 import { productUnitKey } from "app/rules/map-totals"
+import { markedName } from "app/screens/shared/choices"
 
 export function MonthlyView({ treatments, products }: Catalogue): ReactElement {
   const [month, setMonth] = useState(monthOf(useAppStore().today))
@@ -18,8 +19,10 @@ export function MonthlyView({ treatments, products }: Catalogue): ReactElement {
   if (!summary) return <Pending {...pending} />
 
   const count = summary.treatments.reduce((sum, { sessionCount }) => sum + sessionCount, 0)
-  const used = [...products.values()].flatMap(({ id, name }) =>
-    summary.products.filter(({ productId }) => productId === id).map((line) => ({ ...line, name })),
+  const used = [...products.values()].flatMap((product) =>
+    summary.products
+      .filter(({ productId }) => productId === product.id)
+      .map((line) => ({ ...line, name: markedName(product) })),
   )
   return (
     <>
@@ -31,7 +34,7 @@ export function MonthlyView({ treatments, products }: Catalogue): ReactElement {
             {summary.treatments.map(({ treatmentId, sessionCount }) => (
               <ValueLine
                 key={treatmentId}
-                label={treatments.get(treatmentId)?.name ?? ""}
+                label={markedName(treatments.get(treatmentId) ?? { name: "", archived: false })}
                 value={sessionCount}
               />
             ))}

@@ -2,19 +2,13 @@ import type { ReactElement } from "react"
 import { AppText } from "app/components/basics/app-text"
 import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Panel, Section, ValueLine } from "app/components/layout/surfaces"
-import type { Sql } from "app/db/database"
-import { readUsageTotals } from "app/db/insights"
-import { countRecords } from "app/db/whole-diary"
 import { deviceLocale, formatAmount, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import type { Catalogue } from "app/models/queries/catalogue"
 import { useQuery } from "app/models/hooks/use-query"
+import type { Catalogue } from "app/models/queries/catalogue"
+import { readOverview } from "app/models/queries/totals"
 import { estimateSpend, roundMoney, type Spend } from "app/rules/insights"
-
-const readOverview = async (sql: Sql) => ({
-  counts: await countRecords(sql),
-  ...(await readUsageTotals(sql)),
-})
+import { markedName } from "app/screens/shared/choices"
 
 function formatMoney(total: Spend["totals"][number]): string {
   const money = new Intl.NumberFormat(deviceLocale().languageTag, {
@@ -46,7 +40,13 @@ export function OverviewView({ products }: Catalogue): ReactElement {
             </AppText>
           ))}
           <AppText preset="quiet">
-            {t(totals.length ? "overview.spendHow" : "overview.noSpend")}
+            {t(
+              totals.length
+                ? "overview.spendHow"
+                : used.length
+                  ? "overview.noSpend"
+                  : "overview.noProducts",
+            )}
           </AppText>
           {unpricedCount > 0 && (
             <AppText preset="small">{t("overview.unpriced", { count: unpricedCount })}</AppText>
@@ -68,7 +68,7 @@ export function OverviewView({ products }: Catalogue): ReactElement {
             {used.map(({ product, taken }) => (
               <ValueLine
                 key={product.id}
-                label={product.name}
+                label={markedName(product)}
                 value={formatAmount(taken, product.unit)}
               />
             ))}

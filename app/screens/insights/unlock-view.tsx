@@ -1,14 +1,14 @@
 import { observer } from "mobx-react-lite"
 import { useEffect } from "react"
-import { View } from "react-native"
+import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Callout } from "app/components/layout/feedback"
-import { MenuRow, Panel, Section } from "app/components/layout/surfaces"
+import { MenuRow, Panel } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
 import type { PurchaseStore } from "app/models/stores/purchase-store"
 import { onConnectionChange } from "app/platform/network"
-import { $stack } from "app/theme/tokens"
+import { $stack, $wrapRow } from "app/theme/tokens"
 import { VIEW_ICONS, VIEW_NAMES } from "./views"
 
 export const UnlockView = observer(function UnlockView({
@@ -31,26 +31,33 @@ export const UnlockView = observer(function UnlockView({
 
   return (
     <>
-      <Section title={t("purchase.title")}>
+      <Panel style={$stack}>
+        <View style={$heading}>
+          <AppText preset="section">{t("purchase.title")}</AppText>
+          {price && (
+            <AppText preset="title" role={undefined}>
+              {price}
+            </AppText>
+          )}
+        </View>
         <AppText preset="quiet">{t("purchase.body")}</AppText>
-        <Panel style={$stack}>
-          {VIEW_NAMES.map((name) => (
-            <MenuRow
-              key={name}
-              icon={VIEW_ICONS[name]}
-              label={t(`insight.${name}`)}
-              detail={t(`insight.${name}Body`)}
-            />
-          ))}
-        </Panel>
-      </Section>
-      <View style={$stack}>
-        {price && <AppText preset="figure">{price}</AppText>}
         {purchases.isStandIn && <AppText preset="quiet">{t("purchase.standIn")}</AppText>}
         <Callout tone="warning" text={!offline && message} />
         <ActionButton preset="primary" {...button("buy")} />
         <ActionButton {...button("restore")} />
-      </View>
+      </Panel>
+      <Panel style={$stack}>
+        {VIEW_NAMES.map((name) => (
+          <MenuRow
+            key={name}
+            icon={VIEW_ICONS[name]}
+            label={t(`insight.${name}`)}
+            detail={t(`insight.${name}Body`)}
+          />
+        ))}
+      </Panel>
     </>
   )
 })
+
+const $heading: ViewStyle = { ...$wrapRow, justifyContent: "space-between", minHeight: 34 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
-import { Callout, NothingHere } from "app/components/layout/feedback"
 import { IconButton } from "app/components/basics/icon-button"
+import { Callout, NothingHere } from "app/components/layout/feedback"
 import { RowCard, Section } from "app/components/layout/surfaces"
-import { listTreatments } from "app/db/treatments"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
 import { useQuery } from "app/models/hooks/use-query"
 import { useTask } from "app/models/hooks/use-task"
+import { readCatalogue } from "app/models/queries/catalogue"
+import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
 import { newId } from "app/platform/ids"
 import { isOverdue, nextDueDate, type TreatmentStatus } from "app/rules/due-dates"
@@ -33,11 +33,12 @@ function scheduleText(treatment: TreatmentStatus, today: Day): string {
 export function RegimenPage({ navigation }: StackProps<"Regimen">): ReactElement {
   const { diary, today } = useAppStore()
   const task = useTask()
-  const loading = useQuery(listTreatments)
+  const loading = useQuery(readCatalogue)
   if (!loading.data) return <WaitingPage title={t("regimen.title")} loading={loading} />
 
-  const active = loading.data.filter((treatment) => !treatment.archived)
-  const archived = loading.data.filter((treatment) => treatment.archived)
+  const all = [...loading.data.treatments.values()]
+  const active = all.filter((treatment) => !treatment.archived)
+  const archived = all.filter((treatment) => treatment.archived)
   const edit = (id: string) => navigation.navigate("TreatmentEditor", { id })
   const row = (treatment: TreatmentStatus, trailing: ReactElement) => (
     <RowCard

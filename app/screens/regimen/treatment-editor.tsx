@@ -1,6 +1,5 @@
 import type { ReactElement } from "react"
 import { type Control, useController, useForm, useWatch } from "react-hook-form"
-import { Callout } from "app/components/layout/feedback"
 import { SwitchRow } from "app/components/forms/fields"
 import {
   FormChips,
@@ -9,12 +8,13 @@ import {
   FormSwitch,
   ruleResolver,
 } from "app/components/forms/form-fields"
-import { listTreatments } from "app/db/treatments"
+import { Callout } from "app/components/layout/feedback"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
 import { useNotificationPermission } from "app/models/hooks/use-notification-permission"
-import { useOnce } from "app/models/hooks/use-query"
+import { useQueryOnce } from "app/models/hooks/use-query"
+import { readTreatmentUse } from "app/models/queries/catalogue"
+import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
 import { dayOf } from "app/rules/days"
 import type { TreatmentStatus } from "app/rules/due-dates"
@@ -28,10 +28,9 @@ import { markColours } from "app/theme/tokens"
 import { ColourField } from "./colour-field"
 
 export function TreatmentEditor({ route }: StackProps<"TreatmentEditor">): ReactElement {
-  const { diary } = useAppStore()
-  const loading = useOnce(() => diary.db.read(listTreatments))
+  const loading = useQueryOnce(readTreatmentUse, route.params.id)
   if (!loading.data) return <WaitingPage title={t("field.treatment")} loading={loading} />
-  return <TreatmentForm id={route.params.id} all={loading.data} />
+  return <TreatmentForm id={route.params.id} {...loading.data} />
 }
 
 function blankFields(all: TreatmentStatus[]): TreatmentFields {
@@ -48,28 +47,39 @@ function blankFields(all: TreatmentStatus[]): TreatmentFields {
   }
 }
 
-function TreatmentForm({ id, all }: { id: string; all: TreatmentStatus[] }): ReactElement {
+interface TreatmentFormProps {
+  id: string
+  all: TreatmentStatus[]
+  /** Whether a session, sketch or draft refers to it. */
+  used: boolean
+}
+
+function TreatmentForm({ id, all, used }: TreatmentFormProps): ReactElement {
   const { diary } = useAppStore()
   const stored = all.find((treatment) => treatment.id === id)
   const lastSession = stored?.lastSessionDate
   const form = useForm<TreatmentFields>({
     defaultValues: stored
-      ? { ...stored, frequencyDays: String(stored.frequencyDays) }
+      ? {
+          ...stored,
+          frequencyDays: String(stored.frequencyDays),
+          reminderOn: stored.reminderOn && stored.tracked,
+        }
       : blankFields(all),
-    resolver: ruleResolver(treatmentProblems),
+    resolver: ruleResolver((fields) => treatmentProblems(fields, id, all)),
   })
   const { control } = form
 
   const archive: Ending = {
-    label: t("action.archive"),
-    act: () => setTreatmentArchived(diary, id, true),
+    label: t(stored?.archived ? "action.bringBack" : "action.archive"),
+    act: () => setTreatmentArchived(diary, id, !stored?.archived),
   }
   const remove: Ending = {
     label: t("action.delete"),
     question: {
       title: t("regimen.deleteTitle"),
-      body: t(lastSession ? "regimen.deleteArchives" : "regimen.deleteBody"),
-      verb: t(lastSession ? "action.archive" : "action.delete"),
+      body: t(used ? "regimen.deleteArchives" : "regimen.deleteBody"),
+      verb: t(used ? "action.archive" : "action.delete"),
     },
     act: () => deleteTreatment(diary, id),
   }
@@ -79,7 +89,7 @@ function TreatmentForm({ id, all }: { id: string; all: TreatmentStatus[] }): Rea
       title={t(stored ? "regimen.edit" : "regimen.add")}
       form={form}
       onSave={(fields) => saveTreatment(diary, id, fields)}
-      endings={stored && (stored.archived ? [remove] : [archive, remove])}
+      endings={stored && (stored.archived && used ? [archive] : [archive, remove])}
     >
       <FormInput required control={control} name="name" label={t("field.name")} />
       <FormChips
@@ -120,8 +130,9 @@ function TreatmentForm({ id, all }: { id: string; all: TreatmentStatus[] }): Rea
 
 function ReminderFields({ control }: { control: Control<TreatmentFields> }): ReactElement {
   const [permission, ask] = useNotificationPermission()
-  const { value: on, onChange } = useController({ control, name: "reminderOn" }).field
-  const time = useWatch({ control, name: "reminderTime" })
+  const { value, onChange } = useController({ control, name: "reminderOn" }).field
+  const [tracked, time] = useWatch({ control, name: ["tracked", "reminderTime"] })
+  const on = value && tracked
 
   function turn(next: boolean) {
     onChange(next)
@@ -130,7 +141,13 @@ function ReminderFields({ control }: { control: Control<TreatmentFields> }): Rea
 
   return (
     <>
-      <SwitchRow label={t("reminder.switch")} value={on} onChange={turn} />
+      <SwitchRow
+        label={t("reminder.switch")}
+        hint={tracked ? undefined : t("reminder.needsTracking")}
+        disabled={!tracked}
+        value={on}
+        onChange={turn}
+      />
       {on && (permission === "denied" || permission === "undetermined") && (
         <SettingsLink label={t("reminder.off")} />
       )}

@@ -1,39 +1,40 @@
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { IconButton } from "app/components/basics/icon-button"
-import { MapRecords } from "app/components/map/map-record"
-import { PhotoTiles } from "app/components/photos/photo-tiles"
-import { Panel, Section, ValueLine } from "app/components/layout/surfaces"
-import { dotted, formatAmount, formatClockTime, formatDay } from "app/i18n/format"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { RowCard } from "app/components/layout/surfaces"
+import { RecordCard } from "app/components/map/record-card"
+import { describeProblem } from "app/i18n/describe"
+import { dotted, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import { lateIntake } from "app/models/editors/photo-intake"
-import { readSessionRecord } from "app/models/queries/session-record"
 import { useQuery } from "app/models/hooks/use-query"
+import { readSessionStory } from "app/models/queries/session-record"
+import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
+import { checkFollowUpCount } from "app/rules/follow-ups"
 import { LIMITS } from "app/rules/limits"
-import { PHOTO_TAGS, type Product, type ProductUsage, type Session } from "app/rules/records"
+import type { Session } from "app/rules/records"
 import { sessionClockTime } from "app/rules/session-time"
+import { IntakeStatus, PhotoButtons, useStoredIntake } from "app/screens/photos/photo-adder"
 import { DeleteButton } from "app/screens/shared/delete-button"
+import { DraftRows } from "app/screens/shared/draft-rows"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
-import { PhotoAdder } from "app/screens/shared/photo-adder"
-import { TreatmentBadge } from "app/screens/shared/treatment-badge"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { deleteSession } from "app/services/sessions"
-import { $fill, $row, $stack, space } from "app/theme/tokens"
+import { $fill, $row, $stack, $wrapRow } from "app/theme/tokens"
+import { Timeline } from "./timeline"
 
 export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">): ReactElement {
   const { id } = route.params
   const { diary } = useAppStore()
   const { newSession, newSketch } = useStartEditor()
-  const loading = useQuery(readSessionRecord, id)
+  const loading = useQuery(readSessionStory, id)
   if (!loading.data) return <WaitingPage title={t("session.title")} loading={loading} />
 
-  const { session, treatments, products } = loading.data
-  const { usages, notes, sourceSketchId } = session
-  const treatment = treatments.get(session.treatmentId)
+  const { session, treatments, products, parent, drafts } = loading.data
+  const { maps, usages, technique, sourceSketchId } = session
   return (
     <StackPage
       title={t("session.title")}
@@ -41,7 +42,7 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
         <IconButton
           icon="ios-share"
           label={t("action.share")}
-          onPress={() => navigation.navigate("Share", { id })}
+          onPress={() => navigation.push("Share", { id })}
         />
       }
       footer={
@@ -60,10 +61,9 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
         </View>
       }
     >
-      <View style={$heading}>
-        <TreatmentBadge treatment={treatment} />
-        <View style={$fill}>
-          <AppText preset="title">{treatment?.name}</AppText>
+      <View style={$stack}>
+        <View>
+          <AppText preset="title">{treatments.get(session.treatmentId)?.name}</AppText>
           <AppText preset="quiet">
             {dotted(
               formatDay(session.localDate, "fullDay"),
@@ -71,82 +71,84 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
             )}
           </AppText>
         </View>
+        <DraftRows drafts={drafts} treatments={treatments} />
+        {parent && (
+          <RowCard
+            title={t("session.touchUp")}
+            detail={t("session.touchUpOf", { date: formatDay(parent.localDate) })}
+            onPress={() => navigation.push("SessionDetail", { id: parent.id })}
+          />
+        )}
+        <RecordCard
+          {...{ maps, usages, technique, products }}
+          onOpen={(outline) => navigation.push("MapViewer", { id, outline })}
+        />
       </View>
-      <Photos key={id} session={session} />
-      {!!notes && (
-        <Section title={t("field.notes")}>
-          <Panel>
-            <AppText selectable>{notes}</AppText>
-          </Panel>
-        </Section>
-      )}
-      {usages.length > 0 && (
-        <Section title={t("usage.title")}>
-          <Panel>
-            {usages.map((usage) => (
-              <UsageLine key={usage.id} usage={usage} product={products.get(usage.productId)!} />
-            ))}
-          </Panel>
-        </Section>
-      )}
-      <MapRecords maps={session.maps} products={products} />
+      <Timeline {...loading.data} />
+      <Adding key={id} session={session} />
       <View style={$stack}>
         <ActionButton
+          preset="plain"
           icon="draw"
           label={t("session.asBase")}
           onPress={() => newSketch({ baseId: id })}
         />
         {sourceSketchId && (
           <ActionButton
+            preset="plain"
             label={t("session.fromSketch")}
-            onPress={() => navigation.navigate("ConvertedSketch", { id: sourceSketchId })}
+            onPress={() => navigation.push("ConvertedSketch", { id: sourceSketchId })}
           />
         )}
-        <DeleteButton kind="session" remove={() => deleteSession(diary, id)} />
+        <DeleteButton kind="session" remove={(answer) => deleteSession(diary, id, answer)} />
       </View>
     </StackPage>
   )
 }
 
-function Photos({ session }: { session: Session }): ReactElement {
+function Adding({ session }: { session: Session }): ReactElement {
   const navigation = useStack()
-  const { diary } = useAppStore()
-  const [intake] = useState(() => lateIntake(diary, session.id))
-  const photos = PHOTO_TAGS.flatMap((tag) =>
-    session.photos
-      .filter((photo) => photo.tag === tag)
-      .sort((a, b) => a.localDate.localeCompare(b.localDate)),
-  )
-  const sessionDate = session.localDate
-  return (
-    <Section
-      title={t("photo.title")}
-      aside={t("photo.countOf", { count: photos.length, limit: LIMITS.photosInSession })}
-    >
-      <PhotoTiles
-        {...{ photos, sessionDate }}
-        onPress={(_, index) => navigation.navigate("PhotoViewer", { photos, index, sessionDate })}
-      />
-      <PhotoAdder intake={intake} />
-    </Section>
-  )
-}
+  const dialogs = useDialogs()
+  const sessionId = session.id
+  const intake = useStoredIntake({ sessionId })
+  const count = session.photos.length
 
-function UsageLine({ usage, product }: { usage: ProductUsage; product: Product }): ReactElement {
-  const { amount, unit, taken, batch } = usage
-  const detail = dotted(
-    product.brand,
-    unit !== product.unit && t("usage.takenOf", { amount: formatAmount(taken, product.unit) }),
-    batch && t("usage.batchOf", { batch }),
-  )
+  function addFollowUp() {
+    const problem = checkFollowUpCount(session.followUps.length + 1)
+    if (problem) dialogs.toast(describeProblem(problem))
+    else navigation.navigate("FollowUpEditor", { sessionId })
+  }
+  const addPhotos = () =>
+    dialogs.show(t("photo.add"), (close) => (
+      <>
+        <AppText preset="quiet">
+          {t("photo.countInSession", { count, limit: LIMITS.photosInSession })}
+        </AppText>
+        <PhotoButtons intake={intake} onPick={close} />
+      </>
+    ))
+
   return (
-    <View>
-      <ValueLine label={product.name} value={formatAmount(amount, unit)} />
-      {!!detail && <AppText preset="quiet">{detail}</AppText>}
+    <View style={$stack}>
+      <View style={$wrapRow}>
+        <ActionButton
+          icon="edit-note"
+          label={t("followUp.add")}
+          style={$grow}
+          onPress={addFollowUp}
+        />
+        <ActionButton
+          icon="photo-camera"
+          label={t("photo.add")}
+          style={$grow}
+          onPress={addPhotos}
+        />
+      </View>
+      <IntakeStatus intake={intake} count={count} />
     </View>
   )
 }
 
-const $heading: ViewStyle = { ...$row, gap: space.sm }
 const $actions: ViewStyle = { ...$row, alignItems: "stretch" }
 const $wide: ViewStyle = { flex: 2 }
+const $grow: ViewStyle = { flexGrow: 1, minHeight: 48 }

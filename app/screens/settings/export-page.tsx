@@ -3,16 +3,19 @@ import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Callout } from "app/components/layout/feedback"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
+import { sessionNames } from "app/i18n/photo-words"
 import { useJob } from "app/models/hooks/use-job"
-import { openShareSheet } from "app/platform/share-sheet"
+import { useQuery } from "app/models/hooks/use-query"
+import { readRecordCounts } from "app/models/queries/totals"
+import { useAppStore } from "app/models/stores/app-store"
+import { JobFooter } from "app/screens/shared/job-footer"
 import { StackPage } from "app/screens/shared/pages"
-import { prepareExport, type PreparedExport } from "app/services/backup/export"
-import { JobFooter } from "./job-footer"
+import { offerExport, type PreparedExport, prepareExport } from "app/services/backup/export"
 import { useLastExportText } from "./last-export"
 
 export function ExportPage(): ReactElement {
-  const store = useAppStore()
+  const { diary } = useAppStore()
+  const { data: counts } = useQuery(readRecordCounts)
   const job = useJob()
   const lastExport = useLastExportText()
   const [prepared, setPrepared] = useState<PreparedExport>()
@@ -20,13 +23,12 @@ export function ExportPage(): ReactElement {
   const start = () =>
     job.start(async (line) => {
       setPrepared(undefined)
-      const result = await prepareExport(store.diary, line)
+      const result = await prepareExport(diary, line)
       setPrepared(result)
-      store.reload()
-      await openShareSheet(result.file, "zip")
+      await offerExport(diary, result)
     })
 
-  const count = prepared?.missingPhotos
+  const broken = prepared?.brokenPhotos ?? []
   return (
     <StackPage
       title={t("export.title")}
@@ -39,9 +41,19 @@ export function ExportPage(): ReactElement {
     >
       <AppText>{t("export.body")}</AppText>
       <Callout tone="warning" text={t("export.warning")} />
+      <Callout
+        tone="info"
+        text={!!counts?.drafts && t("export.drafts", { count: counts.drafts })}
+      />
       <AppText preset="quiet">{lastExport}</AppText>
       <Callout tone="info" text={prepared && t("export.prepared")} />
-      <Callout tone="warning" text={!!count && t("export.missing", { count })} />
+      <Callout
+        tone="warning"
+        text={
+          broken.length > 0 &&
+          `${t("export.missing", { count: broken.length })}\n${sessionNames(broken)}`
+        }
+      />
     </StackPage>
   )
 }

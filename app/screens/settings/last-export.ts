@@ -1,10 +1,8 @@
 import { formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
-import { readPreference } from "app/platform/preferences"
+import { readLastExport } from "app/models/queries/totals"
 import { clockTimeOf, dayOf } from "app/rules/days"
-
-const readLastExport = () => readPreference("lastExportAt")
 
 export function useLastExportText(): string | undefined {
   const { data: at } = useQuery(readLastExport)

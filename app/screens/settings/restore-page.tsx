@@ -4,19 +4,22 @@ import { type TextStyle, View } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { Callout } from "app/components/layout/feedback"
+import { Callout, ProgressBar } from "app/components/layout/feedback"
 import { Panel } from "app/components/layout/surfaces"
-import { countRecords, type RecordCounts } from "app/db/whole-diary"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
+import { sessionNames } from "app/i18n/photo-words"
 import { useJob } from "app/models/hooks/use-job"
 import { useNotificationPermission } from "app/models/hooks/use-notification-permission"
 import { useQuery } from "app/models/hooks/use-query"
 import { useTask } from "app/models/hooks/use-task"
+import { readRecordCounts } from "app/models/queries/totals"
+import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
 import { chooseBackupFile } from "app/platform/backup-picker"
 import { dayOf } from "app/rules/days"
+import type { RecordCounts, SessionName } from "app/rules/records"
+import { JobFooter } from "app/screens/shared/job-footer"
 import { StackPage } from "app/screens/shared/pages"
 import {
   dropStaged,
@@ -25,7 +28,6 @@ import {
   type StagedBackup,
 } from "app/services/backup/restore"
 import { $row } from "app/theme/tokens"
-import { JobFooter } from "./job-footer"
 
 export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement {
   const store = useAppStore()
@@ -35,7 +37,7 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
   const job = useJob()
   const replacing = useTask()
   const replaced = useRef(false)
-  const { data: present } = useQuery(countRecords)
+  const { data: present } = useQuery(readRecordCounts)
   const [staged, setStaged] = useState<StagedBackup>()
   useEffect(() => staged && (() => void dropStaged(diary, staged)), [diary, staged])
 
@@ -47,7 +49,8 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
 
   const choose = () =>
     job.start(async (line) => {
-      await store.chores()
+      replacing.forget()
+      await store.tidied()
       const file = await chooseBackupFile()
       if (file) setStaged(await stageBackup(diary, file, line))
     })
@@ -72,12 +75,16 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
       footer={
         <JobFooter job={job} label={t("restore.working")}>
           <Callout text={cause && t("restore.unchanged", { cause })} />
+          {replacing.busy && <ProgressBar label={t("restore.replacing")} done={0} total={0} />}
           {staged && present ? (
             // Replace is never here, where a late tap on the check's own Cancel would land.
             <ActionButton
               label={t("action.cancel")}
               disabled={replacing.busy}
-              onPress={() => setStaged(undefined)}
+              onPress={() => {
+                replacing.forget()
+                setStaged(undefined)
+              }}
             />
           ) : (
             <ActionButton preset="primary" label={t("restore.choose")} onPress={choose} />
@@ -89,14 +96,8 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
         <>
           <AppText>{t("restore.madeOn", { date: formatDay(dayOf(staged.exportedAt)) })}</AppText>
           <Comparison backup={staged.counts} present={present} />
-          <Callout
-            tone="warning"
-            text={staged.missingPhotos > 0 && t("restore.missing", { count: staged.missingPhotos })}
-          />
-          <Callout
-            tone="warning"
-            text={staged.damagedPhotos > 0 && t("restore.damaged", { count: staged.damagedPhotos })}
-          />
+          <Callout tone="warning" text={warningAbout("missing", staged.missingPhotos)} />
+          <Callout tone="warning" text={warningAbout("damaged", staged.damagedPhotos)} />
           <Callout tone="warning" text={wouldLose && t("restore.loses")}>
             <ActionButton
               label={t("restore.exportFirst")}
@@ -116,6 +117,11 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
       )}
     </StackPage>
   )
+}
+
+function warningAbout(fault: "missing" | "damaged", photos: SessionName[]): string | false {
+  const count = photos.length
+  return count > 0 && `${t(`restore.${fault}`, { count })}\n${sessionNames(photos)}`
 }
 
 /** Any larger, and three columns would break their words on a small phone. */

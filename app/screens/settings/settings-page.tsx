@@ -1,15 +1,20 @@
+import { usePreventRemove } from "@react-navigation/native"
 import { observer } from "mobx-react-lite"
+import { useEffect, useRef } from "react"
 import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { Callout, Pending } from "app/components/layout/feedback"
 import { SwitchRow } from "app/components/forms/fields"
+import { Callout, Pending, ProgressBar } from "app/components/layout/feedback"
+import { Page } from "app/components/layout/page"
 import { MenuRow, Panel, Section } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
-import { useAppLock } from "app/models/stores/app-lock"
-import { useAppStore } from "app/models/stores/app-store"
+import { useJob } from "app/models/hooks/use-job"
 import { useNotificationPermission } from "app/models/hooks/use-notification-permission"
 import { useTask } from "app/models/hooks/use-task"
+import { useAppLock } from "app/models/stores/app-lock"
+import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
+import { onConnectionChange } from "app/platform/network"
 import { openSystemSettings } from "app/platform/system-settings"
 import { StackPage } from "app/screens/shared/pages"
 import { Disclaimer } from "app/screens/start/disclaimer"
@@ -22,7 +27,10 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
   const lock = useAppLock()
   const dialogs = useDialogs()
   // Each has its own task, so that a slow store never swallows a confirmed deletion.
-  const [locking, restoring, deleting] = [useTask(), useTask(), useTask()]
+  const [locking, restoring, deleting] = [useTask(), useTask(), useJob()]
+  const deleted = useRef(false)
+  usePreventRemove(deleting.busy, ({ data }) => deleted.current && navigation.dispatch(data.action))
+  useEffect(() => onConnectionChange(restoring.forget), [restoring.forget])
   const error = deleting.error ?? restoring.error ?? locking.error
   const lastExport = useLastExportText()
   const [permission, askPermission] = useNotificationPermission()
@@ -33,25 +41,35 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
   }
 
   async function restorePurchase() {
-    await (await store.chores()).purchases.service.restore()
+    await (await store.purchases()).service.restore()
     dialogs.toast(t("purchase.restored"))
   }
 
   async function deleteAll() {
     const question = { title: t("settings.deleteAllTitle"), body: t("settings.deleteAllBody") }
     if (!(await dialogs.confirm({ ...question, verb: t("action.delete") }))) return
-    await deleting.run(async () => {
-      await deleteAllData(store.diary)
+    await deleting.start(async (job) => {
+      await deleteAllData(store.diary, job)
+      deleted.current = true
       dialogs.toast(t("settings.deletedAll"))
       navigation.reset({ routes: [{ name: "Tabs" }] })
     })
+  }
+
+  // Nothing else can be started, or left for, until the diary is gone.
+  if (deleting.progress) {
+    return (
+      <Page title={t("settings.deleteAll")}>
+        <ProgressBar label={t("settings.deleting")} {...deleting.progress} />
+      </Page>
+    )
   }
 
   const changePermission = permission === "undetermined" ? askPermission : openSystemSettings
   return (
     <StackPage
       title={t("settings.title")}
-      footer={deleting.busy || restoring.busy ? <Pending /> : error && <Callout text={error} />}
+      footer={restoring.busy ? <Pending /> : error && <Callout text={error} />}
     >
       <Section title={t("settings.general")}>
         <Panel>

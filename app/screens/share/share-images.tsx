@@ -16,31 +16,50 @@ interface MapImageProps extends Outcome {
   map: TreatmentMap
   order: string[]
   products: Map<string, Product>
+  numbered: boolean
 }
 
 // The width at which markers and text have their usual size.
 const USUAL_WIDTH = 420
+const MARGIN = 16
 
-export function MapImage({ map, order, products, ...outcome }: MapImageProps): ReactElement {
+export function MapImage({
+  map,
+  order,
+  products,
+  numbered,
+  ...outcome
+}: MapImageProps): ReactElement {
   const width = SHARED_MAP_WIDTH / PixelRatio.get()
   const scale = width / USUAL_WIDTH
-  const margin = 16 * scale
   const { points } = map
   return (
     <Snapshot ready width={width} {...outcome}>
-      <View style={{ padding: margin, gap: 4 * scale }}>
+      <View style={{ padding: MARGIN * scale, gap: 4 * scale }}>
         <MapDrawing
           outline={map.baseOutline}
-          width={width - 2 * margin}
-          {...{ points, order, scale }}
+          width={USUAL_WIDTH - 2 * MARGIN}
+          {...{ points, order, numbered, scale }}
         />
-        <MapLegend {...{ points, order, products, scale }} />
+        <MapLegend {...{ points, order, products, numbered, scale }} />
+        <AppText
+          preset="caption"
+          allowFontScaling={false}
+          style={{ fontSize: 12 * scale, lineHeight: 18 * scale }}
+        >
+          {t("map.markersShow", { shown: t(numbered ? "map.numbersShown" : "map.amountsShown") })}
+        </AppText>
       </View>
     </Snapshot>
   )
 }
 
-export function PairImage({ pair, onCapture, onError }: Outcome & { pair: Photo[] }): ReactElement {
+interface PairImageProps extends Outcome {
+  pair: Photo[]
+  captions: string[]
+}
+
+export function PairImage({ pair, captions, onCapture, onError }: PairImageProps): ReactElement {
   const [shown, setShown] = useState<string[]>([])
   const missing = useCallback(() => onError(new Refusal({ code: "photoFileMissing" })), [onError])
   const ratio = PixelRatio.get()
@@ -54,7 +73,7 @@ export function PairImage({ pair, onCapture, onError }: Outcome & { pair: Photo[
     <Snapshot ready={pair.every(({ id }) => shown.includes(id))} {...{ width, onCapture, onError }}>
       <View style={$pair}>
         {pair.map((photo, index) => (
-          <View key={photo.id}>
+          <View key={photo.id} style={{ width: sizes[index].width }}>
             <StoredPhoto
               full
               fileName={photo.fileName}
@@ -65,9 +84,9 @@ export function PairImage({ pair, onCapture, onError }: Outcome & { pair: Photo[
             <AppText
               preset="label"
               allowFontScaling={false}
-              style={[$caption, { fontSize, lineHeight: fontSize * 2 }]}
+              style={[$caption, { fontSize, lineHeight: fontSize * 1.4, padding: fontSize * 0.3 }]}
             >
-              {t(index ? "photo.after" : "photo.before")}
+              {captions[index]}
             </AppText>
           </View>
         ))}

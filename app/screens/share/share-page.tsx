@@ -1,189 +1,184 @@
-import { Image } from "expo-image"
-import { type ReactElement, useCallback, useState } from "react"
-import { View, type ViewStyle } from "react-native"
-import { ActionButton } from "app/components/basics/action-button"
+import { type ReactElement, type ReactNode, useState } from "react"
+import { View } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { ChipGroup } from "app/components/basics/chips"
-import { Callout, NothingHere, Pending } from "app/components/layout/feedback"
+import { Measured } from "app/components/basics/measured"
 import { FieldFrame } from "app/components/forms/fields"
-import { PhotoTiles } from "app/components/photos/photo-tiles"
-import type { Capture } from "app/components/photos/snapshot"
-import { StoredPhoto } from "app/components/photos/stored-photo"
 import { Section } from "app/components/layout/surfaces"
-import { describeError } from "app/i18n/describe"
+import { LabelSwitch } from "app/components/map/map-legend"
+import { PhotoTiles } from "app/components/photos/photo-tiles"
+import { StoredPhoto } from "app/components/photos/stored-photo"
 import { t } from "app/i18n/i18n"
-import { readSessionRecord, type SessionRecord } from "app/models/queries/session-record"
 import { useQuery } from "app/models/hooks/use-query"
-import { useTask } from "app/models/hooks/use-task"
+import { readSharedPair } from "app/models/queries/photos"
+import { readSessionRecord } from "app/models/queries/session-record"
 import type { StackProps } from "app/navigators/routes"
+import { fittedSize } from "app/rules/map-geometry"
 import { allPoints, productOrder } from "app/rules/map-totals"
+import { inPhotoOrder } from "app/rules/photo-order"
 import type { Size } from "app/rules/photos"
-import type { Photo, Session } from "app/rules/records"
+import type { Product, Session, TreatmentMap } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { shareCapture, sharePhoto } from "app/services/sharing"
-import { $fill } from "app/theme/tokens"
-import { MapImage, PairImage } from "./share-images"
+import { $centred, $stack } from "app/theme/tokens"
+import { PairShare } from "./pair-share"
+import { RecordShare } from "./record-share"
+import { ShareButton } from "./share-button"
+import { MapImage } from "./share-images"
+import { CapturePreview, useCapture } from "./use-capture"
+
+const KINDS = ["map", "photo", "pair", "record"] as const
+type Kind = (typeof KINDS)[number]
 
 export function SharePage({ route }: StackProps<"Share">): ReactElement {
-  const loading = useQuery(readSessionRecord, route.params.id)
-  if (!loading.data) return <WaitingPage title={t("action.share")} loading={loading} />
-  const { maps, photos } = loading.data.session
-  if (maps.length || photos.length) return <ShareBuilder {...loading.data} />
-  return (
-    <StackPage title={t("action.share")}>
-      <NothingHere icon="ios-share" body={t("share.nothing")} />
-    </StackPage>
+  const { id, photoIds = [] } = route.params
+  const [chosen, setKind] = useState<Kind | undefined>(
+    ([undefined, "photo", "pair"] as const)[photoIds.length],
   )
-}
-
-function firstPair({ photos }: Session): Photo[] {
-  const before =
-    photos.find(({ tag }) => tag === "before") ??
-    photos.find(({ tag }) => tag === "other") ??
-    photos[0]
-  const others = photos.filter((photo) => photo !== before)
-  return [before, others.filter(({ tag }) => tag === "after").at(-1) ?? others[0]]
-}
-
-function ShareBuilder({ session, products }: SessionRecord): ReactElement {
-  const { maps, photos } = session
-  const kinds = (["map", "photo", "pair"] as const).filter(
-    (kind) => ({ map: maps.length, photo: photos.length, pair: photos.length > 1 })[kind],
-  )
-  const task = useTask()
-  const [kind, setKind] = useState(kinds[0])
-  const [map, setMap] = useState(maps[0])
-  const [[first, second], setPair] = useState(firstPair(session))
-
-  // A result counts only for the choice that it was made from.
-  const choice = kind === "map" ? map.id : `${kind} ${first.id} ${second?.id}`
-  const [result, setResult] = useState<{ choice: string; capture?: Capture; error?: string }>()
-  const { capture, error } = (result?.choice === choice && result) || {}
-  const outcome = {
-    onCapture: (made: Capture) => setResult({ choice, capture: made }),
-    onError: useCallback(
-      (cause: unknown) => setResult({ choice, error: describeError(cause) }),
-      [choice],
-    ),
-  }
-  const making = kind !== "photo" && !capture && !error
-  const share =
-    kind === "photo"
-      ? () => sharePhoto(first.fileName)
-      : capture && (() => shareCapture(capture.base64))
-
-  return (
-    <>
-      {making && kind === "map" && (
-        <MapImage
-          key={choice}
-          order={productOrder(allPoints(maps))}
-          {...{ map, products }}
-          {...outcome}
-        />
-      )}
-      {making && kind === "pair" && <PairImage key={choice} pair={[first, second]} {...outcome} />}
-      <StackPage
+  // Each kind keeps its own choice, so that none disturbs another's.
+  const [photoId, setPhotoId] = useState(photoIds.at(0))
+  const [pairIds, setPairIds] = useState(photoIds)
+  const loading = useQuery(readSessionRecord, id)
+  const { data: pair, error } = useQuery(readSharedPair, id, pairIds)
+  if (!loading.data || pair === undefined) {
+    return (
+      <WaitingPage
         title={t("action.share")}
-        footer={
-          <>
-            <Callout text={error ?? task.error} />
-            <ActionButton
-              preset="primary"
-              icon="ios-share"
-              label={t("action.share")}
-              disabled={!share}
-              busy={task.busy}
-              onPress={() => share && task.run(share)}
-            />
-          </>
-        }
-      >
-        <ChipGroup
-          label={t("share.what")}
-          choices={kinds.map((value) => ({ value, label: t(`share.${value}`) }))}
-          value={kind}
-          onChange={setKind}
-        />
-        {kind === "map" && maps.length > 1 && (
-          <ChipGroup
-            label={t("map.outlines")}
-            choices={maps.map((value) => ({ value, label: t(`outline.${value.baseOutline}`) }))}
-            value={map}
-            onChange={setMap}
-          />
-        )}
-        <Section title={t("share.preview")}>
-          {making && <Pending />}
-          {kind === "photo" && (
-            <StoredPhoto
-              full
-              fileName={first.fileName}
-              label={t("share.preview")}
-              style={previewStyle(first)}
-            />
-          )}
-          {capture && (
-            <View style={previewStyle(capture)}>
-              <Image
-                source={`data:image/jpeg;base64,${capture.base64}`}
-                accessibilityLabel={t("share.preview")}
-                cachePolicy="none"
-                style={$fill}
-              />
-            </View>
-          )}
-          <AppText preset="quiet">{t("share.note")}</AppText>
-        </Section>
-        {kind !== "map" && (
-          <PhotoChoice
-            label={t(kind === "pair" ? "photo.before" : "photo.single")}
-            session={session}
-            value={first}
-            onChange={(photo) => setPair([photo, photo.id === second?.id ? first : second])}
-          />
-        )}
-        {kind === "pair" && (
-          <PhotoChoice
-            label={t("photo.after")}
-            session={session}
-            value={second}
-            onChange={(photo) => setPair([photo.id === first.id ? second : first, photo])}
-          />
-        )}
-      </StackPage>
-    </>
-  )
-}
-
-interface PhotoChoiceProps {
-  label: string
-  session: Session
-  value: Photo
-  onChange(photo: Photo): void
-}
-
-function PhotoChoice({ label, session, value, onChange }: PhotoChoiceProps): ReactElement {
-  return (
-    <FieldFrame label={label}>
-      <PhotoTiles
-        photos={session.photos}
-        sessionDate={session.localDate}
-        choice={{ label, chosenId: value.id }}
-        onPress={onChange}
+        loading={{ ...loading, error: loading.error ?? error }}
       />
-    </FieldFrame>
+    )
+  }
+
+  const { session, products } = loading.data
+  const offered = { map: session.maps.length, photo: session.photos.length, pair, record: true }
+  const kinds = KINDS.filter((one) => offered[one])
+  const kind = chosen && offered[chosen] ? chosen : kinds[0]
+  const header = (
+    <ChipGroup
+      oneLine={kind === "pair"}
+      label={t("share.what")}
+      choices={kinds.map((value) => ({ value, label: t(`share.${value}`) }))}
+      value={kind}
+      onChange={setKind}
+    />
+  )
+  if (kind === "map") return <MapShare {...{ header, products }} maps={session.maps} />
+  if (kind === "photo")
+    return <PhotoShare {...{ header, session, photoId }} onChoose={setPhotoId} />
+  if (kind === "record") return <RecordShare header={header} filter={{ id }} />
+  return (
+    <PairShare
+      header={header}
+      pair={pair!}
+      onChange={(next) => setPairIds(next.map((photo) => photo.id))}
+    />
   )
 }
 
 const TALLEST_PREVIEW = 440
 
-function previewStyle({ width, height }: Size): ViewStyle {
-  const aspectRatio = width / height
-  return {
-    aspectRatio,
-    width: "100%",
-    maxWidth: TALLEST_PREVIEW * aspectRatio,
-    alignSelf: "center",
-  }
+function Preview({ children }: { children(frame: Size): ReactNode }): ReactElement {
+  return (
+    <Section title={t("share.preview")}>
+      <Measured style={$centred}>
+        {({ width }) => children({ width, height: TALLEST_PREVIEW })}
+      </Measured>
+      <AppText preset="quiet">{t("share.note")}</AppText>
+    </Section>
+  )
+}
+
+interface MapShareProps {
+  header: ReactNode
+  maps: TreatmentMap[]
+  products: Map<string, Product>
+}
+
+function MapShare({ header, maps, products }: MapShareProps): ReactElement {
+  const [outline, setOutline] = useState(maps[0].baseOutline)
+  const [numbered, setNumbered] = useState(false)
+  const map = maps.find(({ baseOutline }) => baseOutline === outline) ?? maps[0]
+  const choice = `${map.id} ${numbered}`
+  const capturing = useCapture(choice)
+  const { capture, error, outcome } = capturing
+  return (
+    <>
+      {outcome && (
+        <MapImage
+          key={choice}
+          order={productOrder(allPoints(maps))}
+          {...{ map, products, numbered }}
+          {...outcome}
+        />
+      )}
+      <StackPage
+        title={t("action.share")}
+        footer={
+          <ShareButton
+            key={choice}
+            error={error}
+            share={capture && (() => shareCapture(capture.base64))}
+          />
+        }
+      >
+        <View style={$stack}>
+          {header}
+          <View style={$stack}>
+            {maps.length > 1 && (
+              <ChipGroup
+                label={t("map.outlines")}
+                choices={maps.map(({ baseOutline: value }) => ({
+                  value,
+                  label: t(`outline.${value}`),
+                }))}
+                value={map.baseOutline}
+                onChange={setOutline}
+              />
+            )}
+            <LabelSwitch numbered={numbered} onPress={() => setNumbered(!numbered)} />
+          </View>
+        </View>
+        <Preview>{(frame) => <CapturePreview {...capturing} frame={frame} />}</Preview>
+      </StackPage>
+    </>
+  )
+}
+
+interface PhotoShareProps {
+  header: ReactNode
+  session: Session
+  photoId: string | undefined
+  onChoose(id: string): void
+}
+
+function PhotoShare({ header, session, photoId, onChoose }: PhotoShareProps): ReactElement {
+  const photos = inPhotoOrder(session.photos)
+  const photo = photos.find(({ id }) => id === photoId) ?? photos[0]
+  const label = t("photo.single")
+  return (
+    <StackPage
+      title={t("action.share")}
+      footer={<ShareButton key={photo.id} share={() => sharePhoto(photo.fileName)} />}
+    >
+      {header}
+      <Preview>
+        {(frame) => (
+          <StoredPhoto
+            full
+            fileName={photo.fileName}
+            label={t("share.preview")}
+            style={fittedSize({ picture: photo, frame })}
+          />
+        )}
+      </Preview>
+      <FieldFrame label={label}>
+        <PhotoTiles
+          photos={photos}
+          sessionDate={session.localDate}
+          choice={{ label, chosenId: photo.id }}
+          onPress={({ id }) => onChoose(id)}
+        />
+      </FieldFrame>
+    </StackPage>
+  )
 }

@@ -1,6 +1,6 @@
 import type { Choice } from "app/components/basics/chips"
 import { t } from "app/i18n/i18n"
-import { type Treatment, type Unit, UNITS } from "app/rules/records"
+import { PHOTO_TAGS, type PhotoTag, type Treatment, type Unit, UNITS } from "app/rules/records"
 
 export function markedName({ name, archived }: { name: string; archived: boolean }): string {
   return archived ? t("state.archivedName", { name }) : name
@@ -12,6 +12,14 @@ export function treatmentChoices(treatments: Iterable<Treatment>): Choice<string
     label: markedName(treatment),
     colour: treatment.colour,
   }))
+}
+
+export function treatmentFilterChoices(treatments: Iterable<Treatment>): Choice<string | null>[] {
+  return [{ value: null, label: t("session.allTreatments") }, ...treatmentChoices(treatments)]
+}
+
+export function tagChoices(): Choice<PhotoTag>[] {
+  return PHOTO_TAGS.map((value) => ({ value, label: t(`photo.${value}`) }))
 }
 
 export function unitChoices(): Choice<Unit>[] {

@@ -5,23 +5,26 @@ import { Callout } from "app/components/layout/feedback"
 import { t } from "app/i18n/i18n"
 import { useTask } from "app/models/hooks/use-task"
 import { useStack } from "app/navigators/routes"
+import { useCountQuestion } from "./use-count-question"
 
 interface DeleteButtonProps {
-  kind: "session" | "sketch"
-  remove(): Promise<void>
+  kind: "session" | "sketch" | "followUp"
+  remove(alreadyCounted?: boolean): Promise<void>
 }
 
-/** Asks first, then returns to the tabs, past any screen that showed the record. */
+/** Asks first, then leaves every screen that showed the record. */
 export function DeleteButton({ kind, remove }: DeleteButtonProps): ReactElement {
   const navigation = useStack()
   const dialogs = useDialogs()
+  const withCounts = useCountQuestion()
   const task = useTask()
   const verb = t("action.delete")
+  const leave = () => (kind === "followUp" ? navigation.goBack() : navigation.popToTop())
 
   async function ask() {
     const question = { title: t(`${kind}.deleteTitle`), body: t(`${kind}.deleteBody`), verb }
     if (await dialogs.confirm(question))
-      await task.run(() => remove().then(() => navigation.popToTop()))
+      await task.run(() => withCounts((answer) => remove(answer).then(leave)))
   }
 
   return (

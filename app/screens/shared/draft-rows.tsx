@@ -7,29 +7,27 @@ import type { Treatment } from "app/rules/records"
 import { draftSummary } from "./draft-summary"
 
 interface DraftRowsProps {
-  kind: Draft["kind"]
   drafts: Draft[]
   treatments: Map<string, Treatment>
 }
 
-export function DraftRows({ kind, drafts, treatments }: DraftRowsProps): ReactElement[] {
+export function DraftRows({ drafts, treatments }: DraftRowsProps): ReactElement[] {
   const navigation = useStack()
-  return drafts
-    .filter((draft) => draft.kind === kind)
-    .map((draft) => {
-      const params = draft.isNew ? {} : { id: draft.id }
-      return (
-        <RowCard
-          key={draftKey(draft)}
-          leading={<Badge icon="edit-note" />}
-          title={t("draft.continue")}
-          detail={draftSummary(draft, treatments)}
-          onPress={() =>
-            kind === "session"
-              ? navigation.navigate("SessionEditor", params)
-              : navigation.navigate("SketchEditor", params)
-          }
-        />
-      )
-    })
+  function resume(draft: Draft) {
+    const params = draft.isNew ? {} : { id: draft.id }
+    if (draft.kind === "followUp")
+      navigation.navigate("FollowUpEditor", { ...params, sessionId: draft.sessionId })
+    else navigation.navigate(draft.kind === "session" ? "SessionEditor" : "SketchEditor", params)
+  }
+  return drafts.map((draft) => (
+    <RowCard
+      key={draftKey(draft)}
+      leading={<Badge icon="edit-note" />}
+      title={t("draft.continue")}
+      detail={draftSummary(draft, treatments)}
+      onPress={() => resume(draft)}
+    />
+  ))
 }
+
+export const isSketchDraft = (draft: Draft): boolean => draft.kind === "sketch"

@@ -1,8 +1,9 @@
 import { usePreventRemove } from "@react-navigation/native"
-import { type ReactElement, type ReactNode, useRef } from "react"
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react"
 import { type FieldValues, type UseFormReturn, useFormState } from "react-hook-form"
 import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
+import { FaultContext, useFaultFinder } from "app/components/forms/faults"
 import { Callout } from "app/components/layout/feedback"
 import { t } from "app/i18n/i18n"
 import { useTask } from "app/models/hooks/use-task"
@@ -32,7 +33,8 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
   const dialogs = useDialogs()
   const task = useTask()
   const ended = useRef(false)
-  const { isDirty, errors } = useFormState({ control: form.control })
+  const { signIn, page, summary, show } = useFaultFinder()
+  const { isDirty } = useFormState({ control: form.control })
 
   usePreventRemove(isDirty, async ({ data }) => {
     const question = {
@@ -45,6 +47,9 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
     }
   })
 
+  const { forget } = task
+  useEffect(() => form.subscribe({ formState: { values: true }, callback: forget }), [form, forget])
+
   async function endWith(act: () => Promise<void>) {
     if (ended.current) return
     await act()
@@ -52,7 +57,7 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
     navigation.goBack()
   }
   const saveAnd = (act?: () => Promise<void>) =>
-    task.run(form.handleSubmit((fields) => endWith(() => onSave(fields).then(act))))
+    task.run(form.handleSubmit((fields) => endWith(() => onSave(fields).then(act)), show))
   async function end({ question, act }: Ending) {
     if (!question) await saveAnd(act)
     else if (await dialogs.confirm(question)) await task.run(() => endWith(act))
@@ -60,10 +65,11 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
 
   return (
     <StackPage
+      ref={page}
       title={title}
       footer={
         <>
-          <Callout text={task.error ?? (Object.keys(errors).length > 0 && t("error.fixFields"))} />
+          <Callout text={summary ?? task.error} />
           <ActionButton
             preset="primary"
             label={t("action.save")}
@@ -73,7 +79,7 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
         </>
       }
     >
-      {children}
+      <FaultContext value={signIn}>{children}</FaultContext>
       {endings.map((ending) => (
         <ActionButton
           key={ending.label}

@@ -1,7 +1,8 @@
-import type { ReactElement } from "react"
-import { Pending } from "app/components/layout/feedback"
+import { useScrollToTop } from "@react-navigation/native"
+import { type ReactElement, useRef } from "react"
 import { IconButton } from "app/components/basics/icon-button"
-import { Page, type PageProps } from "app/components/layout/page"
+import { Pending } from "app/components/layout/feedback"
+import { Page, type PageHandle, type PageProps } from "app/components/layout/page"
 import { t } from "app/i18n/i18n"
 import type { Loading } from "app/models/hooks/use-query"
 import { useStack } from "app/navigators/routes"
@@ -12,6 +13,8 @@ interface TabPageProps extends PageProps {
 
 export function TabPage({ add, ...page }: TabPageProps): ReactElement {
   const navigation = useStack()
+  const handle = useRef<PageHandle>(null)
+  useScrollToTop(handle)
   const actions = (
     <>
       {page.actions}
@@ -23,7 +26,7 @@ export function TabPage({ add, ...page }: TabPageProps): ReactElement {
       {add && <IconButton icon="add" filled {...add} />}
     </>
   )
-  return <Page {...page} underTabBar actions={actions} />
+  return <Page {...page} ref={handle} underTabBar actions={actions} />
 }
 
 export function StackPage(page: PageProps): ReactElement {

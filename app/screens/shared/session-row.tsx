@@ -1,12 +1,13 @@
 import { memo } from "react"
 import type { ViewStyle } from "react-native"
-import { StoredPhoto } from "app/components/photos/stored-photo"
 import { RowCard } from "app/components/layout/surfaces"
-import type { SessionSummary } from "app/db/session-list"
+import { MiniMap } from "app/components/map/mini-map"
+import { StoredPhoto } from "app/components/photos/stored-photo"
 import { dotted, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { sessionGist } from "app/i18n/session-words"
 import { useStack } from "app/navigators/routes"
-import type { Treatment } from "app/rules/records"
+import type { SessionSummary, Treatment } from "app/rules/records"
 import { sessionClockTime } from "app/rules/session-time"
 import { radius } from "app/theme/tokens"
 import { TreatmentBadge } from "./treatment-badge"
@@ -20,13 +21,15 @@ interface SessionRowProps {
 
 export const SessionRow = memo(function SessionRow({ session, treatment, inDay }: SessionRowProps) {
   const navigation = useStack()
-  const { id, coverFileName, pointCount, photoCount } = session
+  const { id, coverFileName, coverMap, isTouchUp } = session
   return (
     <RowCard
       testID={inDay ? "logged-row" : "session-row"}
       leading={
         coverFileName ? (
-          <StoredPhoto fileName={coverFileName} style={$thumbnail} />
+          <StoredPhoto tiny fileName={coverFileName} style={$thumbnail} />
+        ) : coverMap ? (
+          <MiniMap outline={coverMap.baseOutline} points={coverMap.points} width={44} />
         ) : (
           <TreatmentBadge treatment={treatment} />
         )
@@ -36,9 +39,9 @@ export const SessionRow = memo(function SessionRow({ session, treatment, inDay }
         inDay
           ? formatClockTime(sessionClockTime(session))
           : formatDay(session.localDate, "dayInYear"),
-        pointCount > 0 && t("count.points", { count: pointCount }),
-        photoCount > 0 && t("count.photos", { count: photoCount }),
+        isTouchUp && t("session.touchUp"),
       )}
+      more={sessionGist(session)}
       verb={inDay ? t("action.open") : undefined}
       onPress={() => navigation.navigate("SessionDetail", { id })}
     />

@@ -1,16 +1,16 @@
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { readDraft } from "app/db/drafts"
-import { listTreatments } from "app/db/treatments"
 import { describeError } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
 import type { SessionStart } from "app/models/editors/session-editor"
 import type { SketchStart } from "app/models/editors/sketch-editor"
+import { useReader } from "app/models/hooks/use-query"
+import { readNewDraft } from "app/models/queries/editor-context"
+import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
-import { byId } from "app/rules/collections"
-import { type Draft, draftKey } from "app/rules/drafts"
+import type { Draft, MapDraft } from "app/rules/drafts"
+import type { Treatment } from "app/rules/records"
 import { discardDraft } from "app/services/drafts"
 import { draftSummary } from "./draft-summary"
 
@@ -24,13 +24,14 @@ export function useStartEditor(): EditorStarters {
   const { diary } = useAppStore()
   const navigation = useStack()
   const dialogs = useDialogs()
+  const read = useReader()
 
-  const askAboutDraft = async (draft: Draft) => {
-    const summary = draftSummary(draft, byId(await diary.db.read(listTreatments)))
+  const askAboutDraft = (draft: Draft, treatments: Map<string, Treatment>, converts: boolean) => {
+    const summary = draftSummary(draft, treatments)
     return dialogs.show<"continue" | "discard">(t("draft.existsTitle"), (close) => (
       <>
         {!!summary && <AppText preset="label">{summary}</AppText>}
-        <AppText>{t("draft.existsBody")}</AppText>
+        <AppText>{t(converts ? "draft.existsBeforeConvert" : "draft.existsBody")}</AppText>
         <ActionButton
           preset="primary"
           label={t("draft.continue")}
@@ -41,12 +42,15 @@ export function useStartEditor(): EditorStarters {
     ))
   }
 
-  async function start(kind: Draft["kind"], open: () => void) {
+  async function start(kind: MapDraft["kind"], open: () => void, sketchId?: string) {
     try {
-      const draft = await diary.db.read((sql) => readDraft(sql, draftKey({ kind })))
-      const answer = draft && (await askAboutDraft(draft))
-      if (draft && answer === "discard") await discardDraft(diary, draft)
-      if (!draft || answer) open()
+      const kept = await read((sql) => readNewDraft(sql, kind))
+      if (!kept) return open()
+      const { draft, treatments } = kept
+      const converts = !!sketchId && draft.kind === "session" && draft.sourceSketchId !== sketchId
+      const answer = await askAboutDraft(draft, treatments, converts)
+      if (answer === "discard") await discardDraft(diary, draft)
+      if (answer) open()
     } catch (error) {
       dialogs.toast(describeError(error))
     }
@@ -54,7 +58,7 @@ export function useStartEditor(): EditorStarters {
 
   return {
     newSession: (params = {}) =>
-      start("session", () => navigation.navigate("SessionEditor", params)),
+      start("session", () => navigation.navigate("SessionEditor", params), params.sketchId),
     newSketch: (params = {}) => start("sketch", () => navigation.navigate("SketchEditor", params)),
   }
 }

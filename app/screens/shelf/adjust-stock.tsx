@@ -2,18 +2,18 @@ import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { FormChips, FormInput, ruleResolver } from "app/components/forms/form-fields"
 import { Panel, ValueLine } from "app/components/layout/surfaces"
-import { listProducts } from "app/db/products"
 import { deviceLocale, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { useQueryOnce } from "app/models/hooks/use-query"
+import { readStock } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
-import { useOnce } from "app/models/hooks/use-query"
 import type { StackProps } from "app/navigators/routes"
 import { parseAmount } from "app/rules/amounts"
 import { accepted } from "app/rules/problem"
-import type { Product } from "app/rules/records"
 import { FormPage } from "app/screens/shared/form-page"
 import { WaitingPage } from "app/screens/shared/pages"
 import { type Adjustment, adjustStock } from "app/services/shelf"
+import { LatestMoves, type StockHistory } from "./latest-moves"
 
 interface AdjustmentFields {
   reason: Adjustment
@@ -26,15 +26,12 @@ const readAmount = ({ reason, amount }: AdjustmentFields) =>
   parseAmount(amount, deviceLocale().decimalMark, { allowZero: reason === "correction" })
 
 export function AdjustStock({ route }: StackProps<"AdjustStock">): ReactElement {
-  const { db } = useAppStore().diary
-  const loading = useOnce(
-    async () => (await db.read(listProducts)).find(({ id }) => id === route.params.id) ?? null,
-  )
+  const loading = useQueryOnce(readStock, route.params.id)
   if (!loading.data) return <WaitingPage title={t("shelf.adjust")} loading={loading} />
-  return <AdjustmentForm product={loading.data} />
+  return <AdjustmentForm {...loading.data} />
 }
 
-function AdjustmentForm({ product }: { product: Product }): ReactElement {
+function AdjustmentForm({ product, moves, treatments }: StockHistory): ReactElement {
   const { diary } = useAppStore()
   const form = useForm<AdjustmentFields>({
     defaultValues: { reason: "restock", amount: "" },
@@ -69,6 +66,7 @@ function AdjustmentForm({ product }: { product: Product }): ReactElement {
         inputMode="decimal"
         label={t(`shelf.${reason}Amount`, { unit: t(`unit.${product.unit}`) })}
       />
+      <LatestMoves {...{ product, moves, treatments }} />
     </FormPage>
   )
 }

@@ -4,13 +4,12 @@ import { View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { FieldFrame } from "app/components/forms/fields"
 import { FormChips, FormInput, FormMoment, ruleResolver } from "app/components/forms/form-fields"
-import { isProductUsed, listProducts } from "app/db/products"
 import { deviceLocale } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { useQueryOnce } from "app/models/hooks/use-query"
+import { readProductForm } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
-import { useOnce } from "app/models/hooks/use-query"
 import type { StackProps } from "app/navigators/routes"
-import { readLocalCurrency } from "app/platform/locale"
 import { type ProductFields, productProblems, toProductFields } from "app/rules/product-form"
 import type { Product } from "app/rules/records"
 import { unitChoices } from "app/screens/shared/choices"
@@ -21,12 +20,7 @@ import { $fill, space } from "app/theme/tokens"
 
 export function ProductEditor({ route }: StackProps<"ProductEditor">): ReactElement {
   const { id } = route.params
-  const { db } = useAppStore().diary
-  const loading = useOnce(async () => ({
-    products: await db.read(listProducts),
-    used: await db.read((sql) => isProductUsed(sql, id)),
-    currency: await readLocalCurrency(),
-  }))
+  const loading = useQueryOnce(readProductForm, id)
   if (!loading.data) return <WaitingPage title={t("field.product")} loading={loading} />
   return <ProductForm id={id} {...loading.data} />
 }
@@ -34,7 +28,7 @@ export function ProductEditor({ route }: StackProps<"ProductEditor">): ReactElem
 interface ProductFormProps {
   id: string
   products: Product[]
-  used: boolean
+  use: Record<"saved" | "drafted", boolean>
   currency: string
 }
 
@@ -49,7 +43,7 @@ const BLANK: Omit<ProductFields, "currency"> = {
   purchasedAt: null,
 }
 
-function ProductForm({ id, products, used, currency }: ProductFormProps): ReactElement {
+function ProductForm({ id, products, use, currency }: ProductFormProps): ReactElement {
   const { diary } = useAppStore()
   const { decimalMark } = deviceLocale()
   const stored = products.find((product) => product.id === id) ?? null
@@ -60,6 +54,7 @@ function ProductForm({ id, products, used, currency }: ProductFormProps): ReactE
   const { control } = form
   const unit = t(`unit.${useWatch({ control, name: "unit" })}`)
   const decimal = { control, inputMode: "decimal" } as const
+  const used = use.saved || use.drafted
   const remove = {
     label: t("action.delete"),
     question: {
@@ -75,11 +70,11 @@ function ProductForm({ id, products, used, currency }: ProductFormProps): ReactE
       title={t(stored ? "shelf.edit" : "shelf.add")}
       form={form}
       onSave={(fields) => saveProduct(diary, id, fields)}
-      endings={stored ? [remove] : []}
+      endings={stored && !(stored.archived && used) ? [remove] : []}
     >
       <FormInput required control={control} name="name" label={t("field.name")} />
       <FormInput control={control} name="brand" label={t("shelf.brand")} />
-      {used ? (
+      {use.saved ? (
         <FieldFrame label={t("field.unit")} hint={t("problem.unitFixed")}>
           <AppText>{unit}</AppText>
         </FieldFrame>
@@ -93,7 +88,7 @@ function ProductForm({ id, products, used, currency }: ProductFormProps): ReactE
           {...decimal}
           name="pricePaid"
           label={t("shelf.price")}
-          hint={used ? t("shelf.priceHint") : undefined}
+          hint={use.saved ? t("shelf.priceHint") : undefined}
           style={$fill}
         />
         <FormInput

@@ -4,12 +4,12 @@ import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Badge, RowCard } from "app/components/layout/surfaces"
-import { listProducts } from "app/db/products"
 import { describeError } from "app/i18n/describe"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
 import { useQuery } from "app/models/hooks/use-query"
+import { readCatalogue } from "app/models/queries/catalogue"
+import { useAppStore } from "app/models/stores/app-store"
 import { type TabProps, useStack } from "app/navigators/routes"
 import { newId } from "app/platform/ids"
 import type { Product } from "app/rules/records"
@@ -20,7 +20,8 @@ import { bringBackProduct } from "app/services/shelf"
 import { colours } from "app/theme/tokens"
 
 export function ShelfTab({ navigation }: TabProps<"Shelf">): ReactElement {
-  const { data, ...pending } = useQuery(listProducts)
+  const { data: catalogue, ...pending } = useQuery(readCatalogue)
+  const data = catalogue && [...catalogue.products.values()]
   const add = () => navigation.navigate("ProductEditor", { id: newId() })
   return (
     <TabPage fixed title={t("tab.Shelf")} add={{ label: t("shelf.add"), onPress: add }}>

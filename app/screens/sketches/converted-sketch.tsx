@@ -1,26 +1,19 @@
 import type { ReactElement } from "react"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
-import { MapRecords } from "app/components/map/map-record"
 import { Panel } from "app/components/layout/surfaces"
-import type { Sql } from "app/db/database"
-import { readSketch } from "app/db/sketches"
+import { RecordCard } from "app/components/map/record-card"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useAppStore } from "app/models/stores/app-store"
-import { readCatalogue } from "app/models/queries/catalogue"
 import { useQuery } from "app/models/hooks/use-query"
+import { readSketchRecord } from "app/models/queries/sketches"
+import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { deleteSketch } from "app/services/sketches"
 import { plannedText } from "./planned-text"
-
-async function readRecord(sql: Sql, id: string) {
-  const sketch = await readSketch(sql, id)
-  return sketch && { sketch, ...(await readCatalogue(sql)) }
-}
 
 export function ConvertedSketch({
   route,
@@ -29,7 +22,7 @@ export function ConvertedSketch({
   const { id } = route.params
   const { diary } = useAppStore()
   const { newSketch } = useStartEditor()
-  const loading = useQuery(readRecord, id)
+  const loading = useQuery(readSketchRecord, id)
   if (!loading.data) return <WaitingPage title={t("sketch.title")} loading={loading} />
 
   const { sketch, treatments, products } = loading.data
@@ -53,7 +46,11 @@ export function ConvertedSketch({
           <AppText preset="quiet">{t("sketch.sessionGone")}</AppText>
         )}
       </Panel>
-      <MapRecords maps={sketch.maps} products={products} />
+      <RecordCard
+        maps={sketch.maps}
+        products={products}
+        onOpen={(outline) => navigation.push("MapViewer", { id, outline })}
+      />
       <ActionButton
         icon="draw"
         label={t("session.asBase")}

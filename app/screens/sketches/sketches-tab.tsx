@@ -1,32 +1,22 @@
 import { type ReactElement, useState } from "react"
-import { NothingHere, Pending } from "app/components/layout/feedback"
 import { SwitchRow } from "app/components/forms/fields"
+import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Badge, RowCard } from "app/components/layout/surfaces"
-import type { Sql } from "app/db/database"
-import { listDrafts } from "app/db/drafts"
-import { listSketches } from "app/db/sketches"
-import { listTreatments } from "app/db/treatments"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
+import { readSketchesTab } from "app/models/queries/sketches"
 import type { TabProps } from "app/navigators/routes"
-import { byId } from "app/rules/collections"
-import { DraftRows } from "app/screens/shared/draft-rows"
+import { DraftRows, isSketchDraft } from "app/screens/shared/draft-rows"
 import { TabPage } from "app/screens/shared/pages"
 import { RowList } from "app/screens/shared/row-list"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { plannedText } from "./planned-text"
 
-const readTab = async (sql: Sql, withConverted: boolean) => ({
-  sketches: await listSketches(sql, withConverted),
-  treatments: byId(await listTreatments(sql)),
-  drafts: await listDrafts(sql),
-})
-
 export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement {
   const { newSketch } = useStartEditor()
   const [withConverted, setWithConverted] = useState(false)
-  const { data, ...pending } = useQuery(readTab, withConverted)
+  const { data, ...pending } = useQuery(readSketchesTab, withConverted)
   return (
     <TabPage
       fixed
@@ -43,7 +33,11 @@ export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement 
               value={withConverted}
               onChange={setWithConverted}
             />
-            {data ? <DraftRows kind="sketch" {...data} /> : <Pending {...pending} />}
+            {data ? (
+              <DraftRows drafts={data.drafts.filter(isSketchDraft)} treatments={data.treatments} />
+            ) : (
+              <Pending {...pending} />
+            )}
           </>
         }
         renderRow={({ id, status, treatmentId, plannedDate, pointCount }) => {

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
-import { Callout } from "app/components/layout/feedback"
+import { Callout, type Progress, ProgressBar } from "app/components/layout/feedback"
 import { Page } from "app/components/layout/page"
 import { t } from "app/i18n/i18n"
 import type { Loading } from "app/models/hooks/use-query"
@@ -10,17 +10,21 @@ import { shareRawDatabase } from "app/services/sharing"
 
 const PATIENCE_MS = 2000
 
-/** Speaks only if opening takes long, as when another browser tab holds the diary. */
-export function Opening(): ReactElement | null {
+/** Speaks only during an upgrade, or if opening takes long, as when another browser tab holds the diary. */
+export function Opening({ upgrade }: { upgrade: Progress | null }): ReactElement | null {
   const [slow, setSlow] = useState(false)
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), PATIENCE_MS)
     return () => clearTimeout(timer)
   }, [])
-  if (!slow) return null
+  if (!slow && !upgrade) return null
   return (
     <Page title={t("appName")}>
-      <Callout tone="info" text={t("startup.waiting")} />
+      {upgrade ? (
+        <ProgressBar label={t("startup.upgrading")} {...upgrade} />
+      ) : (
+        <Callout tone="info" text={t("startup.waiting")} />
+      )}
     </Page>
   )
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react"
+import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
@@ -11,8 +11,6 @@ import { Disclaimer } from "./disclaimer"
 
 export function WelcomePage({ navigation }: StackProps<"Welcome">): ReactElement {
   const store = useAppStore()
-  // A restore from here may have been cut short.
-  useEffect(() => void store.chores(), [store])
   return (
     <Page
       footer={

@@ -16,6 +16,9 @@ export interface Archive {
   read(name: string, limitMegabytes: number): Promise<Uint8Array<ArrayBuffer> | null>
 }
 
+/** Stored, Deflate and Deflate64. */
+const READABLE_METHODS = [0, 8, 9]
+
 class FileSlices extends Reader<OpenFile> {
   private failure: unknown
 
@@ -64,13 +67,19 @@ function findRoot(entries: FileEntry[]): string {
     .map((entry) => entry.filename)
     .filter((name) => name.split("/").at(-1) === DIARY_ENTRY && !name.includes("__MACOSX/"))
   if (diaries.length === 1) return diaries[0].slice(0, -DIARY_ENTRY.length)
-  throw new Refusal({ code: diaries.length ? "backupSeveralDiaries" : "backupNoDiary" })
+  if (diaries.length) throw new Refusal({ code: "backupSeveralDiaries" })
+  const nested = entries.some(({ filename }) => /\.zip$/i.test(filename))
+  throw new Refusal({ code: nested ? "backupNested" : "backupNoDiary" })
 }
 
 async function unpack(slices: FileSlices, entry: FileEntry, name: string, limit: number) {
   if (entry.encrypted) throw new Refusal({ code: "backupEncrypted" })
+  if (!READABLE_METHODS.includes(entry.compressionMethod)) {
+    throw new Refusal({ code: "backupCompression" })
+  }
   if (entry.uncompressedSize > limit * MEGABYTE) {
-    throw new Refusal({ code: "backupEntryTooLarge", values: { name, limit } })
+    const code = name === DIARY_ENTRY ? "backupEntryTooLarge" : "backupPhotoTooLarge"
+    throw new Refusal({ code, values: { name, limit } })
   }
   // The library counts while it unpacks, and stops an entry that outgrows its declared size.
   const bytes = new Uint8Array(entry.uncompressedSize)

@@ -1,6 +1,7 @@
 import { Uint8ArrayReader, ZipWriter } from "@zip.js/zip.js/lib/zip-core-native.js"
 import * as z from "zod/mini"
 import type { RecordBatches } from "app/db/whole-diary"
+import { isWholeJpeg } from "app/rules/jpeg"
 import { LIMITS, MEGABYTE } from "app/rules/limits"
 import { thumbnailName } from "app/rules/photos"
 import { Refusal } from "app/rules/problem"
@@ -62,12 +63,12 @@ async function diaryBytes(
   throw new Refusal({ code: "backupEntryTooLarge", values: { name: DIARY_ENTRY, limit } })
 }
 
-/** Streams a backup, holding one photo at a time. Gives the number of photos that had no file. */
+/** Streams a backup, holding one photo at a time. Gives the ids of photos with no whole file. */
 export async function writeArchive(
   source: BackupSource,
   write: (bytes: Bytes) => Promise<void>,
   step: (photosDone: number) => Promise<void>,
-): Promise<number> {
+): Promise<string[]> {
   // JPEGs do not compress. Sizes go before each entry, where every unzipper can read them.
   const zip = new ZipWriter(new WritableStream({ write }), {
     level: 0,
@@ -77,16 +78,16 @@ export async function writeArchive(
   const add = (name: string, bytes: Uint8Array) => zip.add(name, new Uint8ArrayReader(bytes))
 
   await add(DIARY_ENTRY, await diaryBytes(source.records, () => step(0)))
-  let missing = 0
+  const broken: string[] = []
   for (const [index, photo] of source.photos.entries()) {
     const name = backupFileName(photo)
     const full = await source.readPhoto(photo.fileName)
     const thumbnail = await source.readPhoto(thumbnailName(photo.fileName))
     if (full) await add(photoEntry(name), full)
-    else missing += 1
+    if (!full || !isWholeJpeg(full)) broken.push(photo.id)
     if (thumbnail) await add(thumbnailEntry(name), thumbnail)
     await step(index + 1)
   }
   await zip.close()
-  return missing
+  return broken
 }

@@ -1,12 +1,18 @@
+import type { Sql } from "app/db/database"
+import { putFact } from "app/db/facts"
+import { markExported } from "app/db/unexported"
 import { countRecords, listAllPhotos, readAllRecords } from "app/db/whole-diary"
 import { photoFileSize, readPhotoFile } from "app/platform/photo-files"
-import { writePreference } from "app/platform/preferences"
 import { type ScratchFile, writeScratchFile } from "app/platform/scratch"
-import { dayOf } from "app/rules/days"
+import { openShareSheet } from "app/platform/share-sheet"
+import { dayOf, shiftDay } from "app/rules/days"
+import { DAYS_OF_QUIET } from "app/rules/keeping-a-copy"
 import { photoFileNames } from "app/rules/photos"
+import type { Instant, SessionName } from "app/rules/records"
 import type { Diary } from "app/services/diary"
+import { type Job, paced } from "app/services/job"
+import { asWholeDiaryJob } from "app/services/turns"
 import { writeArchive } from "./archive-writer"
-import { type Job, paced } from "./job"
 import { requireSpace } from "./space"
 
 // Generous guesses, for the check on free space.
@@ -15,29 +21,50 @@ const ZIP_BYTES_PER_ENTRY = 250
 
 export interface PreparedExport {
   file: ScratchFile
-  missingPhotos: number
+  madeAt: Instant
+  /** The session of each photo whose file on this device is missing or damaged. */
+  brokenPhotos: SessionName[]
 }
 
-/** Holds the queue throughout, so the file is the diary at one moment. */
-export async function prepareExport({ db }: Diary, job: Job): Promise<PreparedExport> {
-  let missingPhotos = 0
-  const file = await db.read(async (sql) => {
-    const photos = await listAllPhotos(sql)
-    const { sessions, sketches } = await countRecords(sql)
-    const step = paced(job, photos.length)
-    let bytes = (sessions + sketches + 1) * JSON_BYTES_PER_RECORD
-    for (const name of photos.flatMap(photoFileNames)) {
-      bytes += (await photoFileSize(name)) + ZIP_BYTES_PER_ENTRY
-      await step(0)
-    }
-    await requireSpace(bytes)
+async function writeExport(sql: Sql, job: Job): Promise<PreparedExport> {
+  const madeAt = Date.now()
+  const photos = await listAllPhotos(sql)
+  const { sessions, sketches } = await countRecords(sql)
+  const step = paced(job, photos.length)
+  let bytes = (sessions + sketches + 1) * JSON_BYTES_PER_RECORD
+  for (const name of photos.flatMap(photoFileNames)) {
+    bytes += (await photoFileSize(name)) + ZIP_BYTES_PER_ENTRY
+    await step(0)
+  }
+  await requireSpace(bytes)
 
-    const source = { records: readAllRecords(sql), photos, readPhoto: readPhotoFile }
-    return writeScratchFile(`diary-${dayOf(Date.now())}.zip`, async (write) => {
-      missingPhotos = await writeArchive(source, write, step)
-    })
+  const source = { records: readAllRecords(sql), photos, readPhoto: readPhotoFile }
+  let broken = new Set<string>()
+  const file = await writeScratchFile(`diary-${dayOf(madeAt)}.zip`, async (write) => {
+    broken = new Set(await writeArchive(source, write, step))
   })
-  // The file matters more than the note of its date.
-  await writePreference("lastExportAt", Date.now()).catch(() => undefined)
-  return { file, missingPhotos }
+  const brokenPhotos = photos.filter(({ id }) => broken.has(id))
+  return { file, madeAt, brokenPhotos }
+}
+
+/** Holds the database's queue throughout, so the file is the diary at one moment. */
+export function prepareExport({ db }: Diary, job: Job): Promise<PreparedExport> {
+  return asWholeDiaryJob(() => db.read((sql) => writeExport(sql, job)))
+}
+
+/** An export counts once its share sheet has been offered. */
+export async function offerExport({ db }: Diary, { file, madeAt }: PreparedExport): Promise<void> {
+  await openShareSheet(file, "zip")
+  await db
+    .write(async (sql) => {
+      await putFact(sql, "lastExportAt", madeAt)
+      await markExported(sql, madeAt)
+    })
+    // The file matters more than the note of its date.
+    .catch(() => undefined)
+}
+
+export function putOffExport({ db }: Diary): Promise<void> {
+  const until = shiftDay(dayOf(Date.now()), DAYS_OF_QUIET)
+  return db.write((sql) => putFact(sql, "quietUntil", until))
 }

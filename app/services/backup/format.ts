@@ -1,4 +1,5 @@
 import * as z from "zod/mini"
+import { FORMAT_VERSION } from "app/db/upgrades/steps"
 import { checkClockTime, checkDay } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
 import {
@@ -11,7 +12,7 @@ import {
 } from "app/rules/records"
 import { checkLength, checkName } from "app/rules/text"
 
-export const FORMAT = { format: "aesthetic-treatment-diary", version: 1 } as const
+export const FORMAT = { format: "aesthetic-treatment-diary", version: FORMAT_VERSION } as const
 export const DIARY_ENTRY = "diary.json"
 export const photoEntry = (fileName: string): string => `photos/${fileName}`
 export const thumbnailEntry = (fileName: string): string => `thumbnails/${fileName}`
@@ -52,6 +53,7 @@ const point = z.object({
   productId: maybe(id),
   amount: maybe(aboveZero),
   unit: maybe(unit),
+  technique: text(LIMITS.technique),
   note: text(LIMITS.pointNote),
 })
 
@@ -79,10 +81,19 @@ const photo = z.object({
   id,
   fileName: z.string(),
   tag: z.enum(PHOTO_TAGS),
+  view: maybe(text(LIMITS.view).check(z.minLength(1))),
   takenAt: instant,
   localDate: day,
   width: z.int().check(z.gte(1)),
   height: z.int().check(z.gte(1)),
+})
+
+const followUp = z.object({
+  id,
+  localDate: day,
+  text: text(LIMITS.notes),
+  pointId: maybe(id),
+  createdAt: instant,
 })
 
 export const RECORD_SCHEMAS = {
@@ -119,6 +130,8 @@ export const RECORD_SCHEMAS = {
     localDate: day,
     performedAt: instant,
     utcOffsetMinutes: z.int().check(...between(-18 * 60, 18 * 60)),
+    touchUp: z.boolean(),
+    technique: text(LIMITS.technique),
     notes: text(LIMITS.notes),
     status: z.literal("logged"),
     sourceSketchId: maybe(id),
@@ -126,6 +139,8 @@ export const RECORD_SCHEMAS = {
     updatedAt: instant,
     usages: z.array(usage),
     removedLines: z.array(z.object({ productId: id, unit })),
+    countAnswers: z.array(z.object({ countId: id, alreadyCounted: z.boolean() })),
+    followUps: z.array(followUp).check(z.maxLength(LIMITS.followUpsInSession)),
     photos: z.array(photo).check(z.maxLength(LIMITS.photosInSession)),
     maps,
   }),
@@ -146,6 +161,7 @@ export const RECORD_SCHEMAS = {
     reason: z.enum(MOVE_REASONS),
     sessionId: maybe(id),
     at: instant,
+    countedOn: maybe(day),
   }),
 }
 

@@ -1,4 +1,6 @@
 import * as z from "zod/mini"
+import type { Older } from "app/db/upgrades/step"
+import { upgradeBackup } from "app/db/upgrades/upgrade"
 import { checkIntegrity } from "app/rules/integrity"
 import { Refusal, refuseIf } from "app/rules/problem"
 import type { DiaryRecords, Instant } from "app/rules/records"
@@ -26,6 +28,7 @@ export function parseDiary(bytes: Uint8Array): DiaryRecords & { exportedAt: Inst
   const { version } = parseFields(VERSION_SCHEMA, json)
   if (version > FORMAT.version) throw new Refusal({ code: "backupNewer" })
 
+  upgradeBackup(json as Older, version)
   const diary = parseFields(DIARY_SCHEMA, json)
   refuseIf(checkIntegrity(diary))
   return diary

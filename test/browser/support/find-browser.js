@@ -22,6 +22,13 @@ function findBrowser() {
   )
 }
 
-const launchOptions = () => ({ executablePath: findBrowser() })
+/** Its camera shows a test pattern, or the video file that is given. */
+const launchOptions = (cameraFile) => ({
+  executablePath: findBrowser(),
+  args: [
+    "--use-fake-device-for-media-stream",
+    ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
+  ],
+})
 
 module.exports = { PHONE, findBrowser, launchOptions }

@@ -13,6 +13,16 @@ function watch(context, origin, faults) {
   })
 }
 
+export async function openSample(user, url, { sessions = 12, change, ...options } = {}) {
+  const today = options.today ?? new Date().toLocaleDateString("sv", { timeZone: PHONE.timezoneId })
+  const records = sampleRecords({ sessions, seed: 7, today })
+  change?.(records)
+  await loadIntoBrowser(user.page, url, records, options)
+  await user.page.goto("/")
+  await user.button("Next month").waitFor()
+  return records
+}
+
 export const test = base.extend({
   faults: async ({ baseURL: _ }, provide) => {
     const faults = []
@@ -27,28 +37,18 @@ export const test = base.extend({
 
   /** Opens the app on a sample diary, which `change` may alter first. */
   withSample: async ({ user, baseURL }, provide) => {
-    await provide(async ({ sessions = 12, change, ...options } = {}) => {
-      const records = sampleRecords({
-        sessions,
-        seed: 7,
-        today: new Date().toLocaleDateString("sv", { timeZone: PHONE.timezoneId }),
-      })
-      change?.(records)
-      await loadIntoBrowser(user.page, baseURL, records, options)
-      await user.page.goto("/")
-      await user.button("Next month").waitFor()
-      return records
-    })
+    await provide((options) => openSample(user, baseURL, options))
   },
 
   /** Starts a browser of its own on one profile. Each further call quits it and starts it again. */
   launch: async ({ baseURL, faults }, provide, testInfo) => {
     let context
-    await provide(async () => {
+    await provide(async (cameraFile) => {
       await context?.close()
       context = await chromium.launchPersistentContext(testInfo.outputPath("profile"), {
         ...PHONE,
-        ...launchOptions(),
+        ...launchOptions(cameraFile),
+        permissions: ["camera"],
         baseURL,
       })
       watch(context, baseURL, faults)

@@ -72,7 +72,7 @@ export class User {
   }
 
   /** Each frame lists where the fingers are. They lift after the last. */
-  async touch(frames, { hold = 0, beforeLift } = {}) {
+  async touch(frames, { rest = 0, hold = 0, beforeLift } = {}) {
     this.cdp ??= await this.page.context().newCDPSession(this.page)
     const send = (type, fingers) =>
       this.cdp.send("Input.dispatchTouchEvent", {
@@ -80,6 +80,7 @@ export class User {
         touchPoints: fingers.map((finger, id) => ({ ...finger, id })),
       })
     await send("touchStart", frames[0])
+    if (rest) await this.page.waitForTimeout(rest)
     for (const fingers of frames.slice(1)) await send("touchMove", fingers)
     if (hold) await this.page.waitForTimeout(hold)
     await beforeLift?.()
@@ -115,6 +116,14 @@ export class User {
   async tapAt({ x, y }) {
     this.taps += 1
     await this.page.touchscreen.tap(x, y)
+  }
+  async doubleTap(target) {
+    await target.tap({ trial: true })
+    const at = await this.centreOf(target)
+    await this.tapAt(at)
+    await this.page.waitForTimeout(200)
+    await this.tapAt(at)
+    await this.page.waitForTimeout(600)
   }
   async addPoints(fractions) {
     await this.page.getByTestId("tap-shield").waitFor({ state: "detached" })

@@ -1,4 +1,5 @@
-import { readFileSync } from "node:fs"
+import { mkdirSync, readFileSync, writeFileSync } from "node:fs"
+import { join } from "node:path"
 import { phone } from "test/support/phone"
 
 async function takeAssets() {
@@ -10,7 +11,10 @@ async function takeAssets() {
 export const imagePicker = {
   launchImageLibraryAsync: jest.fn(takeAssets),
   launchCameraAsync: jest.fn(takeAssets),
-  requestCameraPermissionsAsync: async () => ({ granted: phone.cameraGranted }),
+  requestCameraPermissionsAsync: async () => {
+    await phone.whileAskingForCamera?.()
+    return { granted: phone.cameraGranted }
+  },
   getPendingResultAsync: async () =>
     phone.strandedAssets.length
       ? { canceled: false, assets: phone.strandedAssets.splice(0) }
@@ -32,12 +36,18 @@ export const sharing = {
 
 export const localization = {
   getLocales: () => [phone.locale],
-  getCalendars: () => [{ firstWeekday: phone.firstWeekday, uses24hourClock: true }],
+  getCalendars: () => [
+    { firstWeekday: phone.firstWeekday, uses24hourClock: true, timeZone: phone.timeZone },
+  ],
 }
 
 export const network = {
   getNetworkStateAsync: async () => ({ isConnected: phone.online }),
-  addNetworkStateListener: () => ({ remove() {} }),
+  addNetworkStateListener(listener) {
+    const { connectionListeners } = phone
+    connectionListeners.add(listener)
+    return { remove: () => connectionListeners.delete(listener) }
+  },
 }
 
 export const localAuthentication = {
@@ -54,12 +64,31 @@ export const screenCapture = {
   preventScreenCaptureAsync: jest.fn(async () => {}),
 }
 
+export const keepAwake = {
+  activateKeepAwakeAsync: async (tag) => void phone.awakeFor.add(tag),
+  deactivateKeepAwake: async (tag) => void phone.awakeFor.delete(tag),
+}
+
+/** Its "PDF" is the page that it was given. */
+export const print = {
+  printToFileAsync: jest.fn(async ({ html }) => {
+    mkdirSync(join(phone.root, "cache/Print"), { recursive: true })
+    const path = join(phone.root, "cache/Print/page.pdf")
+    writeFileSync(path, html)
+    return { uri: `file://${path}` }
+  }),
+}
+
 export const closeShareSheet = jest.fn(async () => {})
 
 export function localModule(name, platform) {
   if (name === "StoreBilling") return phone.billing
   const excludeFromBackup = async (uri) => void phone.excludedFromBackup.push(uri)
   return name === "DiaryPrivacy" && platform === "ios"
-    ? { excludeFromBackup, closeShareSheet }
+    ? {
+        excludeFromBackup,
+        closeShareSheet,
+        availableCapacity: async () => phone.freeSpace + phone.purgeableSpace,
+      }
     : null
 }

@@ -37,6 +37,9 @@ export class File extends Entry {
   get size() {
     return this.exists ? fs.statSync(this.path).size : 0
   }
+  get lastModified() {
+    return fs.statSync(this.path).mtimeMs
+  }
   create({ overwrite } = {}) {
     phone.operate(`file create ${this.name}`)
     fs.writeFileSync(this.path, "", { flag: overwrite ? "w" : "wx" })
@@ -76,7 +79,12 @@ export class File extends Entry {
         phone.operate("file writeBytes")
         fs.writeSync(descriptor, bytes)
       },
-      close: () => fs.closeSync(descriptor),
+      close() {
+        // By the test's clock.
+        if (mode === FileMode.Truncate)
+          fs.futimesSync(descriptor, Date.now() / 1000, Date.now() / 1000)
+        fs.closeSync(descriptor)
+      },
     }
   }
 }

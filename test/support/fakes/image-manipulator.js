@@ -9,6 +9,9 @@ export const SaveFormat = { JPEG: "jpeg" }
 /** Images and contexts that have not been released. */
 export const unreleased = new Set()
 
+/** What the app has asked of the library, in order. */
+export const requests = []
+
 function tracked(object) {
   unreleased.add(object)
   return Object.assign(object, { release: () => unreleased.delete(object) })
@@ -17,17 +20,30 @@ function tracked(object) {
 /** expo-image-manipulator on a real codec: upright on load, pixels only on save. */
 export const ImageManipulator = {
   manipulate(source) {
-    const image = source.pixels ? source.pixels() : sharp(source.replace("file://", "")).rotate()
+    const steps = []
+    if (!source.pixels) requests.push("load")
+    const edit = (request, step) => (requests.push(request), steps.push(step))
     return tracked({
+      crop({ originX: left, originY: top, width, height }) {
+        edit(`crop ${width}×${height}`, (image) => image.extract({ left, top, width, height }))
+        return this
+      },
       resize(size) {
-        image.resize({ ...size, fit: "fill" })
+        edit(`resize ${size.width}×${size.height}`, (image) =>
+          image.resize({ ...size, fit: "fill" }),
+        )
         return this
       },
       async renderAsync() {
-        const { data, info } = await image.raw().toBuffer({ resolveWithObject: true })
+        const raw = (image) => image.raw().toBuffer({ resolveWithObject: true })
+        let { data, info } = await raw(
+          source.pixels ? source.pixels() : sharp(source.replace("file://", "")).rotate(),
+        )
+        for (const step of steps) ({ data, info } = await raw(step(sharp(data, { raw: info }))))
         const { width, height, channels } = info
         const pixels = () => sharp(data, { raw: { width, height, channels } })
         async function saveAsync({ format, compress }) {
+          requests.push(`save ${format} ${compress}`)
           phone.operate("file save image")
           const folder = join(phone.root, "cache/ImageManipulator")
           mkdirSync(folder, { recursive: true })

@@ -7,7 +7,9 @@ export const tapListeners = new Set()
 
 export const setNotificationChannelAsync = jest.fn(async () => {})
 export const setNotificationHandler = jest.fn()
-export const dismissAllNotificationsAsync = jest.fn(async () => {})
+export const getPresentedNotificationsAsync = async () =>
+  [...phone.tray.values()].map((request) => ({ request }))
+export const dismissNotificationAsync = async (id) => void phone.tray.delete(id)
 export const getPermissionsAsync = async () => ({
   granted: phone.notificationStatus === "granted",
   canAskAgain: phone.notificationStatus === "undetermined",

@@ -14,13 +14,19 @@ export async function openDatabaseAsync(name) {
   return {
     async prepareAsync(source) {
       const statement = sqlite.prepare(source)
+      let failed = false
       return {
         async executeForRawResultAsync(params) {
+          failed = true
           phone.operate(`sql ${source}`)
           const rows = runStatement(statement, params)
+          failed = false
           return { getAllAsync: async () => rows }
         },
-        finalizeAsync: async () => {},
+        // As SQLite does, it reports the last run's failure again.
+        async finalizeAsync() {
+          if (failed) throw new Error("Error finalizing statement")
+        },
       }
     },
     async execAsync(script) {
@@ -29,6 +35,6 @@ export async function openDatabaseAsync(name) {
       if (script.startsWith("BEGIN")) sqlite.exec("PRAGMA synchronous = OFF")
       sqlite.exec(script)
     },
-    closeAsync: async () => sqlite.close(),
+    closeAsync: async () => void phone.connections.delete(sqlite.close()),
   }
 }

@@ -1,0 +1,61 @@
+import { and, between, eq, inArray, like, or, type SQL, sql as raw } from "drizzle-orm"
+import { monthNames } from "app/i18n/format"
+import type { Outline, SessionFilter } from "app/rules/records"
+import { bareBatch, parseSearch, placeToken } from "app/rules/search"
+import { fold } from "app/rules/text"
+import type { Sql } from "./database"
+import { listProducts } from "./products"
+import { sessions } from "./schema"
+import { listTreatments } from "./treatments"
+
+// instr has no wildcards, so % and _ are plain text.
+const hasPlace = (key: string) => raw`instr(${sessions.searchPlaces}, ${placeToken(key)})`
+
+async function matchSearch(sql: Sql, search: string): Promise<SQL | undefined> {
+  const [treatments, products] = await Promise.all([listTreatments(sql), listProducts(sql)])
+  const named = (records: { id: string; name: string; brand?: string | null }[], word: string) =>
+    records
+      .filter(({ name, brand }) => fold(`${name} ${brand ?? ""}`).includes(word))
+      .map(({ id }) => id)
+
+  function hasWord(word: string) {
+    const [productIds, batch] = [named(products, word), bareBatch(word)]
+    return or(
+      raw`instr(${sessions.searchText}, ${word})`,
+      batch ? raw`instr(${sessions.searchBatches}, ${batch})` : undefined,
+      inArray(raw`+${sessions.treatmentId}`, named(treatments, word)),
+      productIds.length
+        ? raw`EXISTS (SELECT 1 FROM json_each(${JSON.stringify(productIds)})
+            WHERE instr(${sessions.searchProductIds}, value))`
+        : undefined,
+    )
+  }
+
+  return and(
+    ...parseSearch(search, monthNames()).map(({ words, places, days }) =>
+      or(
+        and(...words.map(hasWord)),
+        ...places.map(hasPlace),
+        ...days.map((day) => like(sessions.localDate, day)),
+      ),
+    ),
+  )
+}
+
+export function hasOutline(outline: Outline): SQL {
+  return raw`EXISTS (SELECT 1 FROM maps WHERE sessionId = sessions.id AND baseOutline = ${outline})`
+}
+
+export const HAS_PHOTOS = raw`EXISTS (SELECT 1 FROM photos WHERE sessionId = sessions.id)`
+
+export async function matchFilter(sql: Sql, filter: SessionFilter): Promise<SQL | undefined> {
+  const { id, treatmentId, search, place, withOutline, year } = filter
+  return and(
+    id ? eq(sessions.id, id) : undefined,
+    treatmentId ? eq(sessions.treatmentId, treatmentId) : undefined,
+    year ? between(sessions.localDate, `${year}-01-01`, `${year}-12-31`) : undefined,
+    place ? hasPlace(place) : undefined,
+    withOutline && hasOutline(withOutline),
+    search?.trim() ? await matchSearch(sql, search) : undefined,
+  )
+}

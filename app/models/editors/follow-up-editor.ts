@@ -1,0 +1,60 @@
+import { readDraft } from "app/db/drafts"
+import { readSession } from "app/db/sessions"
+import { newId } from "app/platform/ids"
+import { dayOf } from "app/rules/days"
+import { draftKey, type FollowUpDraft } from "app/rules/drafts"
+import { checkFollowUpCount, draftOfFollowUp, newFollowUpDraft } from "app/rules/follow-ups"
+import { Refusal, refuseIf } from "app/rules/problem"
+import type { Day, Session } from "app/rules/records"
+import type { Diary } from "app/services/diary"
+import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
+import { PhotoDraftKeeper } from "./photo-draft-keeper"
+
+/** A follow-up to edit, or the point that a new one is about. A stored draft comes first. */
+export interface FollowUpStart {
+  sessionId: string
+  id?: string
+  pointId?: string
+}
+
+export class FollowUpEditor extends PhotoDraftKeeper<FollowUpDraft> {
+  private constructor(
+    diary: Diary,
+    draft: FollowUpDraft,
+    resumed: boolean,
+    readonly session: Session,
+  ) {
+    super(diary, draft, resumed, "after", session.photos.length)
+  }
+
+  static open(diary: Diary, { sessionId, id, pointId }: FollowUpStart): Promise<FollowUpEditor> {
+    return diary.db.read(async (sql) => {
+      const session = await readSession(sql, sessionId)
+      const stored = session?.followUps.find((followUp) => followUp.id === id)
+      if (!session || (id && !stored)) throw new Refusal({ code: "recordGone" })
+      const kept = await readDraft<FollowUpDraft>(
+        sql,
+        draftKey({ kind: "followUp", sessionId, id }),
+      )
+      if (!kept && !stored) refuseIf(checkFollowUpCount(session.followUps.length + 1))
+      const draft =
+        kept ??
+        (stored
+          ? draftOfFollowUp(stored, sessionId)
+          : newFollowUpDraft(newId(), session, pointId ?? null, dayOf(Date.now())))
+      return new FollowUpEditor(diary, draft, !!kept, session)
+    })
+  }
+
+  override get sessionDate(): Day {
+    return this.session.localDate
+  }
+
+  save(): Promise<void> {
+    return this.endWithPhotos(() => saveFollowUp(this.diary, this.draft))
+  }
+
+  delete(): Promise<void> {
+    return this.end(() => deleteFollowUp(this.diary, this.draft.sessionId, this.draft.id))
+  }
+}

@@ -1,0 +1,59 @@
+import type { NavigationContainerRefWithCurrent } from "@react-navigation/native"
+import { useEffect } from "react"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText } from "app/components/basics/app-text"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { describeError } from "app/i18n/describe"
+import { formatDay } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { useAppStore } from "app/models/stores/app-store"
+import { startChores } from "app/models/stores/chores"
+import { onNotificationTap } from "app/platform/notifications"
+import { groupBy } from "app/rules/collections"
+import { checkDay } from "app/rules/days"
+import type { Day } from "app/rules/records"
+import type { StackRoutes } from "./routes"
+
+/** Long enough for the first screen to be drawn. */
+export const BREATH_MS = 50
+
+function lostPhotoLines(days: Day[]): string {
+  return [...groupBy(days, (day) => day)]
+    .map(([day, photos]) =>
+      t(checkDay(day) ? "photo.lostUndated" : "photo.lost", {
+        count: photos.length,
+        date: checkDay(day) ? "" : formatDay(day),
+      }),
+    )
+    .join("\n")
+}
+
+/** What runs beside the screens, from just after the first one shows. */
+export function useChores(navigation: NavigationContainerRefWithCurrent<StackRoutes>): void {
+  const store = useAppStore()
+  const dialogs = useDialogs()
+
+  useEffect(() => {
+    const stops: (() => void)[] = []
+    const openDay = (day: Day) =>
+      store.noticeSeen &&
+      navigation.navigate("Tabs", { screen: "Calendar", params: { day } }, { pop: true })
+    const tellOfLost = (days: Day[]) =>
+      days.length > 0 &&
+      dialogs.show(t("photo.lostTitle"), (close) => (
+        <>
+          <AppText>{lostPhotoLines(days)}</AppText>
+          <ActionButton preset="primary" label={t("action.done")} onPress={() => close()} />
+        </>
+      ))
+
+    const timer = setTimeout(() => {
+      stops.push(startChores(store), onNotificationTap(openDay))
+      store.tidied().then(tellOfLost, (error) => dialogs.toast(describeError(error)))
+    }, BREATH_MS)
+    return () => {
+      clearTimeout(timer)
+      for (const stop of stops) stop()
+    }
+  }, [store, navigation, dialogs])
+}

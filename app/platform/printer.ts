@@ -1,0 +1,23 @@
+import { File } from "expo-file-system"
+import { getLocales } from "expo-localization"
+import { printToFileAsync } from "expo-print"
+import { type ScratchFile, scratchPath } from "./scratch"
+
+// In points.
+const A4 = { width: 595, height: 842 }
+const LETTER = { width: 612, height: 792 }
+const MARGIN = 40
+const USES_LETTER = ["US", "CA", "MX", "PH", "CL", "CO", "VE", "CR", "GT", "PA", "PR", "DO"]
+
+/** Turns a self-contained page into a PDF of the region's paper size. */
+export async function printPage(html: string, name: string): Promise<ScratchFile> {
+  const { uri } = await printToFileAsync({
+    html,
+    ...(USES_LETTER.includes(getLocales()[0].regionCode ?? "") ? LETTER : A4),
+    // For iOS, which ignores the page's own margins. Android ignores these.
+    margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+  })
+  const file = scratchPath(`${name}.pdf`)
+  await new File(uri).move(file)
+  return { name: file.name, uri: file.uri }
+}

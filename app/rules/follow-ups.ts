@@ -1,0 +1,68 @@
+import { checkDay, dayOf, instantOf } from "./days"
+import type { FollowUpDraft, FollowUpFields } from "./drafts"
+import { LIMITS } from "./limits"
+import { allPoints } from "./map-totals"
+import { checkPhotoCount, datedPhoto } from "./photos"
+import { type Problem, refuseIf } from "./problem"
+import type { Day, FollowUp, Instant, Session } from "./records"
+import { canLogOn } from "./session-time"
+import { checkLength } from "./text"
+
+export function newFollowUpDraft(
+  id: string,
+  session: Session,
+  pointId: string | null,
+  today: Day,
+): FollowUpDraft {
+  const date = today < session.localDate ? session.localDate : today
+  const fields = { date, text: "", pointId }
+  return { kind: "followUp", id, isNew: true, sessionId: session.id, fields, photos: [] }
+}
+
+export function draftOfFollowUp(followUp: FollowUp, sessionId: string): FollowUpDraft {
+  const { id, localDate: date, text, pointId } = followUp
+  const fields = { date, text, pointId }
+  return { kind: "followUp", id, isNew: false, sessionId, fields, photos: [] }
+}
+
+export function checkFollowUpCount(count: number): Problem | undefined {
+  const limit = LIMITS.followUpsInSession
+  return count > limit ? { code: "tooManyFollowUps", values: { limit } } : undefined
+}
+
+/** A new follow-up may be photos alone. */
+export function followUpProblems(
+  { isNew, fields: { date, text }, photos }: FollowUpDraft,
+  session: Session,
+  today: Day,
+): Partial<Record<keyof FollowUpFields, Problem>> {
+  const inRange = date === session.localDate || (date > session.localDate && canLogOn(date, today))
+  const isEmpty = !text.trim() && !(isNew && photos.length)
+  return {
+    date: checkDay(date) ?? (inRange ? undefined : { code: "followUpDate" }),
+    text: isEmpty ? { code: "required" } : checkLength(text, LIMITS.notes),
+  }
+}
+
+/** The session with a draft's follow-up and photos. Refuses a draft that breaks a rule. */
+export function withFollowUp(session: Session, draft: FollowUpDraft, now: Instant): Session {
+  Object.values(followUpProblems(draft, session, dayOf(now))).forEach(refuseIf)
+  const { date, text, pointId } = draft.fields
+  const stored = session.followUps.find(({ id }) => id === draft.id)
+  const followUp = {
+    id: draft.id,
+    localDate: date,
+    text,
+    pointId: allPoints(session.maps).find(({ id }) => id === pointId)?.id ?? null,
+    createdAt: stored?.createdAt ?? now,
+  }
+  const followUps = stored
+    ? session.followUps.map((other) => (other === stored ? followUp : other))
+    : [...session.followUps, ...(text.trim() ? [followUp] : [])]
+  const added = draft.photos
+    .filter((photo) => !session.photos.some(({ id }) => id === photo.id))
+    .map((photo) => datedPhoto(photo, instantOf(date), date))
+  const photos = [...session.photos, ...added]
+  refuseIf(checkFollowUpCount(followUps.length) ?? checkPhotoCount(photos.length))
+  return { ...session, followUps, photos }
+}

@@ -1,0 +1,72 @@
+import { type DecimalMark, parseAmount } from "./amounts"
+import type { DraftMap, DraftPoint } from "./drafts"
+import { type Position, storable } from "./map-geometry"
+import type { Outline } from "./records"
+
+export type Repeated = Pick<DraftPoint, "productId" | "unit" | "amount" | "technique">
+
+export interface Spot extends Position {
+  outline: Outline
+}
+
+const OTHER_SIDE: Partial<Record<Outline, Outline>> = {
+  "face-left": "face-right",
+  "face-right": "face-left",
+}
+const MIDLINE = 0.02
+/** Wider than the rounding of a stored position, and far under a pixel. */
+const SAME_SPOT = 1e-4
+
+export function pointsOn<Point>(
+  maps: { baseOutline: Outline; points: Point[] }[],
+  outline: Outline,
+): Point[] {
+  return maps.find((map) => map.baseOutline === outline)?.points ?? []
+}
+
+/** A map exists only while it has points. */
+export function withPoints(maps: DraftMap[], outline: Outline, points: DraftPoint[]): DraftMap[] {
+  const edited = { baseOutline: outline, points }
+  const next = pointsOn(maps, outline).length
+    ? maps.map((map) => (map.baseOutline === outline ? edited : map))
+    : [...maps, edited]
+  return next.filter((map) => map.points.length)
+}
+
+/** The same spot on the person's other side. */
+export function mirrored({ outline, x, y }: Spot): Spot {
+  return { outline: OTHER_SIDE[outline] ?? outline, ...storable({ x: 1 - x, y }) }
+}
+
+/** A front or back view shows both of the person's sides. */
+export function hasMidline(outline: Outline): boolean {
+  return !OTHER_SIDE[outline]
+}
+
+export function isOnMidline({ outline, x }: Spot): boolean {
+  return hasMidline(outline) && Math.abs(x - 0.5) < MIDLINE + SAME_SPOT / 100
+}
+
+/** Pairing is derived from position, so it needs no storing and survives a copy. */
+export function findTwin(maps: DraftMap[], spot: Spot): DraftPoint | undefined {
+  if (isOnMidline(spot)) return undefined
+  const { outline, x, y } = mirrored(spot)
+  return pointsOn(maps, outline).find((point) => Math.hypot(point.x - x, point.y - y) < SAME_SPOT)
+}
+
+/** What a point passes on. An amount that could not be saved, such as 0, stays behind. */
+export function repeatedFrom(point: DraftPoint | undefined, mark: DecimalMark): Repeated {
+  const { productId = null, unit = null, amount = "", technique = "" } = point ?? {}
+  return { productId, unit, amount: parseAmount(amount, mark).problem ? "" : amount, technique }
+}
+
+/** Fills a point's blanks, and gives the point itself if it has none or is of another product. */
+export function completed(point: DraftPoint, from: Repeated): DraftPoint {
+  const clashes = (key: "productId" | "unit") => point[key] && point[key] !== from[key]
+  if (clashes("productId") || clashes("unit")) return point
+  const blanks = (["productId", "unit", "amount", "technique"] as const).filter(
+    (key) => from[key]?.trim() && !point[key]?.trim(),
+  )
+  if (!blanks.length) return point
+  return { ...point, ...Object.fromEntries(blanks.map((key) => [key, from[key]])) }
+}

@@ -1,0 +1,169 @@
+import { type ReactElement, useRef, useState } from "react"
+import { ScrollView, View, type ViewStyle } from "react-native"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText, TextGrowth } from "app/components/basics/app-text"
+import { IconButton } from "app/components/basics/icon-button"
+import { Measured } from "app/components/basics/measured"
+import { useDialogs } from "app/components/dialogs/dialogs"
+import { type CanvasHandle, MapCanvas } from "app/components/map/map-canvas"
+import { LabelSwitch, MapLegend } from "app/components/map/map-legend"
+import { ZoomButtons } from "app/components/map/zoom-buttons"
+import { dotted, formatAmount } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { pointLine, pointName } from "app/i18n/map-words"
+import { batchesOf, followUpLines } from "app/i18n/session-words"
+import { useQuery } from "app/models/hooks/use-query"
+import { readMapOwner } from "app/models/queries/session-record"
+import { type StackProps, useStack } from "app/navigators/routes"
+import { pointsOn } from "app/rules/map-edits"
+import { allPoints, findPoint, productOrder } from "app/rules/map-totals"
+import { placeKeyOf } from "app/rules/places"
+import type { Product, Session } from "app/rules/records"
+import { StackPage, WaitingPage } from "app/screens/shared/pages"
+import { $column, $fill, $row, colours, space } from "app/theme/tokens"
+
+export function MapViewer({ route }: StackProps<"MapViewer">): ReactElement {
+  const { id, outline } = route.params
+  const title = t(`outline.${outline}`)
+  const dialogs = useDialogs()
+  const canvas = useRef<CanvasHandle>(null)
+  const [pickedId, setPickedId] = useState(route.params.pointId)
+  const [numbered, setNumbered] = useState(false)
+  const loading = useQuery(readMapOwner, id)
+  if (!loading.data) return <WaitingPage title={title} loading={loading} />
+
+  const { maps, session, products } = loading.data
+  const points = pointsOn(maps, outline)
+  const order = productOrder(allPoints(maps))
+  const picked = findPoint(maps, pickedId ?? null)
+
+  async function pickFromList() {
+    const choices = points.map((point, index) => ({
+      value: point.id,
+      label: dotted(index + 1, pointLine(outline, point, products)),
+    }))
+    setPickedId((await dialogs.choose(t("map.list"), choices, pickedId)) ?? pickedId)
+  }
+
+  return (
+    <StackPage
+      fixed
+      title={title}
+      actions={
+        <IconButton icon="format-list-numbered" label={t("map.list")} onPress={pickFromList} />
+      }
+    >
+      <Measured style={$stage}>
+        {(frame) => (
+          <MapCanvas
+            ref={canvas}
+            {...{ frame, outline, points, order, numbered }}
+            selectedId={pickedId}
+            onSelect={setPickedId}
+          />
+        )}
+      </Measured>
+      <View style={$tools}>
+        <LabelSwitch numbered={numbered} onPress={() => setNumbered(!numbered)} />
+        <View style={$fill} />
+        <ZoomButtons canvas={canvas} />
+      </View>
+      {/* One height with or without a point, so that picking one does not move the map. */}
+      <View style={$panel}>
+        {picked ? (
+          <PickedPoint {...picked} {...{ session, products }} />
+        ) : (
+          <ScrollView tabIndex={0} contentContainerStyle={$facts}>
+            <AppText preset="quiet">{t("map.pickHint")}</AppText>
+            <MapLegend {...{ points, order, products, numbered }} />
+          </ScrollView>
+        )}
+      </View>
+    </StackPage>
+  )
+}
+
+type PickedPointProps = NonNullable<ReturnType<typeof findPoint>> & {
+  /** Null on a sketch. */
+  session: Session | null
+  products: Map<string, Product>
+}
+
+function PickedPoint({
+  outline,
+  point,
+  number,
+  session,
+  products,
+}: PickedPointProps): ReactElement {
+  const navigation = useStack()
+  const place = placeKeyOf(outline, point)
+  const product = products.get(point.productId ?? "")
+  const technique = point.technique || session?.technique
+  const used = dotted(
+    product?.name,
+    product?.brand,
+    point.amount !== null && formatAmount(point.amount, point.unit),
+    session && batchesOf(session, point.productId),
+  )
+  return (
+    <>
+      <ScrollView tabIndex={0} contentContainerStyle={$facts}>
+        <AppText preset="label">{pointName(outline, point, number)}</AppText>
+        {!!used && <AppText>{used}</AppText>}
+        {!!technique && <AppText preset="quiet">{`${t("field.technique")}: ${technique}`}</AppText>}
+        {!!point.note && <AppText selectable>{point.note}</AppText>}
+        {session &&
+          followUpLines(session, ({ pointId }) => pointId === point.id).map((line, index) => (
+            <AppText key={index} preset="quiet">
+              {line}
+            </AppText>
+          ))}
+      </ScrollView>
+      <TextGrowth value={1.3}>
+        <View style={$actions}>
+          {place && (
+            <ActionButton
+              label={t("place.history")}
+              style={$action}
+              onPress={() => navigation.push("PlaceHistory", { place })}
+            />
+          )}
+          {session && (
+            <ActionButton
+              label={t("followUp.add")}
+              style={$action}
+              onPress={() =>
+                navigation.navigate("FollowUpEditor", { sessionId: session.id, pointId: point.id })
+              }
+            />
+          )}
+        </View>
+      </TextGrowth>
+    </>
+  )
+}
+
+const $stage: ViewStyle = { flex: 1, backgroundColor: colours.card }
+const $tools: ViewStyle = {
+  ...$row,
+  ...$column,
+  gap: 0,
+  paddingLeft: space.md,
+  paddingRight: space.xs,
+}
+const $panel: ViewStyle = {
+  ...$column,
+  height: 176,
+  gap: space.xs,
+  paddingHorizontal: space.md,
+  paddingBottom: space.xs,
+}
+const $facts: ViewStyle = { gap: space.hair }
+const $actions: ViewStyle = { ...$row, alignItems: "stretch" }
+const $action: ViewStyle = {
+  flexGrow: 1,
+  flexShrink: 1,
+  minHeight: 48,
+  paddingHorizontal: space.xs,
+}

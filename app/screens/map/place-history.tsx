@@ -1,0 +1,120 @@
+import { observer } from "mobx-react-lite"
+import type { ReactElement } from "react"
+import { View, type ViewStyle } from "react-native"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText } from "app/components/basics/app-text"
+import { Glyph } from "app/components/basics/glyph"
+import { Tappable } from "app/components/basics/tappable"
+import { formatDay } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { placeName } from "app/i18n/map-words"
+import { followUpLines, techniquesOf, usedLines } from "app/i18n/session-words"
+import { usePages } from "app/models/hooks/use-pages"
+import { useQuery } from "app/models/hooks/use-query"
+import { readPlaceSummary, readWholeSessionPage } from "app/models/queries/session-lists"
+import type { SessionRecord } from "app/models/queries/session-record"
+import { type StackProps, useStack } from "app/navigators/routes"
+import { unique } from "app/rules/collections"
+import { LIMITS } from "app/rules/limits"
+import { PLACES, pointsAtPlace } from "app/rules/places"
+import type { FollowUp } from "app/rules/records"
+import { StackPage, WaitingPage } from "app/screens/shared/pages"
+import { RowList } from "app/screens/shared/row-list"
+import { $fill, $row, colours, radius, space } from "app/theme/tokens"
+
+/** Every session with a point at one place, from all outlines and all years. */
+export const PlaceHistory = observer(function PlaceHistory({
+  route,
+  navigation,
+}: StackProps<"PlaceHistory">) {
+  const { place } = route.params
+  const title = placeName(PLACES.get(place)!)
+  const { rows, shownFilter, error, loadMore } = usePages(readWholeSessionPage, { place }, 10)
+  const loading = useQuery(readPlaceSummary, place)
+  if (!loading.data || !shownFilter) {
+    return <WaitingPage title={title} loading={{ ...loading, error: loading.error ?? error }} />
+  }
+
+  const { count, ...catalogue } = loading.data
+  const limit = LIMITS.sessionsInRecord
+  return (
+    <StackPage
+      fixed
+      title={title}
+      footer={
+        count > 0 && (
+          <ActionButton
+            preset="primary"
+            icon="description"
+            label={t("record.share")}
+            onPress={() => navigation.push("ShareRecord", { filter: { place } })}
+          />
+        )
+      }
+    >
+      <RowList
+        stacked
+        data={rows}
+        keyExtractor={({ id }) => id}
+        onEndReached={loadMore}
+        header={
+          <AppText preset="quiet">
+            {count > limit
+              ? t("place.overLimit", { limit })
+              : count
+                ? t("place.count", { count })
+                : t("place.empty")}
+          </AppText>
+        }
+        renderRow={(session) => <PlaceRow {...{ session, place }} {...catalogue} />}
+      />
+    </StackPage>
+  )
+})
+
+function PlaceRow({
+  session,
+  place,
+  treatments,
+  products,
+}: SessionRecord & { place: string }): ReactElement {
+  const navigation = useStack()
+  const points = pointsAtPlace(session.maps, place)
+  const used = usedLines(session, points, products)
+  const isAboutHere = ({ pointId }: FollowUp) => !pointId || points.some(({ id }) => id === pointId)
+  const quiet = unique([
+    techniquesOf(session, points),
+    ...points.map(({ note }) => note),
+    ...followUpLines(session, isAboutHere),
+  ]).filter(Boolean)
+  return (
+    <Tappable
+      testID="history-row"
+      style={$card}
+      onPress={() => navigation.push("SessionDetail", { id: session.id })}
+    >
+      <View style={$fill}>
+        <AppText preset="label">
+          {formatDay(session.localDate)}
+          <AppText preset="quiet">{` · ${treatments.get(session.treatmentId)?.name}`}</AppText>
+        </AppText>
+        {used.map((line, index) => (
+          <AppText key={index}>{line}</AppText>
+        ))}
+        {quiet.map((line) => (
+          <AppText key={line} preset="quiet" numberOfLines={4}>
+            {line}
+          </AppText>
+        ))}
+      </View>
+      <Glyph name="chevron-right" colour={colours.quietText} />
+    </Tappable>
+  )
+}
+
+const $card: ViewStyle = {
+  ...$row,
+  padding: space.sm,
+  borderRadius: radius.row,
+  backgroundColor: colours.card,
+}

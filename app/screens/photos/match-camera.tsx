@@ -1,0 +1,246 @@
+import { Image } from "expo-image"
+import { observer } from "mobx-react-lite"
+import { useEffect, useRef, useState } from "react"
+import { StyleSheet, type TextStyle, View, type ViewStyle } from "react-native"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { ActionButton } from "app/components/basics/action-button"
+import { AppText, TextGrowth } from "app/components/basics/app-text"
+import { Chip } from "app/components/basics/chips"
+import { Glyph } from "app/components/basics/glyph"
+import { IconButton } from "app/components/basics/icon-button"
+import { Measured } from "app/components/basics/measured"
+import { Tappable } from "app/components/basics/tappable"
+import { Slider } from "app/components/gestures/slider"
+import { Callout } from "app/components/layout/feedback"
+import { Page } from "app/components/layout/page"
+import { StoredPhoto } from "app/components/photos/stored-photo"
+import { describeProblem } from "app/i18n/describe"
+import { dotted } from "app/i18n/format"
+import { t } from "app/i18n/i18n"
+import { CameraShoot } from "app/models/editors/camera-shoot"
+import { PhotoIntake } from "app/models/editors/photo-intake"
+import { useAppLock } from "app/models/stores/app-lock"
+import { LiveCamera, type Shutter } from "app/platform/live-camera"
+import { fittedSize } from "app/rules/map-geometry"
+import { checkPhotoCount } from "app/rules/photos"
+import type { Photo } from "app/rules/records"
+import { SettingsLink } from "app/screens/shared/settings-link"
+import {
+  $centred,
+  $fill,
+  $invisible,
+  $overlay,
+  $row,
+  colours,
+  radius,
+  space,
+} from "app/theme/tokens"
+
+interface MatchCameraProps {
+  /** The earlier photos, offered one after another. */
+  photos: Photo[]
+  intake: PhotoIntake
+  /** Says where a kept photo goes. */
+  destination: string
+  onDone(): void
+}
+
+const OPACITY_STEPS = 10
+
+/** A camera with an earlier photo laid faintly over it. */
+export const MatchCamera = observer(function MatchCamera({
+  photos,
+  intake,
+  destination,
+  onDone,
+}: MatchCameraProps) {
+  const [camera] = useState(() => new CameraShoot(intake))
+  const [[photo, ...later], setQueue] = useState(photos)
+  const [opacity, setOpacity] = useState(4)
+  const shutter = useRef<Shutter>(null)
+  const { inSight } = useAppLock()
+  const { obstacle, shot, facing, secondsLeft } = camera
+  const isLive = obstacle === null && inSight
+
+  useEffect(() => {
+    void camera.check()
+    return camera.drop
+  }, [camera])
+  useEffect(() => (isLive ? camera.pause : undefined), [camera, isLive])
+
+  function advance() {
+    if (later.length) setQueue(later)
+    else onDone()
+  }
+  function keep() {
+    void camera.keep(photo.view)
+    advance()
+  }
+
+  const title = dotted(
+    photo.view ?? t("match.open"),
+    photos.length > 1 &&
+      t("photo.countOf", { count: photos.length - later.length, limit: photos.length }),
+  )
+  if (obstacle) {
+    return (
+      <Page title={title} onBack={onDone}>
+        <Callout
+          tone="warning"
+          text={
+            obstacle === "full"
+              ? describeProblem(checkPhotoCount(Infinity))
+              : t(`match.${obstacle}`)
+          }
+        >
+          {obstacle === "denied" && <SettingsLink />}
+          {obstacle !== "full" && <ActionButton label={t("action.retry")} onPress={camera.check} />}
+          {obstacle === "missing" && (
+            <ActionButton
+              label={t("match.flip")}
+              onPress={() => {
+                camera.flip()
+                camera.block(null)
+              }}
+            />
+          )}
+        </Callout>
+      </Page>
+    )
+  }
+
+  // The front camera's preview is a mirror, so its overlay is too. A shot is not.
+  const mirror = facing === "front" && !shot && $mirrored
+  return (
+    <GestureHandlerRootView style={$fill}>
+      <Page
+        fixed
+        title={title}
+        onBack={onDone}
+        actions={
+          later.length > 0 &&
+          !shot && <ActionButton preset="plain" label={t("match.skip")} onPress={advance} />
+        }
+        footer={
+          <TextGrowth value={1.3}>
+            <Callout text={camera.error} />
+            <AppText preset="quiet" numberOfLines={2} style={$centredText}>
+              {destination}
+            </AppText>
+            <View aria-hidden={!!shot} style={[$row, shot && $invisible]}>
+              <AppText preset="small">{t("match.opacity")}</AppText>
+              <View style={$fill}>
+                <Slider
+                  label={t("match.opacity")}
+                  valueText={`${opacity * 10}%`}
+                  steps={OPACITY_STEPS}
+                  value={opacity}
+                  onChange={setOpacity}
+                />
+              </View>
+            </View>
+            {shot ? (
+              <View style={$controls}>
+                <ActionButton label={t("match.retake")} style={$half} onPress={camera.drop} />
+                <ActionButton
+                  preset="primary"
+                  label={t("match.keep")}
+                  style={$half}
+                  onPress={keep}
+                />
+              </View>
+            ) : (
+              <View style={$controls}>
+                <View style={$side}>
+                  <Chip
+                    role="switch"
+                    icon="timer"
+                    label={t("match.timer")}
+                    chosen={camera.usesTimer}
+                    onPress={camera.toggleTimer}
+                  />
+                </View>
+                <Tappable
+                  aria-label={t(secondsLeft ? "match.stopTimer" : "match.shutter")}
+                  disabled={!camera.isReady}
+                  style={$shutter}
+                  onPress={() => camera.press(shutter.current!, photo.width / photo.height)}
+                >
+                  <Glyph name={secondsLeft ? "stop" : "photo-camera"} colour={colours.card} />
+                </Tappable>
+                <View style={$side}>
+                  <IconButton
+                    icon="flip-camera-ios"
+                    label={t("match.flip")}
+                    onPress={camera.flip}
+                  />
+                </View>
+              </View>
+            )}
+          </TextGrowth>
+        }
+      >
+        <Measured style={$stage}>
+          {(room) => {
+            const frame = fittedSize({ picture: photo, frame: room })
+            return (
+              <View testID="viewfinder" style={[$finder, frame]}>
+                {isLive && (
+                  <LiveCamera
+                    key={facing}
+                    ref={shutter}
+                    {...{ facing, frame }}
+                    onReady={camera.markReady}
+                    onFailure={camera.block}
+                  />
+                )}
+                {shot && (
+                  <Image
+                    source={{ uri: shot.uri }}
+                    accessibilityLabel={t("match.shot")}
+                    cachePolicy="none"
+                    contentFit="cover"
+                    style={StyleSheet.absoluteFill}
+                  />
+                )}
+                <View
+                  testID="overlay"
+                  style={[$overlay, mirror, { opacity: shot ? 0 : opacity / OPACITY_STEPS }]}
+                >
+                  <StoredPhoto full fileName={photo.fileName} style={frame} />
+                </View>
+                {secondsLeft && (
+                  <AppText preset="figure" role="timer" colour={colours.card} style={$seconds}>
+                    {secondsLeft}
+                  </AppText>
+                )}
+              </View>
+            )
+          }}
+        </Measured>
+      </Page>
+    </GestureHandlerRootView>
+  )
+})
+
+const $stage: ViewStyle = { ...$centred, flex: 1, backgroundColor: colours.text }
+const $finder: ViewStyle = { ...$centred, overflow: "hidden" }
+const $mirrored: ViewStyle = { transform: [{ scaleX: -1 }] }
+const $seconds: TextStyle = {
+  position: "absolute",
+  padding: space.md,
+  overflow: "hidden",
+  borderRadius: radius.bar,
+  backgroundColor: colours.scrim,
+}
+const $centredText: TextStyle = { textAlign: "center" }
+const $controls: ViewStyle = { ...$row, minHeight: 64 }
+const $side: ViewStyle = { flex: 1, alignItems: "center" }
+const $half: ViewStyle = { flex: 1, minHeight: 56 }
+const $shutter: ViewStyle = {
+  ...$centred,
+  width: 64,
+  height: 64,
+  borderRadius: radius.round,
+  backgroundColor: colours.action,
+}

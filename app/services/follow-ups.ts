@@ -1,0 +1,25 @@
+import { deleteDraft } from "app/db/drafts"
+import { draftKey, type FollowUpDraft } from "app/rules/drafts"
+import { withFollowUp } from "app/rules/follow-ups"
+import type { Diary } from "./diary"
+import { releasePhotos } from "./photo-sweep"
+import { changeSession, fileNamesOf } from "./session-store"
+
+/** One transaction: the follow-up, its photos and its draft's end. */
+export async function saveFollowUp(diary: Diary, draft: FollowUpDraft): Promise<void> {
+  await diary.db.write(async (sql) => {
+    await changeSession(sql, draft.sessionId, (stored, now) => withFollowUp(stored, draft, now))
+    await deleteDraft(sql, draftKey(draft))
+  })
+  await releasePhotos(diary, fileNamesOf(draft))
+}
+
+/** Photos that came with it stay in the session. */
+export function deleteFollowUp({ db }: Diary, sessionId: string, id: string): Promise<void> {
+  return db.write(async (sql) => {
+    await changeSession(sql, sessionId, ({ followUps }) => ({
+      followUps: followUps.filter((followUp) => followUp.id !== id),
+    }))
+    await deleteDraft(sql, draftKey({ kind: "followUp", sessionId, id }))
+  })
+}

@@ -1,0 +1,264 @@
+import { utimesSync } from "node:fs"
+import { join } from "node:path"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { launchCameraAsync } from "expo-image-picker"
+import { writePreference } from "app/platform/preferences"
+import { sessionClockTime } from "app/rules/session-time"
+import { openDiary } from "app/services/diary"
+import { keepDraft } from "app/services/drafts"
+import { expectImages } from "app/services/photo-arrivals"
+import { inTurn } from "app/services/turns"
+import {
+  find,
+  gone,
+  launch,
+  layOut,
+  openMap,
+  prepare,
+  press,
+  see,
+  setAppState,
+  settle,
+  tapMap,
+  type,
+} from "test/support/app"
+import { setClock } from "test/support/clock"
+import {
+  addTreatment,
+  allRecords,
+  cachedFiles,
+  importedPhoto,
+  logSession,
+  newDraft,
+  pickerAsset,
+} from "test/support/diary"
+import { fakeBilling } from "test/support/fakes/billing"
+import { setKeyboardVisible } from "test/support/fakes/keyboard"
+import { phone } from "test/support/phone"
+
+beforeEach(() => setClock("2027-03-03T08:00"))
+
+/** Holds up every job and import, until the result is called. */
+function holdJobs() {
+  let release
+  const held = new Promise((resolve) => (release = resolve))
+  void inTurn(() => held)
+  return () => act(async () => release())
+}
+
+async function launchWithSession({ locked } = {}) {
+  await writePreference("lockEnabled", !!locked)
+  await prepare(async (diary) => {
+    const photo = { ...(await importedPhoto(diary)), view: "Left" }
+    await logSession(diary, { treatmentId: await addTreatment(diary), photos: [photo] })
+  })
+  await launch()
+  await settle(300)
+}
+
+const openSession = async () => fireEvent.press(await see("Open"))
+
+async function leaveAndFailToUnlock() {
+  phone.authenticates = false
+  await setAppState("background", "active")
+}
+async function unlock() {
+  phone.authenticates = true
+  await press("Unlock")
+}
+
+describe("behind the lock", () => {
+  test("an export that ends waits with its share sheet, however long, until the owner is back", async () => {
+    await launchWithSession({ locked: true })
+    await press("Settings")
+    await press(/Export diary/)
+    const release = holdJobs()
+    await press("Export diary")
+    await leaveAndFailToUnlock()
+    await release()
+    await waitFor(() => expect(cachedFiles()).toHaveLength(1))
+    await settle(300)
+    utimesSync(join(phone.root, cachedFiles()[0]), 0, 0)
+    await leaveAndFailToUnlock()
+    await settle(100)
+    expect(phone.shared).toEqual([])
+    await unlock()
+    await waitFor(() => expect(phone.shared).toHaveLength(1))
+  })
+
+  test("no picker opens", async () => {
+    await launchWithSession({ locked: true })
+    await press("Log session")
+    phone.whileAskingForCamera = () => setAppState("background")
+    await press("Take photo")
+    await settle(200)
+    expect(launchCameraAsync).not.toHaveBeenCalled()
+    await setAppState("active")
+    await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled())
+  })
+})
+
+test("a shared file leaves the cache on return once it is an hour old", async () => {
+  await launchWithSession()
+  await openSession()
+  await press("Share")
+  await press("Share")
+  await waitFor(() => expect(phone.shared).toHaveLength(1))
+  const returnAfter = async (minutes) => {
+    const written = Date.now() / 1000 - minutes * 60
+    utimesSync(phone.shared[0].uri.replace("file://", ""), written, written)
+    await setAppState("background", "active")
+    await settle(100)
+    return cachedFiles().length
+  }
+  expect([await returnAfter(59), await returnAfter(61)]).toEqual([1, 0])
+})
+
+test("while all data is being deleted, the screen says so and offers nothing else", async () => {
+  await launchWithSession()
+  await press("Settings")
+  await press("Delete all data")
+  const release = holdJobs()
+  await press("Delete")
+  await find("progressbar", "Deleting every record and photo")
+  expect(screen.queryAllByRole("button")).toEqual([])
+  await release()
+  await find("button", "Add your first treatment")
+})
+
+test("after travel, today, a new session and its reminder follow the phone, though Date does not", async () => {
+  phone.notificationStatus = "granted"
+  setClock("2027-03-03T20:00")
+  await prepare((diary) => addTreatment(diary, { reminderOn: true }))
+  await launch()
+  await press(/March 3, 2027, Today/)
+  phone.timeZone = "Asia/Tokyo"
+  await setAppState("background", "active")
+  await see("Thursday, March 4, 2027")
+  await press("Log session")
+  await press("Save")
+  await screen.findByTestId("logged-row")
+  const [session] = (await allRecords(await openDiary())).sessions
+  expect([session.localDate, sessionClockTime(session), session.performedAt]).toEqual([
+    "2027-03-04",
+    "05:00",
+    Date.now(),
+  ])
+  await waitFor(() =>
+    expect([...phone.notifications.values()].map(({ trigger }) => trigger.date)).toEqual([
+      Date.parse("2027-04-01T00:00Z"),
+    ]),
+  )
+})
+
+test("a buyer whose connection dropped after paying is unlocked on reconnecting", async () => {
+  const billing = (phone.billing = fakeBilling())
+  process.env.EXPO_PUBLIC_INSIGHTS_PRODUCT_ID = "lifetime"
+  await launchWithSession()
+  delete process.env.EXPO_PUBLIC_INSIGHTS_PRODUCT_ID
+  await press("Insights", "tab")
+  billing.checkout.mockImplementation(async () => {
+    billing.listPurchases.mockRejectedValue({ code: "offline" })
+    return "completed"
+  })
+  await press("Buy")
+  await find("button", /Buy · Connection needed/)
+  billing.listPurchases.mockResolvedValue([billing.PAID])
+  await act(async () => [...phone.connectionListeners].forEach((listener) => listener()))
+  expect(await find("radio", "Monthly summary")).toBeOnTheScreen()
+})
+
+describe("a photo from before the app was killed", () => {
+  const expectPhoto = (more) =>
+    prepare(async (diary) => {
+      await keepDraft(diary, newDraft({ treatmentId: await addTreatment(diary) }))
+      const image = { ...(await pickerAsset()), name: "a.jpg", bytes: 1, ...more }
+      await expectImages(diary, [image], { draftKey: "session:new", tag: "before", view: null })
+    })
+
+  test("is in the draft, even if its editor is opened at once", async () => {
+    await expectPhoto()
+    const release = holdJobs()
+    await launch()
+    await press(/Continue draft/)
+    await settle(300)
+    await release()
+    expect(await see("1 of 20")).toBeOnTheScreen()
+  })
+
+  test("is told of, if it could not be kept", async () => {
+    await expectPhoto({ uri: "file:///gone.jpg" })
+    await launch()
+    expect(await see(/adding 1 photo to the record of Mar 3, 2027/)).toBeOnTheScreen()
+  })
+})
+
+test("the keyboard takes the tab bar's place and the map's chrome, and the map says when its draft is not kept", async () => {
+  await launchWithSession()
+  await act(async () => setKeyboardVisible(true))
+  expect(screen.queryAllByRole("tab")).toEqual([])
+  await act(async () => setKeyboardVisible(false))
+  await press("Log session")
+  await type("Notes", "x")
+  expect(screen.getByTestId("on-keyboard")).toHaveTextContent(/Save/)
+  expect(screen.getByTestId("follows-focus")).toContainElement(screen.getByLabelText("Notes"))
+
+  await openMap()
+  phone.fault = { at: /"draftMaps"/, message: "database or disk is full" }
+  await tapMap(150, 100)
+  await see(/draft could not be kept.*storage is full/)
+  phone.fault = null
+  await act(async () => setKeyboardVisible(true))
+  await find("button", "OK")
+  expect(screen.queryByText("Mirror")).toBeNull()
+  expect(screen.getByTestId("above-keyboard")).toContainElement(screen.getByLabelText("Technique"))
+  await type("Technique", "Deep")
+  await gone(/draft could not be kept/)
+})
+
+describe("Match this photo", () => {
+  async function openCamera(options) {
+    await launchWithSession(options)
+    await openSession()
+    await press(/Photo 1/)
+    await press("Match this photo")
+    await settle(100)
+    await layOut()
+    await settle()
+  }
+  async function shoot(width, height) {
+    phone.shots.push({ ...(await pickerAsset({ width, height })), width, height })
+    await press("Shutter")
+  }
+
+  test("names the session, stops behind the lock, and stores the preview's crop with the old view", async () => {
+    await openCamera({ locked: true })
+    await see("The photo goes into Needling, Mar 3, 2027.")
+    expect(phone.liveCamera).toMatchObject({ facing: "front", mirror: false })
+    await leaveAndFailToUnlock()
+    expect(phone.liveCamera).toBeNull()
+    await unlock()
+    await settle()
+
+    await shoot(160, 90)
+    await see(/Hold it upright/)
+    await shoot(90, 160)
+    await press("Keep")
+    await see("Added to Needling, Mar 3, 2027")
+    const [{ photos }] = (await allRecords(await openDiary())).sessions
+    expect([photos[1], cachedFiles()]).toMatchObject([
+      { view: "Left", tag: "after", width: 90, height: 120 },
+      [],
+    ])
+  })
+
+  test.each([
+    [{ cameraGranted: false }, /switched off for this app/],
+    [{ hasCamera: false }, /No camera could be opened/],
+  ])("with %j explains, and offers no shutter", async (state, words) => {
+    Object.assign(phone, state)
+    await openCamera()
+    await see(words)
+    expect([screen.queryByLabelText("Shutter"), phone.liveCamera]).toEqual([null, null])
+  })
+})

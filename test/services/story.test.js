@@ -1,0 +1,207 @@
+import { listDrafts } from "app/db/drafts"
+import { readIntervals } from "app/db/insights"
+import { listSessionPage } from "app/db/session-list"
+import { FollowUpEditor } from "app/models/editors/follow-up-editor"
+import { SessionEditor } from "app/models/editors/session-editor"
+import { readCalendarPage } from "app/models/queries/calendar-page"
+import {
+  readEarlierSessions,
+  readPreviousPoints,
+  standingOf,
+} from "app/models/queries/editor-context"
+import { readSessionStory } from "app/models/queries/session-record"
+import { readLastExport } from "app/models/queries/totals"
+import { dayOf } from "app/rules/days"
+import { asksForExport } from "app/rules/keeping-a-copy"
+import { timelineOf } from "app/rules/timeline"
+import { offerExport, prepareExport, putOffExport } from "app/services/backup/export"
+import { openDiary } from "app/services/diary"
+import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
+import { deleteSession, saveSession } from "app/services/sessions"
+import { exportBytes, job, restoreBytes } from "test/support/backups"
+import { setClock } from "test/support/clock"
+import {
+  addProduct,
+  addTreatment,
+  dueDate,
+  editedDraft,
+  editSession,
+  faceMap,
+  followUpDraft,
+  line,
+  loadSession,
+  logSession,
+  newDraft,
+  pickerAsset,
+  point,
+  quantities,
+  refusal,
+} from "test/support/diary"
+import { phone } from "test/support/phone"
+
+let diary, treatmentId
+beforeEach(async () => {
+  setClock("2027-04-20T12:00")
+  diary = await openDiary()
+  treatmentId = await addTreatment(diary, { frequencyDays: "90" })
+})
+
+const read = (query, ...args) => diary.db.read((sql) => query(sql, ...args))
+const log = (date, more) =>
+  logSession(diary, { treatmentId, date, maps: faceMap(point()), ...more })
+
+describe("a session on 17 January and a touch-up on the 31st", () => {
+  let full, touchUp
+  beforeEach(async () => {
+    const productId = await addProduct(diary)
+    full = await log("2027-01-17")
+    touchUp = await log("2027-01-31", { touchUp: true, lines: [line(productId, "1")] })
+  })
+
+  test("move stock, leave the due date, and show in each other's story", async () => {
+    expect([await dueDate(diary), await quantities(diary)]).toEqual(["2027-04-17", { Serum: 9 }])
+    expect((await read(listSessionPage, {}, 9)).map(({ isTouchUp }) => isTouchUp)).toEqual([
+      true,
+      false,
+    ])
+    await log("2027-04-01")
+    await log("2027-04-10", { touchUp: true })
+    expect((await read(readSessionStory, full.id)).touchUps).toMatchObject([{ id: touchUp.id }])
+    expect(await read(readSessionStory, touchUp.id)).toMatchObject({
+      parent: { id: full.id },
+      touchUps: [],
+    })
+  })
+
+  test("make one interval of 93 days with a session on 20 April, whose overlay shows both maps", async () => {
+    const next = await log("2027-04-20")
+    expect((await read(readIntervals, treatmentId, 0, 10)).intervals).toEqual([
+      { until: "2027-04-20", days: 93 },
+    ])
+    const pointsOf = ({ maps }) => maps[0].points
+    expect((await read(readPreviousPoints, "face-front", next)).points).toEqual(
+      [full, touchUp].flatMap(pointsOf),
+    )
+    expect((await read(readPreviousPoints, "face-front", touchUp)).points).toEqual(pointsOf(full))
+  })
+
+  test("are due on 1 May once the first is deleted", async () => {
+    await deleteSession(diary, full.id)
+    expect(await dueDate(diary)).toBe("2027-05-01")
+    expect(await read(listSessionPage, {}, 9)).toMatchObject([{ isTouchUp: false }])
+  })
+
+  test("offer the switch only to a session after the first", async () => {
+    const offered = async (date) =>
+      (await read(readEarlierSessions, standingOf(newDraft({ treatmentId, date }), null))).exist
+    expect([await offered("2027-01-16"), await offered("2027-01-18")]).toEqual([false, true])
+  })
+})
+
+describe("a follow-up", () => {
+  let session
+  beforeEach(async () => (session = await log("2027-04-17")))
+  const add = (fields) =>
+    saveFollowUp(diary, followUpDraft(session, { text: "A bruise", ...fields }))
+  const stored = async () => (await loadSession(diary, session.id)).followUps
+
+  test("keeps its text and photo through a kill, dates both, and is saved once", async () => {
+    const first = await FollowUpEditor.open(diary, { sessionId: session.id })
+    expect(first.draft.fields.date).toBe("2027-04-20")
+    first.update({ fields: { date: "2027-04-19", text: "A bruise", pointId: null } })
+    phone.pickerAssets.push(await pickerAsset())
+    await first.intake.add("library")
+    await first.settle()
+    phone.kill()
+
+    diary = await openDiary()
+    const second = await FollowUpEditor.open(diary, { sessionId: session.id })
+    await Promise.all([second.save(), second.save()])
+    expect(timelineOf(await loadSession(diary, session.id), [])).toMatchObject([
+      { number: 0, photos: [] },
+      { number: 2, photos: [{ tag: "after" }], followUps: [{ text: "A bruise" }] },
+    ])
+    expect(await read(listDrafts)).toEqual([])
+  })
+
+  test("outlives an older edit of its session, and the deletion of its point", async () => {
+    const older = await editedDraft(diary, session.id, { notes: "Edited" })
+    const pointId = session.maps[0].points[0].id
+    await add({ pointId })
+    await saveSession(diary, older)
+    expect(await stored()).toMatchObject([{ text: "A bruise", pointId }])
+    await editSession(diary, session.id, { maps: [] })
+    expect(await stored()).toMatchObject([{ text: "A bruise", pointId: null }])
+  })
+
+  test("is searched, edited and deleted, and never copied", async () => {
+    const found = async (search) => (await read(listSessionPage, { search }, 9)).length
+    await add()
+    expect(
+      (await (await SessionEditor.open(diary, { repeatOf: session.id })).save()).followUps,
+    ).toEqual([])
+    const [{ id }] = await stored()
+    const editor = await FollowUpEditor.open(diary, { sessionId: session.id, id })
+    editor.update({ fields: { ...editor.draft.fields, text: "A lump" } })
+    await editor.save()
+    expect([await found("bruise"), await found("lump")]).toEqual([0, 1])
+    await deleteFollowUp(diary, session.id, id)
+    expect([await found("lump"), await stored()]).toEqual([0, []])
+  })
+
+  test.each([
+    [{ date: "2027-04-16" }, "followUpDate"],
+    [{ date: "2027-04-22" }, "followUpDate"],
+    [{ text: " " }, "required"],
+    [{ text: "x".repeat(5001) }, "tooLong"],
+  ])("past a limit is refused (%#)", async (fields, code) => {
+    await add({ date: "2027-04-17" })
+    await add({ date: "2027-04-21", text: "x".repeat(5000) })
+    await expect(add(fields)).rejects.toMatchObject(refusal(code))
+  })
+
+  test("is at most the 200th, and holds its session's date from passing it", async () => {
+    for (let count = 0; count < 200; count++) await add({ date: "2027-04-18" })
+    await expect(add()).rejects.toMatchObject(refusal("tooManyFollowUps"))
+    await expect(editSession(diary, session.id, { date: "2027-04-19" })).rejects.toMatchObject(
+      refusal("sessionAfterFollowUp"),
+    )
+  })
+})
+
+describe("the Calendar asks for an export", () => {
+  async function asks() {
+    const today = dayOf(Date.now())
+    const { unexported, quietUntil } = await read(readCalendarPage, today.slice(0, 7), today)
+    return asksForExport(unexported, quietUntil, today)
+  }
+
+  test("at the fifth changed session, until the file has been offered", async () => {
+    for (let count = 0; count < 4; count++) await log("2027-04-01")
+    expect(await asks()).toBe(false)
+    await log("2027-04-01")
+    const prepared = await prepareExport(diary, job())
+    expect(await asks()).toBe(true)
+    await offerExport(diary, prepared)
+    expect([await asks(), await read(readLastExport)]).toEqual([false, Date.now()])
+  })
+
+  test("14 days after the oldest change, however recent the last, and Later quiets it for 30", async () => {
+    const { id } = await log("2027-04-20")
+    const asksOn = (day) => (setClock(`${day}T12:00`), asks())
+    expect(await asksOn("2027-05-03")).toBe(false)
+    await editSession(diary, id, { notes: "Changed again" })
+    expect(await asksOn("2027-05-04")).toBe(true)
+    await putOffExport(diary)
+    expect([await asksOn("2027-06-02"), await asksOn("2027-06-03")]).toEqual([false, true])
+  })
+
+  test("never for a diary that was just restored, whose last export is that backup", async () => {
+    await log("2027-04-20")
+    const [backup, madeAt] = [await exportBytes(diary), Date.now()]
+    setClock("2027-09-01T12:00")
+    await offerExport(diary, await prepareExport(diary, job()))
+    await restoreBytes(diary, backup)
+    expect([await asks(), await read(readLastExport)]).toEqual([false, madeAt])
+  })
+})
