@@ -10,11 +10,13 @@ import { useOnce } from "app/models/hooks/use-query"
 import { AppLock, AppLockContext } from "app/models/stores/app-lock"
 import { AppStore, AppStoreContext, upgradeProgress } from "app/models/stores/app-store"
 import { DiaryNavigator } from "app/navigators/diary-navigator"
+import { useScreens } from "app/navigators/hosting"
 import { loadFonts } from "app/platform/fonts"
 import { KeyboardRoot } from "app/platform/keyboard"
 import { LockCover } from "app/screens/start/lock-cover"
 import { OpenFailed, Opening } from "app/screens/start/opening"
 import { headStart } from "app/utils/head-start"
+import { warmUp } from "./warm-up"
 
 interface Openers {
   openStore(): Promise<AppStore>
@@ -29,6 +31,7 @@ export function startApp(): ComponentType {
     openLock: headStart(AppLock.open),
     openFonts: headStart(() => loadFonts().then(() => true as const)),
   }
+  void warmUp()
   return function App() {
     return <DiaryApp {...openers} />
   }
@@ -72,12 +75,13 @@ const DiaryApp = observer(function DiaryApp({ openStore, openLock, openFonts }: 
 })
 
 function Diary({ store }: { store: AppStore }): ReactElement {
+  const screens = useScreens()
   useEffect(() => store.watch(), [store])
   return (
     <AppStoreContext value={store}>
       <TapShield>
-        <DialogHost>
-          <DiaryNavigator />
+        <DialogHost loadSheet={screens.sheet}>
+          <DiaryNavigator screens={screens} />
         </DialogHost>
       </TapShield>
     </AppStoreContext>

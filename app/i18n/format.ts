@@ -17,16 +17,18 @@ const STYLES = {
 
 type Style = keyof typeof STYLES
 
-let locale: DeviceLocale
+let readLocale: () => DeviceLocale
+let locale: DeviceLocale | undefined
 let formatters: Partial<Record<Style, Intl.DateTimeFormat>> = {}
 
 export function deviceLocale(): DeviceLocale {
-  return locale
+  return (locale ??= readLocale())
 }
 
-/** At start, and on each return: Android can change its locale without restarting the app. */
-export function adoptLocale(next: DeviceLocale): void {
-  locale = next
+/** At start, and on each return, since Android can change its locale meanwhile. Read on first use. */
+export function adoptLocale(read: () => DeviceLocale): void {
+  readLocale = read
+  locale = undefined
   formatters = {}
 }
 

@@ -1,4 +1,5 @@
 import type { ComponentType } from "react"
+import { Sheet } from "app/components/dialogs/sheet"
 import { CalendarTab } from "app/screens/calendar/calendar-tab"
 import { FollowUpEditorPage } from "app/screens/editor/follow-up-form"
 import { SessionEditorPage } from "app/screens/editor/session-form"
@@ -27,7 +28,7 @@ import type { StackRoutes, TabRoutes } from "./routes"
 
 // Metro runs a module when its name is first used, so a screen costs nothing until it opens.
 
-export const TAB_SCREENS: ScreenList<TabRoutes> = {
+const tabs: ScreenList<TabRoutes> = {
   Calendar: () => CalendarTab,
   Sessions: () => SessionsTab,
   Sketches: () => SketchesTab,
@@ -35,7 +36,7 @@ export const TAB_SCREENS: ScreenList<TabRoutes> = {
   Insights: () => InsightsTab,
 }
 
-export const STACK_SCREENS: ScreenList<Omit<StackRoutes, "Welcome" | "Tabs">> = {
+const stack: ScreenList<Omit<StackRoutes, "Welcome" | "Tabs">> = {
   SessionEditor: () => SessionEditorPage,
   FollowUpEditor: () => FollowUpEditorPage,
   SessionDetail: () => SessionDetail,
@@ -57,4 +58,12 @@ export const STACK_SCREENS: ScreenList<Omit<StackRoutes, "Welcome" | "Tabs">> = 
   Restore: () => RestorePage,
 }
 
+export const SCREENS: Screens = { tabs, stack, sheet: () => Sheet }
+
 type ScreenList<Routes> = Record<keyof Routes, () => ComponentType<never>>
+
+export interface Screens {
+  tabs: Partial<typeof tabs>
+  stack: Partial<typeof stack>
+  sheet?: () => typeof Sheet
+}

@@ -17,26 +17,37 @@ const ICONS: Record<keyof TabRoutes, GlyphName> = {
   Insights: "data-usage",
 }
 
+const TAB_NAMES = Object.keys(ICONS) as (keyof TabRoutes)[]
+
 export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactElement | null {
   if (useKeyboardOpen()) return null
   return (
     <View style={[$dock, { bottom: insets.bottom + space.sm }]}>
       <View role="tablist" style={$pill}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes
-          const active = index === state.index
+        {TAB_NAMES.map((name) => {
+          const current = state.routes[state.index]
+          const active = name === current.name
           const colour = active ? colours.action : colours.quietText
           return (
             <Tappable
-              key={route.key}
+              key={name}
               repeatable
               role="tab"
               aria-label={t(`tab.${name}`)}
               aria-selected={active}
               onPress={() => {
                 // The active tab hears this, and scrolls to its top.
-                navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true })
-                if (!active) navigation.navigate(name, route.params)
+                if (active)
+                  navigation.emit({
+                    type: "tabPress",
+                    target: current.key,
+                    canPreventDefault: true,
+                  })
+                else
+                  navigation.navigate(
+                    name,
+                    state.routes.find((route) => route.name === name)?.params,
+                  )
               }}
               style={$tab}
             >

@@ -12,10 +12,8 @@ import { onNotificationTap } from "app/platform/notifications"
 import { groupBy } from "app/rules/collections"
 import { checkDay } from "app/rules/days"
 import type { Day } from "app/rules/records"
+import { afterPaint } from "app/utils/after-paint"
 import type { StackRoutes } from "./routes"
-
-/** Long enough for the first screen to be drawn. */
-export const BREATH_MS = 50
 
 function lostPhotoLines(days: Day[]): string {
   return [...groupBy(days, (day) => day)]
@@ -47,12 +45,12 @@ export function useChores(navigation: NavigationContainerRefWithCurrent<StackRou
         </>
       ))
 
-    const timer = setTimeout(() => {
+    const cancel = afterPaint(() => {
       stops.push(startChores(store), onNotificationTap(openDay))
       store.tidied().then(tellOfLost, (error) => dialogs.toast(describeError(error)))
-    }, BREATH_MS)
+    })
     return () => {
-      clearTimeout(timer)
+      cancel()
       for (const stop of stops) stop()
     }
   }, [store, navigation, dialogs])

@@ -21,6 +21,10 @@ export async function photoFileSize(name: string): Promise<number> {
   return file.exists ? file.size : 0
 }
 
+export async function hasPhotoFile(name: string): Promise<boolean> {
+  return photoFile(name).exists
+}
+
 export async function removePhotoFile(name: string): Promise<void> {
   const file = photoFile(name)
   if (file.exists) file.delete()

@@ -24,6 +24,9 @@ export const readPhotoFile: typeof Phone.readPhotoFile = async (name) => {
 export const photoFileSize: typeof Phone.photoFileSize = async (name) =>
   (await photoFile(name))?.size ?? 0
 
+export const hasPhotoFile: typeof Phone.hasPhotoFile = async (name) =>
+  !!(await ifPresent((await folder()).getFileHandle(name)))
+
 export const removePhotoFile: typeof Phone.removePhotoFile = async (name) => {
   await ifPresent((await folder()).removeEntry(name))
 }

@@ -79,13 +79,18 @@ export function findInvalidPoint(
   return undefined
 }
 
-export function toStoredMaps(maps: DraftMap[], tools: DraftTools): TreatmentMap[] {
+export function toStoredMaps(
+  maps: DraftMap[],
+  tools: DraftTools,
+  stored: TreatmentMap[] = [],
+): TreatmentMap[] {
   refuseIf(findInvalidPoint(maps, tools.decimalMark)?.problem)
   return maps
     .filter((map) => map.points.length)
     .map(({ baseOutline, points }) => {
       refuseIf(checkPointCount(points.length))
-      return { id: tools.newId(), baseOutline, points: describePoints(points, tools.decimalMark) }
+      const id = stored.find((map) => map.baseOutline === baseOutline)?.id ?? tools.newId()
+      return { id, baseOutline, points: describePoints(points, tools.decimalMark) }
     })
 }
 

@@ -145,13 +145,16 @@ export function toSession(
   refuseIf(checkPhotoCount(draft.photos.length))
 
   const mark = tools.decimalMark
-  const maps = toStoredMaps(draft.maps, tools)
+  const maps = toStoredMaps(draft.maps, tools, stored?.maps)
   const totals = draftTotals(draft.maps, mark)
   const usages = shownLines(draft, totals, mark)
     .filter((line) => !isUntouched(line))
-    .map((line) => {
+    .map((line, index) => {
       const product = products.find(({ id }) => id === line.productId)
-      return { id: tools.newId(), ...toUsage(line, product, totals, mark) }
+      return {
+        id: stored?.usages.at(index)?.id ?? tools.newId(),
+        ...toUsage(line, product, totals, mark),
+      }
     })
   const time = toSessionTime(fields.date, fields.time, stored ?? undefined)
   const pointIds = new Set<string | null>(allPoints(maps).map(({ id }) => id))

@@ -11,6 +11,7 @@ import { Refusal } from "app/rules/problem"
 import type { Session, StockMove } from "app/rules/records"
 import { toSession } from "app/rules/session-drafts"
 import { netChanges, type StockChange, stockChanges } from "app/rules/stock"
+import { reuse } from "app/utils/reuse"
 import type { Diary } from "./diary"
 import { draftTools } from "./draft-tools"
 import { releasePhotos } from "./photo-sweep"
@@ -32,6 +33,7 @@ export async function saveSession(
   draft: SessionDraft,
   alreadyCounted?: boolean,
 ): Promise<Session> {
+  let dropsPhotos = false
   const session = await diary.db.write(async (sql) => {
     const now = Date.now()
     const [stored, products, counts] = await Promise.all([
@@ -49,9 +51,11 @@ export async function saveSession(
     )
     const changes = stockChanges(stored?.usages ?? [], described.usages)
     const { counted, countAnswers } = settleCounts(changes, counts, described, alreadyCounted)
-    const saved = { ...described, countAnswers }
+    // An edit writes again only the lists that it changed.
+    const saved = reuse(stored, { ...described, countAnswers })
 
     await storeSession(sql, saved, stored)
+    dropsPhotos = fileNamesOf(stored).some((name) => !fileNamesOf(saved).includes(name))
     const offsets = counted.map((change) => ({ ...change, delta: -change.delta }))
     await addStockMoves(sql, [
       ...movesFor(changes, { reason: "session", sessionId: saved.id, at: now }),
@@ -64,7 +68,8 @@ export async function saveSession(
     await deleteDraft(sql, draftKey(draft))
     return saved
   })
-  await releasePhotos(diary, fileNamesOf(draft))
+  for (const name of fileNamesOf(draft)) diary.heldPhotos.delete(name)
+  if (dropsPhotos) await releasePhotos(diary)
   return session
 }
 

@@ -45,6 +45,7 @@ test("a searched place offers its history, and no search hides a session that wa
   await expect(user.text("2 sessions, from every outline")).toBeVisible()
   await user.tap("Back")
   await user.tap("Log session")
+  await expect(user.field("Notes")).toBeVisible()
   await user.chip("Peel")
   await user.save()
   await expect(user.field("Search")).toHaveValue("")

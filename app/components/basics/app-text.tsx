@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, useContext } from "react"
-import { Text, type TextProps, type TextStyle } from "react-native"
+import { StyleSheet, Text, type TextProps, type TextStyle } from "react-native"
 import { colours, fonts } from "app/theme/tokens"
 
 /** The most that the system's text size may enlarge text, where room is short. */
@@ -29,7 +29,7 @@ const face = (
   color: string = colours.text,
 ): TextStyle => ({ fontFamily, fontSize, lineHeight, color, flexShrink: 1, minWidth: 0 })
 
-const $presets = {
+const $presets = StyleSheet.create({
   figure: face(fonts.bold, 36, 44),
   title: face(fonts.bold, 24, 34),
   section: face(fonts.medium, 18, 26),
@@ -38,4 +38,4 @@ const $presets = {
   small: face(fonts.medium, 14, 21),
   quiet: face(fonts.regular, 14, 21, colours.quietText),
   caption: face(fonts.regular, 12, 18, colours.quietText),
-}
+})

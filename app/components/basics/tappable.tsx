@@ -4,6 +4,7 @@ import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from "react-native"
 import { $disabled, $pressed, TOUCH_TARGET } from "app/theme/tokens"
@@ -34,4 +35,6 @@ export function Tappable({ style, repeatable, onPress, ...rest }: TappableProps)
   )
 }
 
-const $target: ViewStyle = { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET }
+const $target = StyleSheet.create({
+  size: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+}).size

@@ -1,16 +1,29 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from "react"
+import {
+  type ComponentType,
+  createElement,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from "react"
 import { AccessibilityInfo, Keyboard, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "app/components/basics/app-text"
 import { $fill, $shadow, colours, radius, space, TAB_BAR_CLEARANCE } from "app/theme/tokens"
 import { type Close, createDialogs, DialogContext } from "./dialogs"
-import { Sheet, type SheetProps } from "./sheet"
+import type { SheetProps } from "./sheet"
 
 const TOAST_MS = 2500
 const TOAST_MS_PER_LETTER = 40
 
+interface DialogHostProps {
+  /** Passed in, so that start-up need not load its libraries. */
+  loadSheet: (() => ComponentType<SheetProps>) | undefined
+  children: ReactNode
+}
+
 /** Sheets are drawn in the app's own view, not in a native modal, so the lock's cover hides them. */
-export function DialogHost({ children }: { children: ReactNode }): ReactElement {
+export function DialogHost({ loadSheet, children }: DialogHostProps): ReactElement {
   const [sheet, setSheet] = useState<SheetProps & { id: number }>()
   const [toast, setToast] = useState<{ text: string }>()
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE
@@ -57,7 +70,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactElement 
           </AppText>
         </View>
       )}
-      {sheet && <Sheet key={sheet.id} {...sheet} />}
+      {sheet && loadSheet && createElement(loadSheet(), { key: sheet.id, ...sheet })}
     </DialogContext>
   )
 }

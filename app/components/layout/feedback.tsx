@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from "react"
 import { ActivityIndicator, type TextStyle, View, type ViewStyle } from "react-native"
-import { t } from "app/i18n/i18n"
-import { $centred, $fill, $row, $stack, colours, radius, space } from "app/theme/tokens"
 import { ActionButton } from "app/components/basics/action-button"
 import { useAnnouncement } from "app/components/basics/announce"
 import { AppText } from "app/components/basics/app-text"
 import { Glyph, type GlyphName } from "app/components/basics/glyph"
+import { useElapsed } from "app/components/basics/use-elapsed"
+import { t } from "app/i18n/i18n"
+import { $centred, $fill, $row, $stack, colours, radius, space } from "app/theme/tokens"
 import { Badge, Panel } from "./surfaces"
 
 interface CalloutProps {
@@ -89,6 +90,16 @@ export function Pending({ error, retry }: PendingProps): ReactElement {
       <ActionButton label={t("action.retry")} onPress={retry} />
     </Callout>
   ) : (
+    <Spinner />
+  )
+}
+
+/** Most reads end before a spinner could be more than a flash. */
+const SPINNER_AFTER_MS = 400
+
+function Spinner(): ReactElement | null {
+  if (!useElapsed(SPINNER_AFTER_MS)) return null
+  return (
     <ActivityIndicator aria-label={t("state.loading")} color={colours.action} style={$spinner} />
   )
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { memo } from "react"
 import { View, type ViewStyle } from "react-native"
 import { framedPlacement, frameFor, viewBoxOf } from "app/rules/map-framing"
 import type { Position } from "app/rules/map-geometry"
@@ -18,13 +18,13 @@ interface MapDrawingProps extends MarkedPoints {
 }
 
 /** A map to look at, framed to its points. The editor's canvas is built from the same parts. */
-export function MapDrawing({
+export const MapDrawing = memo(function MapDrawing({
   width,
   tallest,
   framed,
   scale = 1,
   ...marked
-}: MapDrawingProps): ReactElement {
+}: MapDrawingProps) {
   const { outline, points } = marked
   const frame = frameFor(framed ?? points, width, tallest)
   const placement = framedPlacement(framed ?? points, frame)
@@ -38,7 +38,7 @@ export function MapDrawing({
       </View>
     </View>
   )
-}
+})
 
 const $drawing: ViewStyle = { alignSelf: "center", direction: "ltr", backgroundColor: colours.card }
 const $clipped: ViewStyle = { overflow: "hidden" }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useMemo, useState } from "react"
 import { Pressable, useWindowDimensions, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { IconButton } from "app/components/basics/icon-button"
@@ -41,7 +41,7 @@ export function RecordCard({
 }: RecordCardProps): ReactElement | null {
   const [numbered, setNumbered] = useState(false)
   const width = Math.min(useWindowDimensions().width - 2 * space.md, WIDEST_DRAWING)
-  const order = productOrder(allPoints(maps))
+  const order = useMemo(() => productOrder(allPoints(maps)), [maps])
   const totals = mapTotals(allPoints(maps))
   if (!maps.length && !usages.length && !technique) return null
 

@@ -4,7 +4,7 @@ import { type StyleProp, StyleSheet, type TextStyle, View, type ViewStyle } from
 import { AppText } from "app/components/basics/app-text"
 import { Glyph } from "app/components/basics/glyph"
 import { t } from "app/i18n/i18n"
-import { openPhotoUri, photoFileSize, releasePhotoUri } from "app/platform/photo-files"
+import { hasPhotoFile, openPhotoUri, releasePhotoUri } from "app/platform/photo-files"
 import { thumbnailName } from "app/rules/photos"
 import { $centred, $overlay, colours } from "app/theme/tokens"
 
@@ -29,7 +29,7 @@ export function StoredPhoto(props: StoredPhotoProps): ReactElement {
     let wanted = true
     const opening = openPhotoUri(name).catch(() => null)
     // A thumbnail can outlive its photo. It is then shown, but must not pass for it.
-    const isThere = full || photoFileSize(fileName).catch(() => 1)
+    const isThere = full || hasPhotoFile(fileName).catch(() => true)
     void Promise.all([opening, isThere]).then(
       ([uri, there]) => wanted && setOpened({ name, uri, isLost: !uri || !there }),
     )

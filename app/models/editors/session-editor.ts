@@ -120,16 +120,18 @@ export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
     return dateOnOffer(this.draft)
   }
 
-  /** What saving would surely take below zero. A count may yet spare a product. */
-  overdrawn({ products, counts }: EditorCatalogue): Product[] {
+  /** What saving would surely take below zero. Until it is answered, a count may spare a product. */
+  overdrawn({ products, counts }: EditorCatalogue, alreadyCounted = true): Product[] {
     const { createdAt = Infinity, countAnswers = [], usages = [] } = this.stored ?? {}
     const session = { localDate: this.date, createdAt, countAnswers }
     return overdrawnProducts(this.lines, usages, products, deviceLocale().decimalMark).filter(
       ({ id }) =>
-        countIncludes(
-          counts.find(({ productId }) => productId === id),
-          session,
-        ) === false,
+        !(
+          countIncludes(
+            counts.find(({ productId }) => productId === id),
+            session,
+          ) ?? alreadyCounted
+        ),
     )
   }
 

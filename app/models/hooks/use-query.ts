@@ -1,9 +1,10 @@
-import { useFocusEffect } from "@react-navigation/native"
-import { reaction } from "mobx"
+import { useNavigation } from "@react-navigation/native"
+import { reaction, untracked } from "mobx"
 import { useCallback, useEffectEvent, useLayoutEffect, useRef, useState } from "react"
 import type { Sql } from "app/db/database"
 import { describeError } from "app/i18n/describe"
 import { useAppStore } from "app/models/stores/app-store"
+import { reuse } from "app/utils/reuse"
 
 export interface Loading<Data> {
   /** The last result, also while the next is on its way. */
@@ -15,19 +16,19 @@ export interface Loading<Data> {
 /** Calls back with the diary's revision: now, on each write while in front, and on return. */
 export function useRevisions(onRevision: (revision: number) => void): void {
   const store = useAppStore()
-  // A tab can be mounted before it is in front, and a read can start before the first paint.
-  useLayoutEffect(() => onRevision(store.revision), [store, onRevision])
-  useFocusEffect(
-    useCallback(
-      () =>
-        reaction(
-          () => store.revision,
-          (revision) => onRevision(revision),
-          { fireImmediately: true },
-        ),
-      [store, onRevision],
-    ),
-  )
+  const navigation = useNavigation()
+  // Now, since a tab can be mounted before it is in front, and a read can start before a paint.
+  useLayoutEffect(() => {
+    const tell = () => navigation.isFocused() && onRevision(store.revision)
+    onRevision(store.revision)
+    // The delay lets an editor leave after its save, so that only the screen behind it reads.
+    const stopReacting = reaction(() => store.revision, tell, { delay: 1 })
+    const stopListening = navigation.addListener("focus", tell)
+    return () => {
+      stopReacting()
+      stopListening()
+    }
+  }, [store, navigation, onRevision])
 }
 
 /** Keeps a query's result current while its screen is in front. Arguments must be plain JSON. */
@@ -38,17 +39,18 @@ export function useQuery<Data, Args extends unknown[]>(
   return useSeededQuery(undefined, query, ...args)
 }
 
-/** As useQuery, given the answer that the query had before any write. */
+/** As useQuery, given an answer that was read beforehand, at a revision or else just now. */
 export function useSeededQuery<Data, Args extends unknown[]>(
-  seed: { args: Args; data: Data } | undefined,
+  seed: { args: Args; data: Data; revision?: number } | undefined,
   query: (sql: Sql, ...args: Args) => Promise<Data>,
   ...args: Args
 ): Loading<Data> {
   const store = useAppStore()
-  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({
-    data: store.revision ? undefined : seed?.data,
-  })
-  const asked = useRef(seed && `0 ${JSON.stringify(seed.args)}`)
+  // Tracked, it would draw an observer again on every write, in front or not.
+  const revisionNow = untracked(() => store.revision)
+  const fresh = (seed?.revision ?? revisionNow) === revisionNow ? seed : undefined
+  const [result, setResult] = useState<Omit<Loading<Data>, "retry">>({ data: fresh?.data })
+  const asked = useRef(fresh && `${revisionNow} ${JSON.stringify(fresh.args)}`)
   const argsJson = JSON.stringify(args)
 
   useRevisions(
@@ -57,7 +59,8 @@ export function useSeededQuery<Data, Args extends unknown[]>(
         const question = `${revision} ${argsJson}`
         if (asked.current === question) return
         asked.current = question
-        const answer = (next: typeof result) => asked.current === question && setResult(next)
+        const answer = (next: typeof result) =>
+          asked.current === question && setResult((old) => reuse(old, next))
         store.diary.db
           .read((sql) => query(sql, ...(JSON.parse(argsJson) as Args)))
           .then(

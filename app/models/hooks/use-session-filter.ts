@@ -20,5 +20,5 @@ export function useSessionFilter(): [SessionFilter, (change: SessionFilter) => v
         .then((found) => found || setFilter(NO_FILTER))
     }, [store, filter]),
   )
-  return [filter, (change) => setFilter((now) => ({ ...now, ...change }))]
+  return [filter, useCallback((change) => setFilter((now) => ({ ...now, ...change })), [])]
 }

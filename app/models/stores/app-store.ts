@@ -22,7 +22,7 @@ const showUpgrade = action((done: number, total: number) =>
 
 /** Takes on the phone's locale and time zone as they are now. */
 export function followDevice(): void {
-  adoptLocale(readLocale())
+  adoptLocale(readLocale)
   adoptZone(readTrueZone())
 }
 

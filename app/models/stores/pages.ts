@@ -1,8 +1,8 @@
 import { makeObservable, observable, observableRef, runInAction } from "mobx"
 import type { Database, Sql } from "app/db/database"
 import { describeError } from "app/i18n/describe"
-import { byId } from "app/rules/collections"
 import { coalesce } from "app/utils/coalesce"
+import { reuse } from "app/utils/reuse"
 
 export type ReadPage<Filter, Row> = (
   sql: Sql,
@@ -10,15 +10,6 @@ export type ReadPage<Filter, Row> = (
   limit: number,
   after?: Row,
 ) => Promise<Row[]>
-
-/** Keeps each row that has not changed, so that the list draws only those that have. */
-function reusing<Row extends { id: string }>(shown: Row[], read: Row[]): Row[] {
-  const known = byId(shown)
-  return read.map((row) => {
-    const old = known.get(row.id)
-    return old && JSON.stringify(old) === JSON.stringify(row) ? old : row
-  })
-}
 
 /** A long list: the pages read so far, under one filter. */
 export class Pages<Filter, Row extends { id: string }> {
@@ -72,7 +63,7 @@ export class Pages<Filter, Row extends { id: string }> {
       const read = await this.db.read((sql) => this.read(sql, filter, limit + 1, after))
       const page = read.slice(0, limit)
       runInAction(() => {
-        this.rows = stale ? reusing(rows, page) : [...rows, ...page]
+        this.rows = stale ? reuse(rows, page) : [...rows, ...page]
         this.hasMore = read.length > limit
         this.shownFilter = filter
         this.error = undefined

@@ -1,5 +1,5 @@
 import { observer } from "mobx-react-lite"
-import { useState } from "react"
+import { useCallback, useState } from "react"
 import type { ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
@@ -44,8 +44,16 @@ export const CalendarTab = observer(function CalendarTab({
   const day = view.day ?? today
   const month = view.month ?? monthOf(day)
 
-  const seed = { args: [firstPage.month, firstPage.day] as [string, Day], data: firstPage }
+  const seed = {
+    args: [firstPage.month, firstPage.day] as [string, Day],
+    data: firstPage,
+    revision: 0,
+  }
   const { data: page, error, retry } = useSeededQuery(seed, readCalendarPage, month, day)
+  const selectDay = useCallback(
+    (next: Day) => setPicked({ day: next, under: route.params }),
+    [route.params],
+  )
   const away = day !== today || month !== monthOf(today)
 
   return (
@@ -89,12 +97,7 @@ export const CalendarTab = observer(function CalendarTab({
               shownMonth={page.month}
               onChange={(next) => pick({ month: next })}
             />
-            <MonthGrid
-              page={page}
-              today={today}
-              selected={day}
-              onSelect={(next) => pick({ day: next, month: undefined })}
-            />
+            <MonthGrid page={page} today={today} selected={day} onSelect={selectDay} />
           </Panel>
           {monthOf(page.day) === page.month ? (
             <DayList page={page} today={today} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { memo, type ReactElement, useState } from "react"
 import { View, type ViewStyle } from "react-native"
 import { AppText, TextGrowth } from "app/components/basics/app-text"
 import { SideScroller } from "app/components/basics/chips"
@@ -17,7 +17,7 @@ import { $row, colours, radius, space } from "app/theme/tokens"
 const CARDS_AT_FIRST = 5
 
 /** What is overdue, then what is next. A tap logs it now. */
-export function DueStrip({ due, today }: { due: DueItem[]; today: Day }): ReactElement | null {
+export const DueStrip = memo(function DueStrip({ due, today }: { due: DueItem[]; today: Day }) {
   const [scrolled, setScrolled] = useState(false)
   const { newSession } = useStartEditor()
   if (!due.length) return null
@@ -52,7 +52,7 @@ export function DueStrip({ due, today }: { due: DueItem[]; today: Day }): ReactE
       </SideScroller>
     </TextGrowth>
   )
-}
+})
 
 function dueWords(daysLeft: number): string {
   if (daysLeft < 0) return t("calendar.daysOverdue", { count: -daysLeft })

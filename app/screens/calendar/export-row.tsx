@@ -7,7 +7,7 @@ import { describeError } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
 import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
-import { putOffExport } from "app/services/backup/export"
+import { putOffExport } from "app/services/backup/put-off"
 import { $wrapRow, colours, radius, space } from "app/theme/tokens"
 
 /** The export is the diary's only other copy, so now and then the Calendar asks for one. */

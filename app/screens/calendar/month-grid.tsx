@@ -1,5 +1,6 @@
+import { compareStructural } from "mobx"
 import { memo, type ReactElement } from "react"
-import { type TextStyle, View, type ViewStyle } from "react-native"
+import { StyleSheet, type TextStyle, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { Tappable } from "app/components/basics/tappable"
 import { deviceLocale, formatDay } from "app/i18n/format"
@@ -58,7 +59,7 @@ export const MonthGrid = memo(function MonthGrid({
                 due={dueOn(day)}
                 isToday={day === today}
                 isSelected={day === selected}
-                onPress={() => onSelect(day)}
+                onSelect={onSelect}
               />
             ) : (
               <View key={column} style={$fill} />
@@ -82,10 +83,11 @@ interface DayCellProps {
   due: Treatment[]
   isToday: boolean
   isSelected: boolean
-  onPress(): void
+  onSelect(day: Day): void
 }
 
-function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProps): ReactElement {
+const DayCell = memo(function DayCell(props: DayCellProps) {
+  const { day, logged, due, isToday, isSelected, onSelect } = props
   const name = [
     formatDay(day, "fullDay"),
     isToday && t("calendar.today"),
@@ -100,12 +102,12 @@ function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProp
       repeatable
       testID={`day-${day}`}
       aria-label={name.filter(Boolean).join(", ")}
-      onPress={onPress}
-      style={$cell}
+      onPress={() => onSelect(day)}
+      style={$day.cell}
     >
       <AppText
         maxFontSizeMultiplier={1.2}
-        style={[$date, isToday && $today, isSelected && $selected]}
+        style={[$day.date, isToday && $today, isSelected && $selected]}
       >
         {Number(day.slice(8))}
       </AppText>
@@ -121,7 +123,7 @@ function DayCell({ day, logged, due, isToday, isSelected, onPress }: DayCellProp
       )}
     </Tappable>
   )
-}
+}, compareStructural)
 
 function Dot(props: { colour: string; filled?: boolean }): ReactElement {
   const { filled } = props
@@ -131,15 +133,18 @@ function Dot(props: { colour: string; filled?: boolean }): ReactElement {
 
 const $week: ViewStyle = { flexDirection: "row" }
 const $weekday: TextStyle = { flex: 1, textAlign: "center", paddingVertical: space.tiny }
-const $cell: ViewStyle = {
-  alignItems: "center",
-  flex: 1,
-  minWidth: 0,
-  minHeight: 48,
-  paddingTop: 3,
-  gap: space.hair,
-}
-const $date: TextStyle = { lineHeight: 32 }
+// Registered, since a month uses each over thirty times.
+const $day = StyleSheet.create({
+  cell: {
+    alignItems: "center",
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingTop: 3,
+    gap: space.hair,
+  },
+  date: { lineHeight: 32 },
+})
 const $today: TextStyle = {
   minWidth: 32,
   textAlign: "center",

@@ -13,6 +13,7 @@ import { useTask } from "app/models/hooks/use-task"
 import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
 import type { Draft } from "app/rules/drafts"
+import type { Problem } from "app/rules/problem"
 import { StackPage } from "app/screens/shared/pages"
 
 /** A screen that takes the form's place for a while, such as its map. */
@@ -26,6 +27,7 @@ interface DraftPageProps<Fields extends FieldValues> {
   editor: DraftKeeper<Draft>
   form: UseFormReturn<Fields>
   cover?: Cover | null
+  problemsOf(fields: Fields): Partial<Record<keyof Fields, Problem>>
   /** Checks what lies outside the form's own fields, and shows what is wrong there. */
   checkRest?(): boolean
   /** Runs once everything is valid. */
@@ -39,7 +41,7 @@ interface DraftPageProps<Fields extends FieldValues> {
 export const DraftPage = observer(function DraftPage<Fields extends FieldValues>(
   props: DraftPageProps<Fields>,
 ) {
-  const { title, editor, form, cover, checkRest, onSave, alsoFinish, children } = props
+  const { title, editor, form, cover, problemsOf, checkRest, onSave, alsoFinish, children } = props
   const navigation = useStack()
   const dialogs = useDialogs()
   const task = useTask()
@@ -63,10 +65,10 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
       // A follow-up's fields depend on whether its photos arrive.
       if (editor.draft.kind === "followUp") await editor.settle()
       const restIsValid = checkRest?.() ?? true
-      await form.handleSubmit(
-        () => (!restIsValid ? show() : editor.ended ? undefined : act()),
-        show,
-      )()
+      // The rules are asked directly: the form's own submit would draw every field twice more.
+      if (!restIsValid || Object.values(problemsOf(form.getValues())).some(Boolean))
+        await form.trigger().then(show)
+      else if (!editor.ended) await act()
     })
 
   async function discard() {

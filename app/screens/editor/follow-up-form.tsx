@@ -41,12 +41,12 @@ function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps
   const store = useAppStore()
   const dialogs = useDialogs()
   const { session, isNew } = editor
+  const problemsOf = (fields: FollowUpFields) =>
+    followUpProblems({ ...editor.draft, fields }, session, store.today)
   const form = useForm<FollowUpFields>({
     defaultValues: editor.draft.fields,
     mode: "onChange",
-    resolver: ruleResolver((fields) =>
-      followUpProblems({ ...editor.draft, fields }, session, store.today),
-    ),
+    resolver: ruleResolver(problemsOf),
   })
   const { control } = form
   const [date, pointId] = useWatch({ control, name: ["date", "pointId"] })
@@ -67,7 +67,7 @@ function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps
 
   return (
     <DraftPage
-      {...{ title, editor, form }}
+      {...{ title, editor, form, problemsOf }}
       onSave={() => editor.save().then(() => navigation.goBack())}
     >
       <AppText preset="quiet">

@@ -11,7 +11,7 @@ import { PhotoTiles } from "app/components/photos/photo-tiles"
 import { StoredPhoto } from "app/components/photos/stored-photo"
 import { t } from "app/i18n/i18n"
 import { PhotoDraftKeeper } from "app/models/editors/photo-draft-keeper"
-import { useQuery } from "app/models/hooks/use-query"
+import { useQueryOnce } from "app/models/hooks/use-query"
 import { readViews } from "app/models/queries/photos"
 import type { DraftPhoto, PhotoDraft } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
@@ -34,11 +34,10 @@ export const PhotoSection = observer(function PhotoSection({
   children,
 }: PhotoSectionProps) {
   const dialogs = useDialogs()
-  const { data: views = [] } = useQuery(readViews)
   const { photos, photoCount: count, date, removedPhotos } = editor
   const open = ({ id }: DraftPhoto) =>
     dialogs.show(t("photo.single"), (close) => (
-      <PhotoDetails {...{ editor, views }} firstId={id} onDone={close} />
+      <PhotoDetails editor={editor} firstId={id} onDone={close} />
     ))
   return (
     <Section
@@ -66,17 +65,16 @@ export const PhotoSection = observer(function PhotoSection({
 
 interface PhotoDetailsProps {
   editor: Editor
-  views: string[]
   firstId: string
   onDone(): void
 }
 
 const PhotoDetails = observer(function PhotoDetails({
   editor,
-  views,
   firstId,
   onDone,
 }: PhotoDetailsProps) {
+  const { data: views = [] } = useQueryOnce(readViews)
   const [id, setId] = useState(firstId)
   const photos = inPhotoOrder(editor.photos, editor.date)
   const index = photos.findIndex((candidate) => candidate.id === id)

@@ -10,8 +10,7 @@ import { Callout } from "app/components/layout/feedback"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { SessionEditor } from "app/models/editors/session-editor"
-import { useOnce, useQuery, useReader } from "app/models/hooks/use-query"
-import { readCatalogue } from "app/models/queries/catalogue"
+import { useOnce, useQuery, useSeededQuery } from "app/models/hooks/use-query"
 import {
   type EditorCatalogue,
   readEarlierSessions,
@@ -55,7 +54,6 @@ interface SessionFormProps {
 const SessionForm = observer(function SessionForm({ title, editor, catalogue }: SessionFormProps) {
   const navigation = useStack()
   const store = useAppStore()
-  const read = useReader()
   const { toast } = useDialogs()
   const withCounts = useCountQuestion()
   const [triedSaving, setTriedSaving] = useState(false)
@@ -63,30 +61,33 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
   const [firstFields] = useState(() => untracked(() => editor.draft.fields))
   const { stored, dateOnOffer } = editor
   const { products } = catalogue
-  const { data: earlier = editor.earlierAtFirst } = useQuery(readEarlierSessions, editor.standing)
+  const { standing, earlierAtFirst } = editor
+  const seed = { args: [standing] as [typeof standing], data: earlierAtFirst }
+  const { data: earlier = earlierAtFirst } = useSeededQuery(seed, readEarlierSessions, standing)
   const map = useMapCover(editor, products)
+  const problemsOf = (fields: SessionFields) => sessionFieldProblems(fields, store.today, stored)
   const form = useForm<SessionFields>({
     defaultValues: firstFields,
     mode: "onChange",
-    resolver: ruleResolver((fields) => sessionFieldProblems(fields, store.today, stored)),
+    resolver: ruleResolver(problemsOf),
   })
   const { control } = form
 
   function checkRest() {
-    setTriedSaving(true)
-    return map.checkPoints() && editor.linesAreValid(products)
+    const linesAreValid = editor.linesAreValid(products)
+    if (!linesAreValid) setTriedSaving(true)
+    return map.checkPoints() && linesAreValid
   }
 
   async function save(alreadyCounted?: boolean) {
+    const names = editor
+      .overdrawn(catalogue, alreadyCounted)
+      .map(({ name }) => name)
+      .join(", ")
     const { id } = await editor.save(alreadyCounted)
     store.noteSaved(id)
     if (stored) navigation.goBack()
     else navigation.popToTop()
-    const now = await read(readCatalogue)
-    const names = [...now.products.values()]
-      .filter(({ id: key, quantity }) => quantity < Math.min(0, products.get(key)?.quantity ?? 0))
-      .map(({ name }) => name)
-      .join(", ")
     toast(names ? t("session.savedBelowZero", { names }) : t("session.saved"))
   }
 
@@ -112,7 +113,7 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
 
   return (
     <DraftPage
-      {...{ title, editor, form, checkRest }}
+      {...{ title, editor, form, problemsOf, checkRest }}
       cover={camera ?? map.cover}
       onSave={() => withCounts(save)}
     >

@@ -53,6 +53,7 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
   return (
     <DraftPage
       {...{ title, editor, form }}
+      problemsOf={sketchFieldProblems}
       cover={map.cover}
       checkRest={map.checkPoints}
       onSave={save}

@@ -1,5 +1,5 @@
 import { observer } from "mobx-react-lite"
-import { useEffect, useMemo } from "react"
+import { memo, useEffect, useMemo } from "react"
 import { AppText } from "app/components/basics/app-text"
 import { Chip, ChipGroup, SideScroller } from "app/components/basics/chips"
 import { NothingHere, Pending } from "app/components/layout/feedback"
@@ -13,6 +13,7 @@ import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
 import { groupBy } from "app/rules/collections"
 import { monthOf } from "app/rules/days"
+import type { TreatmentStatus } from "app/rules/due-dates"
 import { PLACES } from "app/rules/places"
 import type { SessionFilter, SessionSummary } from "app/rules/records"
 import { placesSearched } from "app/rules/search"
@@ -40,13 +41,6 @@ export const SessionList = observer(function SessionList({ filter, narrow }: Ses
   const { rows: sessions, shownFilter, error, loadMore } = usePages(readSessionPage, filter)
   const { data } = useQuery(readSessionsTab)
   const rows = useMemo(() => underMonths(sessions), [sessions])
-  const logged = [...(data?.treatments.values() ?? [])].filter((one) => one.lastSessionDate)
-
-  const isOrphaned =
-    !!data && !!filter.treatmentId && !logged.some(({ id }) => id === filter.treatmentId)
-  useEffect(() => {
-    if (isOrphaned) narrow({ treatmentId: null })
-  })
 
   if (error) return <Pending error={error} retry={() => store.reload()} />
   if (!data || !shownFilter) return null
@@ -61,15 +55,7 @@ export const SessionList = observer(function SessionList({ filter, narrow }: Ses
       onEndReached={loadMore}
       header={
         <>
-          {(logged.length > 1 || !!filter.treatmentId) && (
-            <ChipGroup
-              oneLine
-              label={t("field.treatment")}
-              choices={[{ value: null, label: t("session.all") }, ...treatmentChoices(logged)]}
-              value={filter.treatmentId ?? null}
-              onChange={(treatmentId) => narrow({ treatmentId })}
-            />
-          )}
+          <TreatmentChips {...{ treatments, narrow }} treatmentId={filter.treatmentId ?? null} />
           {isFiltered && rows.length > 0 && (
             <SideScroller>
               {placesSearched(shownFilter.search ?? "").map((place) => (
@@ -116,6 +102,34 @@ export const SessionList = observer(function SessionList({ filter, narrow }: Ses
           />
         ))
       }
+    />
+  )
+})
+
+interface TreatmentChipsProps extends Pick<SessionListProps, "narrow"> {
+  treatments: Map<string, TreatmentStatus>
+  treatmentId: string | null
+}
+
+const TreatmentChips = memo(function TreatmentChips({
+  treatments,
+  treatmentId,
+  narrow,
+}: TreatmentChipsProps) {
+  const logged = [...treatments.values()].filter((one) => one.lastSessionDate)
+  // A filter ends with its treatment's last session.
+  const isOrphaned = !!treatmentId && !logged.some(({ id }) => id === treatmentId)
+  useEffect(() => {
+    if (isOrphaned) narrow({ treatmentId: null })
+  }, [isOrphaned, narrow])
+  if (logged.length < 2 && !treatmentId) return null
+  return (
+    <ChipGroup
+      oneLine
+      label={t("field.treatment")}
+      choices={[{ value: null, label: t("session.all") }, ...treatmentChoices(logged)]}
+      value={treatmentId}
+      onChange={(id) => narrow({ treatmentId: id })}
     />
   )
 })

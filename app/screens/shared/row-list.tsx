@@ -1,12 +1,12 @@
 import { useScrollToTop } from "@react-navigation/native"
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list"
 import { type ReactElement, type ReactNode, useEffect, useRef } from "react"
 import { View, type ViewStyle } from "react-native"
 import { useTabBarClearance } from "app/components/layout/page"
+import { type ListHandle, LongList, type LongListProps } from "app/platform/long-list"
 import { $column, space } from "app/theme/tokens"
 
 interface RowListProps<Row> extends Pick<
-  FlashListProps<Row>,
+  LongListProps<Row>,
   "data" | "keyExtractor" | "onEndReached"
 > {
   header?: ReactNode
@@ -28,19 +28,16 @@ export function RowList<Row>({
   ...list
 }: RowListProps<Row>): ReactElement {
   const clearance = useTabBarClearance()
-  const scroller = useRef<FlashListRef<Row>>(null)
+  const scroller = useRef<ListHandle>(null)
   useScrollToTop(scroller)
-  useEffect(() => scroller.current?.scrollToTop(), [topKey])
+  useEffect(() => scroller.current?.scrollToOffset({ offset: 0, animated: false }), [topKey])
   return (
-    <FlashList
+    <LongList
       ref={scroller}
       {...list}
-      getItemType={(row) => typeof row}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       onEndReachedThreshold={1}
-      // A new record belongs in view at the top, not hidden above it.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<View style={$cell}>{header}</View>}
       ListFooterComponent={<View style={[$cell, !stacked && clearance]}>{footer}</View>}
       renderItem={({ item }) => <View style={$cell}>{renderRow(item)}</View>}

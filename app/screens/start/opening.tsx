@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useState } from "react"
+import type { ReactElement } from "react"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
+import { useElapsed } from "app/components/basics/use-elapsed"
 import { Callout, type Progress, ProgressBar } from "app/components/layout/feedback"
 import { Page } from "app/components/layout/page"
 import { t } from "app/i18n/i18n"
@@ -12,11 +13,7 @@ const PATIENCE_MS = 2000
 
 /** Speaks only during an upgrade, or if opening takes long, as when another browser tab holds the diary. */
 export function Opening({ upgrade }: { upgrade: Progress | null }): ReactElement | null {
-  const [slow, setSlow] = useState(false)
-  useEffect(() => {
-    const timer = setTimeout(() => setSlow(true), PATIENCE_MS)
-    return () => clearTimeout(timer)
-  }, [])
+  const slow = useElapsed(PATIENCE_MS)
   if (!slow && !upgrade) return null
   return (
     <Page title={t("appName")}>

@@ -5,8 +5,7 @@ import { countRecords, listAllPhotos, readAllRecords } from "app/db/whole-diary"
 import { photoFileSize, readPhotoFile } from "app/platform/photo-files"
 import { type ScratchFile, writeScratchFile } from "app/platform/scratch"
 import { openShareSheet } from "app/platform/share-sheet"
-import { dayOf, shiftDay } from "app/rules/days"
-import { DAYS_OF_QUIET } from "app/rules/keeping-a-copy"
+import { dayOf } from "app/rules/days"
 import { photoFileNames } from "app/rules/photos"
 import type { Instant, SessionName } from "app/rules/records"
 import type { Diary } from "app/services/diary"
@@ -62,9 +61,4 @@ export async function offerExport({ db }: Diary, { file, madeAt }: PreparedExpor
     })
     // The file matters more than the note of its date.
     .catch(() => undefined)
-}
-
-export function putOffExport({ db }: Diary): Promise<void> {
-  const until = shiftDay(dayOf(Date.now()), DAYS_OF_QUIET)
-  return db.write((sql) => putFact(sql, "quietUntil", until))
 }

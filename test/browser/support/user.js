@@ -45,8 +45,9 @@ export class User {
       typeof target === "string" || target instanceof RegExp ? this.button(target) : target
     ).tap()
   }
-  tab(name) {
-    return this.tap(this.role("tab", name))
+  async tab(name) {
+    await this.tap(this.role("tab", name))
+    await this.page.getByRole("tab", { name, exact: true, selected: true }).waitFor()
   }
   chip(name) {
     return this.tap(this.role("radio", name))
