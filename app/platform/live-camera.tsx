@@ -1,6 +1,6 @@
 import { CameraView } from "expo-camera"
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react"
-import { Platform } from "react-native"
+import { Dimensions, Platform } from "react-native"
 import { Refusal } from "app/rules/problem"
 import type { PickedImage, Size } from "app/rules/photos"
 import { discardImage } from "./photo-picker"
@@ -34,7 +34,8 @@ export function LiveCamera({
       const image = { uri, name: null, bytes: 0 }
       // Both systems turn a shot with the phone, while this app's preview stays upright.
       // iOS cuts it to the preview's shape, and Android gives the whole sensor.
-      const wide = Platform.OS === "ios" && frame.width > frame.height
+      const upright = Platform.OS === "ios" ? frame : Dimensions.get("window")
+      const wide = upright.width > upright.height
       const isTurned = Math.abs(width - height) > 2 && width > height !== wide
       if (!isTurned || (Platform.OS === "ios" && Platform.isPad)) return image
       discardImage(image)
@@ -43,6 +44,8 @@ export function LiveCamera({
   }))
   return (
     <CameraView
+      // iOS says "ready" once for each view. On Android, a view that goes would unbind its successor.
+      key={Platform.OS === "ios" ? facing : undefined}
       ref={camera}
       facing={facing}
       mirror={false}

@@ -16,6 +16,8 @@ export async function printPage(html: string, name: string): Promise<ScratchFile
     ...(USES_LETTER.includes(getLocales()[0].regionCode ?? "") ? LETTER : A4),
     // For iOS, which ignores the page's own margins. Android ignores these.
     margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
+    // Android would follow the phone's font size.
+    textZoom: 100,
   })
   const file = scratchPath(`${name}.pdf`)
   await new File(uri).move(file)

@@ -40,6 +40,10 @@ export async function writeScratchFile(
   return { name, uri: file.uri }
 }
 
+export async function discardScratchFile({ uri }: ScratchFile): Promise<void> {
+  new File(uri).delete()
+}
+
 /** Removes the exports and shared files that were written before an instant. */
 export async function sweepScratchBefore(instant: Instant): Promise<void> {
   const folder = new Directory(Paths.cache, OURS)

@@ -18,6 +18,9 @@ export const writeScratchFile: typeof Phone.writeScratchFile = async (name, fill
   return { name, uri: URL.createObjectURL(await handle.getFile()) }
 }
 
+export const discardScratchFile: typeof Phone.discardScratchFile = async ({ name }) =>
+  (await privateFolder(FOLDER)).removeEntry(name)
+
 export const sweepScratch: typeof Phone.sweepScratch = async () => {
   const root = await navigator.storage.getDirectory()
   await ifPresent(root.removeEntry(FOLDER, { recursive: true }))

@@ -22,6 +22,7 @@ export type ProblemCode =
   | "sessionAfterFollowUp"
   | "recordTooManySessions"
   | "recordTooManyPhotos"
+  | "recordNotPrinted"
   | "cameraTurned"
   | "treatmentNameTaken"
   | "backupNested"

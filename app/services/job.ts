@@ -20,3 +20,11 @@ export function paced(job: Job, total: number): (done: number) => Promise<void> 
     if (job.signal.aborted) throw new Cancelled()
   }
 }
+
+/** Stops waiting on a cancel, for work that cannot be stopped itself. */
+export function unlessCancelled<T>({ signal }: Job, work: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener("abort", () => reject(new Cancelled()))
+    work.then(resolve, reject)
+  })
+}

@@ -1,10 +1,11 @@
 import type { Shop } from "app/platform/billing"
 import { newId } from "app/platform/ids"
 import { isOffline } from "app/platform/network"
-import { showSystemPrompt } from "app/platform/system-prompts"
 import { readPreference, writePreference } from "app/platform/preferences"
+import { showSystemPrompt } from "app/platform/system-prompts"
 import { type ProblemCode, Refusal } from "app/rules/problem"
 import { applyPurchases, type Entitlement, LOCKED, type StorePurchase } from "app/rules/purchases"
+import { withDeadline } from "app/utils/deadline"
 import { createQueue } from "app/utils/queue"
 
 export interface PurchaseService {
@@ -39,13 +40,7 @@ function explain(error: unknown): never {
 
 /** Limits a wait for the store. The question itself goes on, so a late answer still counts. */
 function inTime<T>(question: Promise<T>): Promise<T> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(refusal("storeSlow")), STORE_WAIT_MS)
-    question
-      .catch(explain)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer))
-  })
+  return withDeadline(question.catch(explain), STORE_WAIT_MS, refusal("storeSlow"))
 }
 
 export function createPurchaseService(

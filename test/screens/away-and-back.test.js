@@ -252,6 +252,26 @@ describe("Match this photo", () => {
     ])
   })
 
+  test("is ready again after Flip, and keeps no shot that arrives after leaving", async () => {
+    await openCamera()
+    await press("Switch camera")
+    await settle()
+    expect([phone.liveCamera.facing, screen.getByLabelText("Shutter")]).toMatchObject([
+      "back",
+      { props: { accessibilityState: { disabled: false } } },
+    ])
+    const shot = { ...(await pickerAsset()), width: 60, height: 80 }
+    let develop
+    phone.shots.push(new Promise((resolve) => (develop = resolve)))
+    await press("Shutter")
+    await press("Back")
+    await settle()
+    expect([phone.shots, phone.liveCamera]).toEqual([[], null])
+    develop(shot)
+    await settle()
+    expect(cachedFiles()).toEqual([])
+  })
+
   test.each([
     [{ cameraGranted: false }, /switched off for this app/],
     [{ hasCamera: false }, /No camera could be opened/],

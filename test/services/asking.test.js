@@ -1,4 +1,5 @@
 import { printToFileAsync } from "expo-print"
+import sharp from "sharp"
 import { listPhotoPage } from "app/db/photos"
 import { listSessionPage } from "app/db/session-list"
 import { replaceAllRecords } from "app/db/whole-diary"
@@ -8,19 +9,23 @@ import { followDevice } from "app/models/stores/app-store"
 import { placesSearched } from "app/rules/search"
 import { openDiary } from "app/services/diary"
 import { saveFollowUp } from "app/services/follow-ups"
+import { Cancelled } from "app/services/job"
 import { shareRecord } from "app/services/record/share-record"
 import { changeSavedPhoto, keepComparedPair } from "app/services/session-photos"
+import { inTurn } from "app/services/turns"
 import { sampleRecords } from "test/sample/records"
 import { job } from "test/support/backups"
 import { setClock } from "test/support/clock"
 import {
   addProduct,
   addTreatment,
+  cachedFiles,
   faceMap,
   followUpDraft,
   importedPhoto,
   line,
   logSession,
+  photoBytes,
   point,
   refusal,
 } from "test/support/diary"
@@ -172,7 +177,39 @@ describe("a full record", () => {
   ])("in %s is %d points wide", async (regionCode, width) => {
     phone.locale.regionCode = regionCode
     await pageOf({ id: (await log()).id })
-    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width }))
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width, textZoom: 100 }))
+  })
+
+  test("shrinks its photos until the page fits a phone's web view", async () => {
+    const noise = { type: "gaussian", mean: 128, sigma: 90 }
+    const create = { width: 900, height: 900, channels: 3, background: "#000", noise }
+    const bytes = await sharp({ create }).jpeg({ quality: 95 }).toBuffer()
+    const photos = []
+    while (photos.length < 20) photos.push(await importedPhoto(diary, "before", { bytes }))
+    expect(photoBytes(photos[0].fileName).length * 20 * (4 / 3)).toBeGreaterThan(14e6)
+    const page = await pageOf({ id: (await log({ photos })).id }, { withPhotos: true })
+    expect([page.match(/data:image\/jpeg/g).length, page.length < 12e6]).toEqual([20, true])
+  })
+
+  test("can be cancelled while the printer hangs, and its late file is removed", async () => {
+    const [controller, printer] = [new AbortController(), printToFileAsync.getMockImplementation()]
+    let wake
+    printToFileAsync.mockImplementationOnce(async (options) => {
+      setTimeout(() => controller.abort())
+      await new Promise((resolve) => (wake = resolve))
+      return printer(options)
+    })
+    const sharing = shareRecord(
+      diary,
+      { id: (await log()).id },
+      {},
+      job({ signal: controller.signal }),
+    )
+    await expect(sharing).rejects.toBeInstanceOf(Cancelled)
+    await expect(inTurn(async () => "free")).resolves.toBe("free")
+    wake()
+    await new Promise((resolve) => setTimeout(resolve, 50))
+    expect([phone.shared, cachedFiles()]).toEqual([[], []])
   })
 
   test("past a limit is refused before anything is made, and a year narrows it", async () => {

@@ -7,7 +7,7 @@ import { replaceDiary, stageBackup } from "app/services/backup/restore"
 import { allRecords, photoBytes, photoFiles } from "./diary"
 import { phone } from "./phone"
 
-export const job = (more) => ({ signal: { aborted: false }, report() {}, ...more })
+export const job = (more) => ({ signal: new AbortController().signal, report() {}, ...more })
 
 export async function exportBytes(diary) {
   const { file } = await prepareExport(diary, job())

@@ -1,4 +1,4 @@
-import { useState } from "react"
+import { useLayoutEffect, useState } from "react"
 import type { ManualGesture } from "react-native-gesture-handler"
 import { makeMutable } from "react-native-reanimated"
 import {
@@ -79,5 +79,6 @@ export class Zoom {
 export function useZoom(stage: Stage, start?: () => Placement): [Zoom, Placement] {
   const [settled, setSettled] = useState(start ?? place(stage, 1, MIDDLE, centreOf(stage.frame)))
   const [zoom] = useState(() => new Zoom(stage, settled, setSettled))
+  useLayoutEffect(() => zoom.resize(stage))
   return [zoom, settled]
 }

@@ -80,7 +80,6 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   // Neither the keyboard nor a choice from the list may leave the selected point out of sight.
   const reveal = useEffectEvent(() => {
-    zoom.resize(stage)
     if (selected && !zoom.isInView(selected)) zoom.zoomTo(zoom.placement.zoom, selected)
   })
   useLayoutEffect(() => reveal(), [selectedId, frame.width, frame.height])

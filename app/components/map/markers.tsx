@@ -118,9 +118,7 @@ export const Markers = memo(function Markers({
               testID="map-point"
               {...shared}
               {...own}
-              outline={outline}
-              point={points[index]}
-              number={index + 1}
+              name={spokenName(outline, points[index], index)}
             />
             {label?.onPoint === false && <Tag testID="map-label" {...shared} {...label} />}
           </Fragment>
@@ -130,24 +128,24 @@ export const Markers = memo(function Markers({
   )
 })
 
+function spokenName(outline: Outline, point: DescribedPoint, index: number): string {
+  return [pointName(outline, point, index + 1), markerText(point)].filter(Boolean).join(", ")
+}
+
 interface TagProps extends Label {
   testID: string
   text: string
   look: number
   scale: number
-  /** These three give a point its spoken name. Without them the tag is decoration. */
-  outline?: Outline
-  point?: DescribedPoint
-  number?: number
+  /** Without a spoken name the tag is decoration. */
+  name?: string
 }
 
 /** Solid on its point, and hollow beside it, so that only the solid thing reads as a position. */
 const Tag = memo(function Tag(props: TagProps) {
-  const { testID, text, look, scale, onPoint, height, outline, point, number } = props
+  const { testID, text, look, scale, onPoint, height, name } = props
   const colour = colourOf(look)
   const [ground, ink] = onPoint ? [colour, colours.card] : [colours.card, colour]
-  const name =
-    point && [pointName(outline!, point, number!), markerText(point)].filter(Boolean).join(", ")
   const paint = { backgroundColor: ground, borderColor: ink, borderWidth: scale }
   return (
     <View

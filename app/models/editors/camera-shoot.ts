@@ -21,6 +21,7 @@ export class CameraShoot {
   shot: PickedImage | null = null
   error: string | undefined = undefined
   private isShooting = false
+  private isClosed = false
   private timer?: ReturnType<typeof setTimeout>
 
   constructor(private readonly intake: PhotoIntake) {
@@ -73,6 +74,11 @@ export class CameraShoot {
     this.shot = null
   }
 
+  close(): void {
+    this.isClosed = true
+    this.drop()
+  }
+
   async keep(view: string | null): Promise<void> {
     const { shot } = this
     if (!shot) return
@@ -95,6 +101,7 @@ export class CameraShoot {
     try {
       const image = await shutter.shoot()
       runInAction(() => (this.shot = { ...image, shot: { at: Date.now(), aspect } }))
+      if (this.isClosed) this.drop()
     } catch (error) {
       runInAction(() => (this.error = describeError(error)))
     } finally {

@@ -150,7 +150,7 @@ export const MapPage = observer(function MapPage({ editor, products, onDone }: M
 })
 
 const $top: ViewStyle = { ...$row, ...$column, gap: 0, padding: space.tiny, paddingRight: 0 }
-const $stage: ViewStyle = { flex: 1, backgroundColor: colours.card }
+const $stage: ViewStyle = { flex: 1, minHeight: TOUCH_TARGET, backgroundColor: colours.card }
 const $floating: ViewStyle = {
   position: "absolute",
   bottom: space.tiny,

@@ -64,7 +64,7 @@ export const MatchCamera = observer(function MatchCamera({
 
   useEffect(() => {
     void camera.check()
-    return camera.drop
+    return camera.close
   }, [camera])
   useEffect(() => (isLive ? camera.pause : undefined), [camera, isLive])
 
@@ -187,7 +187,6 @@ export const MatchCamera = observer(function MatchCamera({
               <View testID="viewfinder" style={[$finder, frame]}>
                 {isLive && (
                   <LiveCamera
-                    key={facing}
                     ref={shutter}
                     {...{ facing, frame }}
                     onReady={camera.markReady}

@@ -18,7 +18,7 @@ import type { PhotoChange } from "app/rules/photos"
 import type { Photo } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { changeSavedPhoto } from "app/services/session-photos"
-import { $row, colours, space } from "app/theme/tokens"
+import { $row, colours, space, TOUCH_TARGET } from "app/theme/tokens"
 import { PhotoFields, ViewChips } from "./photo-fields"
 
 export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): ReactElement {
@@ -120,12 +120,7 @@ export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): R
     >
       <Measured testID="photo-viewer" style={$stage}>
         {(frame) => (
-          <ZoomablePhoto
-            key={`${photo.id} ${frame.width} ${frame.height}`}
-            {...{ photo, frame }}
-            label={caption}
-            onSwipe={turn}
-          />
+          <ZoomablePhoto key={photo.id} {...{ photo, frame }} label={caption} onSwipe={turn} />
         )}
       </Measured>
     </StackPage>
@@ -153,7 +148,7 @@ function SavedPhotoFields({
   )
 }
 
-const $stage: ViewStyle = { flex: 1, backgroundColor: colours.text }
+const $stage: ViewStyle = { flex: 1, minHeight: TOUCH_TARGET, backgroundColor: colours.text }
 const $when: TextStyle = { flex: 1, textAlign: "center" }
 const $actions: ViewStyle = { ...$row, alignItems: "stretch" }
 const $action: ViewStyle = { flexGrow: 1, flexShrink: 1, paddingHorizontal: space.xs }

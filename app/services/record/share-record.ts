@@ -4,29 +4,54 @@ import { listSessionPage } from "app/db/session-list"
 import { readSessions } from "app/db/sessions"
 import { listTreatments } from "app/db/treatments"
 import { printPage } from "app/platform/printer"
+import { discardScratchFile, type ScratchFile } from "app/platform/scratch"
 import { openShareSheet } from "app/platform/share-sheet"
 import { byId } from "app/rules/collections"
 import { dayOf } from "app/rules/days"
 import { checkRecordSize } from "app/rules/full-record"
-import { LIMITS } from "app/rules/limits"
+import { LIMITS, MEGABYTE } from "app/rules/limits"
 import { shrinkTo } from "app/rules/photos"
-import { refuseIf } from "app/rules/problem"
+import { Refusal, refuseIf } from "app/rules/problem"
 import type { Photo, SessionFilter } from "app/rules/records"
 import type { Diary } from "app/services/diary"
-import { type Job, paced } from "app/services/job"
+import { type Job, paced, unlessCancelled } from "app/services/job"
 import { decodeStoredPhoto } from "app/services/photo-import"
 import { freshName } from "app/services/sharing"
 import { asWholeDiaryJob } from "app/services/turns"
+import { withDeadline } from "app/utils/deadline"
 import { type RecordOptions, recordPage } from "./record-page"
 
 /** Sharp on paper at a third of the page's width. */
 const PRINTED_SIDE = 900
+/** Android's web view drops a page of about 15 MB, and base64 adds a third to each photo. */
+const PAGE_BYTES = 14 * MEGABYTE
+const PICTURES_BYTES = 8 * MEGABYTE
+/** A phone's printer never answers once its web view has died. */
+const PRINT_WAIT_MS = 120_000
 
-async function pictureOf({ fileName }: Photo): Promise<string | null> {
+async function pictureOf({ fileName }: Photo, bytes: number): Promise<string | null> {
   const image = await decodeStoredPhoto(fileName)
   if (!image) return null
-  const jpeg = await image.toJpeg(shrinkTo(image, PRINTED_SIDE)).finally(image.release)
-  return `data:image/jpeg;base64,${fromByteArray(jpeg)}`
+  try {
+    for (let side = PRINTED_SIDE; ; side *= 0.8) {
+      const jpeg = await image.toJpeg(shrinkTo(image, side))
+      if (jpeg.length <= bytes) return `data:image/jpeg;base64,${fromByteArray(jpeg)}`
+    }
+  } finally {
+    image.release()
+  }
+}
+
+async function print(page: string, job: Job): Promise<ScratchFile> {
+  const tooLarge = new Refusal({ code: "recordNotPrinted" })
+  if (new TextEncoder().encode(page).length > PAGE_BYTES) throw tooLarge
+  const printing = printPage(page, freshName("record"))
+  try {
+    return await unlessCancelled(job, withDeadline(printing, PRINT_WAIT_MS, tooLarge))
+  } catch (error) {
+    printing.then(discardScratchFile).catch(() => undefined)
+    throw error
+  }
 }
 
 /** Makes a full record of the sessions that a filter lists, and offers it. */
@@ -58,14 +83,14 @@ export async function shareRecord(
   const file = await asWholeDiaryJob(async () => {
     for (const [index, photo] of photos.entries()) {
       await step(index)
-      const picture = await pictureOf(photo)
+      const picture = await pictureOf(photo, PICTURES_BYTES / photos.length)
       if (picture) pictures.set(photo.id, picture)
     }
     const { place, search, year } = filter
     const today = dayOf(Date.now())
     const page = recordPage({ ...content, ...options, place, search, year, pictures, today })
-    return printPage(page, freshName("record"))
+    await step(photos.length)
+    return print(page, job)
   })
-  await step(photos.length)
   await openShareSheet(file, "pdf")
 }
