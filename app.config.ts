@@ -25,7 +25,7 @@ const FONTS = [
 const config: ExpoConfig = {
   name: "Treatment Diary",
   slug: "aesthetic-treatment-diary",
-  version: "1.0.0",
+  version: "1.1.0",
   orientation: "portrait",
   userInterfaceStyle: "light",
   icon: "./assets/icon.png",
