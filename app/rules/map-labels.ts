@@ -30,7 +30,7 @@ export function startOfTechnique(technique: string): string {
 }
 
 /** Generous for 12-point bold type, which cannot be measured before it is drawn. */
-export function labelSize(text: string): Size {
+function labelSize(text: string): Size {
   if (!text) return { width: BLANK_SIZE, height: BLANK_SIZE }
   const widthOf = (letter: string) =>
     /[.,\s]/.test(letter) ? 4 : /[\da-ln-vx-z]/.test(letter) ? 8 : 12

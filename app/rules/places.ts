@@ -9,7 +9,7 @@ export interface Place {
 }
 
 /** The same on every outline that shows the place: "left cheek". */
-export function placeKey({ side, label }: Place): string {
+function placeKey({ side, label }: Place): string {
   return (side === "centre" ? label : `${side} ${label}`).toLowerCase()
 }
 

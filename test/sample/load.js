@@ -5,8 +5,10 @@ import { replaceAllRecords } from "app/db/whole-diary"
 import { runStatement } from "test/support/run-statement"
 import { drawPhotos, photoFilesOf } from "./photos"
 
-// Chromium stalls on many more files than this in one go. Older photos keep only their rows.
-const SESSIONS_WITH_FILES = 2100
+// Chromium stalls on many more files than these in one go. The others keep only their rows.
+const WITH_FILES = { oldest: 50, newest: 2100 }
+const hasFiles = (_, index, { length }) =>
+  index < WITH_FILES.oldest || index >= length - WITH_FILES.newest
 
 /** The same rows under the first release's schema, for timing an upgrade. */
 function asFormat1(current) {
@@ -94,7 +96,7 @@ export async function loadIntoBrowser(page, url, records, { unlocked = false, fo
     {
       source: `const __name = (f) => f; onmessage = (event) => (${fillStorage})(event).catch((e) => postMessage(String(e)))`,
       pictures: (await drawPhotos()).map((bytes) => [...bytes]),
-      files: photoFilesOf(records.sessions.slice(-SESSIONS_WITH_FILES)),
+      files: photoFilesOf(records.sessions.filter(hasFiles)),
       entitlement: unlocked && {
         installId: "sample",
         insightsUnlocked: true,

@@ -203,13 +203,41 @@ describe("a format-1 diary with every kind of draft", () => {
   })
 })
 
-test("format 2 keeps its follow-up's draft and its counts' answers", async () => {
-  install("format-2")
-  const diary = await openDiary()
-  const { sessionId } = (await diary.db.read(listDrafts)).find(({ kind }) => kind === "followUp")
-  await (await FollowUpEditor.open(diary, { sessionId })).save()
-  expect(await search(diary, "unfinished follow-up")).toHaveLength(1)
-  const before = await quantities(diary)
-  await deleteSession(diary, sessionId)
-  expect(await quantities(diary)).toEqual(before)
+describe("a format-2 diary", () => {
+  let diary
+  beforeEach(async () => {
+    install("format-2")
+    diary = await openDiary()
+    await sweepPhotos(diary)
+  })
+
+  test("saves every kind of draft", async () => {
+    const editors = { session: SessionEditor, sketch: SketchEditor, followUp: FollowUpEditor }
+    for (const { kind, id, isNew, sessionId } of await diary.db.read(listDrafts)) {
+      await (await editors[kind].open(diary, { sessionId, id: isNew ? undefined : id })).save()
+    }
+    const { sessions, sketches } = await contents(diary)
+    expect(sessions).toMatchObject([
+      {
+        followUps: [{ text: "Follow-up edit draft" }, { text: "An unfinished follow-up" }],
+        photos: ["Front", "Chin up", "Front"].map((view) => ({
+          view,
+          fileName: [expect.any(String), expect.any(String)],
+        })),
+      },
+      { touchUp: true },
+      { notes: "Edit draft" },
+      { notes: "New session draft", technique: "Two passes", usages: [{ amount: 1000 }] },
+    ])
+    expect(sketches.map(({ notes }) => notes).sort()).toEqual([
+      "New sketch draft",
+      "Sketch edit draft",
+    ])
+  })
+
+  test("remembers which counts already included a session", async () => {
+    const [alreadyCounted] = (await allRecords(diary)).sessions
+    await deleteSession(diary, alreadyCounted.id)
+    expect(await quantities(diary)).toEqual({ Crème: 109.75, Vial: 45 })
+  })
 })

@@ -8,7 +8,7 @@ import { PhotoIntake } from "./photo-intake"
 
 const TIMER_SECONDS = 5
 
-type Obstacle = "denied" | "missing" | "full"
+export type Obstacle = "denied" | "missing" | "full"
 
 /** The camera of "Match this photo", from asking for it to a shot that is kept or dropped. */
 export class CameraShoot {

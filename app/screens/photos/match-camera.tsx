@@ -5,16 +5,11 @@ import { StyleSheet, type TextStyle, View, type ViewStyle } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText, TextGrowth } from "app/components/basics/app-text"
-import { Chip } from "app/components/basics/chips"
-import { Glyph } from "app/components/basics/glyph"
-import { IconButton } from "app/components/basics/icon-button"
 import { Measured } from "app/components/basics/measured"
-import { Tappable } from "app/components/basics/tappable"
 import { Slider } from "app/components/gestures/slider"
 import { Callout } from "app/components/layout/feedback"
 import { Page } from "app/components/layout/page"
 import { StoredPhoto } from "app/components/photos/stored-photo"
-import { describeProblem } from "app/i18n/describe"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { CameraShoot } from "app/models/editors/camera-shoot"
@@ -22,9 +17,7 @@ import { PhotoIntake } from "app/models/editors/photo-intake"
 import { useAppLock } from "app/models/stores/app-lock"
 import { LiveCamera, type Shutter } from "app/platform/live-camera"
 import { fittedSize } from "app/rules/map-geometry"
-import { checkPhotoCount } from "app/rules/photos"
 import type { Photo } from "app/rules/records"
-import { SettingsLink } from "app/screens/shared/settings-link"
 import {
   $centred,
   $fill,
@@ -35,6 +28,7 @@ import {
   radius,
   space,
 } from "app/theme/tokens"
+import { CameraButtons, CameraObstacle } from "./camera-controls"
 
 interface MatchCameraProps {
   /** The earlier photos, offered one after another. */
@@ -85,26 +79,7 @@ export const MatchCamera = observer(function MatchCamera({
   if (obstacle) {
     return (
       <Page title={title} onBack={onDone}>
-        <Callout
-          tone="warning"
-          text={
-            obstacle === "full"
-              ? describeProblem(checkPhotoCount(Infinity))
-              : t(`match.${obstacle}`)
-          }
-        >
-          {obstacle === "denied" && <SettingsLink />}
-          {obstacle !== "full" && <ActionButton label={t("action.retry")} onPress={camera.check} />}
-          {obstacle === "missing" && (
-            <ActionButton
-              label={t("match.flip")}
-              onPress={() => {
-                camera.flip()
-                camera.block(null)
-              }}
-            />
-          )}
-        </Callout>
+        <CameraObstacle camera={camera} obstacle={obstacle} />
       </Page>
     )
   }
@@ -139,44 +114,11 @@ export const MatchCamera = observer(function MatchCamera({
                 />
               </View>
             </View>
-            {shot ? (
-              <View style={$controls}>
-                <ActionButton label={t("match.retake")} style={$half} onPress={camera.drop} />
-                <ActionButton
-                  preset="primary"
-                  label={t("match.keep")}
-                  style={$half}
-                  onPress={keep}
-                />
-              </View>
-            ) : (
-              <View style={$controls}>
-                <View style={$side}>
-                  <Chip
-                    role="switch"
-                    icon="timer"
-                    label={t("match.timer")}
-                    chosen={camera.usesTimer}
-                    onPress={camera.toggleTimer}
-                  />
-                </View>
-                <Tappable
-                  aria-label={t(secondsLeft ? "match.stopTimer" : "match.shutter")}
-                  disabled={!camera.isReady}
-                  style={$shutter}
-                  onPress={() => camera.press(shutter.current!, photo.width / photo.height)}
-                >
-                  <Glyph name={secondsLeft ? "stop" : "photo-camera"} colour={colours.card} />
-                </Tappable>
-                <View style={$side}>
-                  <IconButton
-                    icon="flip-camera-ios"
-                    label={t("match.flip")}
-                    onPress={camera.flip}
-                  />
-                </View>
-              </View>
-            )}
+            <CameraButtons
+              camera={camera}
+              onShutter={() => camera.press(shutter.current!, photo.width / photo.height)}
+              onKeep={keep}
+            />
           </TextGrowth>
         }
       >
@@ -233,13 +175,3 @@ const $seconds: TextStyle = {
   backgroundColor: colours.scrim,
 }
 const $centredText: TextStyle = { textAlign: "center" }
-const $controls: ViewStyle = { ...$row, minHeight: 64 }
-const $side: ViewStyle = { flex: 1, alignItems: "center" }
-const $half: ViewStyle = { flex: 1, minHeight: 56 }
-const $shutter: ViewStyle = {
-  ...$centred,
-  width: 64,
-  height: 64,
-  borderRadius: radius.round,
-  backgroundColor: colours.action,
-}

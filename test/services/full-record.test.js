@@ -1,0 +1,145 @@
+import { printToFileAsync } from "expo-print"
+import sharp from "sharp"
+import { replaceAllRecords } from "app/db/whole-diary"
+import { openDiary } from "app/services/diary"
+import { saveFollowUp } from "app/services/follow-ups"
+import { Cancelled } from "app/services/job"
+import { shareRecord } from "app/services/record/share-record"
+import { inTurn } from "app/services/turns"
+import { sampleRecords } from "test/sample/records"
+import { job } from "test/support/backups"
+import { setClock } from "test/support/clock"
+import {
+  addProduct,
+  addTreatment,
+  cachedFiles,
+  faceMap,
+  followUpDraft,
+  importedPhoto,
+  line,
+  logSession,
+  photoBytes,
+  point,
+  refusal,
+} from "test/support/diary"
+import { phone } from "test/support/phone"
+
+const LEFT_CHEEK = { x: 0.68, y: 0.54 }
+
+let diary, treatmentId, productId
+beforeEach(async () => {
+  setClock("2027-09-10T08:00")
+  diary = await openDiary()
+  treatmentId = await addTreatment(diary)
+  productId = await addProduct(diary, { brand: "Maker" })
+})
+
+const log = (change) => logSession(diary, { treatmentId, ...change })
+
+describe("a full record", () => {
+  async function pageOf(filter, options) {
+    await shareRecord(diary, filter, { withNotes: true, withPhotos: false, ...options }, job())
+    return phone.shared.at(-1).bytes.toString()
+  }
+  const words = (page) =>
+    page
+      .replace(/<style>.*<\/style>/s, "")
+      .replace(/<[^>]+>/g, " ")
+      .replace(/\s+/g, " ")
+
+  test("states everything, keeps the user's text as text, and holds notes and photos only when asked", async () => {
+    const session = await log({
+      date: "2027-03-01",
+      time: "19:10",
+      technique: "علاج 針",
+      notes: "<b>Private</b>",
+      maps: faceMap(
+        point({
+          ...LEFT_CHEEK,
+          productId,
+          unit: "ml",
+          amount: "0.1",
+          technique: "Deep",
+          note: "Private point",
+        }),
+      ),
+      lines: [line(productId, "0.1", { batch: '"><img src=x>' })],
+      photos: [await importedPhoto(diary)],
+    })
+    await saveFollowUp(diary, followUpDraft(session, { date: "2027-03-04", text: "Private lump" }))
+
+    const page = await pageOf({ place: "left cheek" })
+    for (const text of [
+      "March 1, 2027 · 19:10 · Needling",
+      "علاج 針",
+      "Serum Maker &quot;&gt;&lt;img src=x&gt; 0.1 ml",
+      "1 Left cheek Serum 0.1 ml Deep",
+      "&lt;b&gt;Private&lt;/b&gt;",
+      "Day 3 · Mar 4, 2027: Private lump",
+      "Left and right are the keeper&#39;s own",
+    ])
+      expect(words(page)).toContain(text)
+    expect(page).not.toMatch(/<img|https?:/)
+    expect(phone.shared[0]).toMatchObject({
+      mimeType: "application/pdf",
+      uri: expect.stringMatching(/Scratch\/record-\w{8}\.pdf$/),
+    })
+
+    const other = await pageOf({ id: session.id }, { withNotes: false, withPhotos: true })
+    expect([
+      other.includes("Private"),
+      other.match(/<img src="data:image\/jpeg;base64,/g).length,
+    ]).toEqual([false, 1])
+  })
+
+  test.each([
+    ["US", 612],
+    ["DE", 595],
+  ])("in %s is %d points wide", async (regionCode, width) => {
+    phone.locale.regionCode = regionCode
+    await pageOf({ id: (await log()).id })
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width, textZoom: 100 }))
+  })
+
+  test("shrinks its photos until the page fits a phone's web view", async () => {
+    const noise = { type: "gaussian", mean: 128, sigma: 90 }
+    const create = { width: 900, height: 900, channels: 3, background: "#000", noise }
+    const bytes = await sharp({ create }).jpeg({ quality: 95 }).toBuffer()
+    const photos = []
+    while (photos.length < 20) photos.push(await importedPhoto(diary, "before", { bytes }))
+    expect(photoBytes(photos[0].fileName).length * 20 * (4 / 3)).toBeGreaterThan(14e6)
+    const page = await pageOf({ id: (await log({ photos })).id }, { withPhotos: true })
+    expect([page.match(/data:image\/jpeg/g).length, page.length < 12e6]).toEqual([20, true])
+  })
+
+  test("can be cancelled while the printer hangs, and its late file is removed", async () => {
+    const [controller, printer] = [new AbortController(), printToFileAsync.getMockImplementation()]
+    let wake
+    printToFileAsync.mockImplementationOnce(async (options) => {
+      setTimeout(() => controller.abort())
+      await new Promise((resolve) => (wake = resolve))
+      return printer(options)
+    })
+    const sharing = shareRecord(
+      diary,
+      { id: (await log()).id },
+      {},
+      job({ signal: controller.signal }),
+    )
+    await expect(sharing).rejects.toBeInstanceOf(Cancelled)
+    await expect(inTurn(async () => "free")).resolves.toBe("free")
+    wake()
+    await new Promise((resolve) => setTimeout(resolve, 50))
+    expect([phone.shared, cachedFiles()]).toEqual([[], []])
+  })
+
+  test("past a limit is refused before anything is made, and a year narrows it", async () => {
+    await diary.db.write((sql) => replaceAllRecords(sql, sampleRecords({ sessions: 201, seed: 1 })))
+    await expect(pageOf({})).rejects.toMatchObject(refusal("recordTooManySessions"))
+    await expect(pageOf({ year: "2027" }, { withPhotos: true })).rejects.toMatchObject(
+      refusal("recordTooManyPhotos"),
+    )
+    expect(printToFileAsync).not.toHaveBeenCalled()
+    expect(await pageOf({ year: "2027" })).toContain("Only the sessions of 2027")
+  })
+})
