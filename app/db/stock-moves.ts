@@ -12,17 +12,36 @@ async function shiftQuantity(sql: Sql, productId: string, delta: number): Promis
     .where(eq(products.id, productId))
 }
 
-/** With the next function, the only way that a quantity changes. */
+/** With removeSessionMoves, the only way that a quantity changes. */
 export async function addStockMoves(sql: Sql, moves: StockMove[]): Promise<void> {
   await insertRows(sql, stockMoves, moves)
   for (const move of moves) await shiftQuantity(sql, move.productId, move.delta)
 }
 
-/** Removes the moves instead of adding opposite ones, so a deleted session leaves no trace. */
+/** Adds a move into the first count after it, so that the count keeps its total without it. */
+async function foldIntoCount(sql: Sql, { productId, at, delta }: StockMove): Promise<boolean> {
+  const folded = await sql.values(raw`
+    UPDATE stockMoves SET delta = delta + ${delta} WHERE rowid = (
+      SELECT rowid FROM stockMoves INDEXED BY counts_by_product
+      WHERE productId = ${productId} AND countedOn IS NOT NULL AND reason = 'correction' AND at > ${at}
+      ORDER BY at, rowid LIMIT 1)
+    RETURNING id`)
+  return folded.length > 0
+}
+
+/**
+ * Removes the moves instead of adding opposite ones, so a deleted session leaves no trace.
+ * Gives those that this undid: all that no count has followed.
+ */
 export async function removeSessionMoves(sql: Sql, sessionId: string): Promise<StockMove[]> {
   const moves = await sql.delete(stockMoves).where(eq(stockMoves.sessionId, sessionId)).returning()
-  for (const move of moves) await shiftQuantity(sql, move.productId, -move.delta)
-  return moves
+  const undone: StockMove[] = []
+  for (const move of moves) {
+    if (await foldIntoCount(sql, move)) continue
+    await shiftQuantity(sql, move.productId, -move.delta)
+    undone.push(move)
+  }
+  return undone
 }
 
 /** Each product's latest count. */

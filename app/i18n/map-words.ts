@@ -40,3 +40,11 @@ export function pointLine(
 export function markerText({ amount, technique }: DescribedPoint): string {
   return amount === null ? startOfTechnique(technique) : formatAmount(amount, null)
 }
+
+/** "Amounts", "Technique" or "Order". */
+export function markersShown(points: DescribedPoint[], numbered: boolean): string {
+  if (numbered) return t("map.numbersShown")
+  const isTechnique =
+    points.every(({ amount }) => amount === null) && points.some(({ technique }) => technique)
+  return t(isTechnique ? "field.technique" : "map.amountsShown")
+}

@@ -14,13 +14,18 @@ export function batchesOf(session: Session, productId: string | null): string {
   return batches.length ? t("usage.batchOf", { batch: unique(batches).join(", ") }) : ""
 }
 
-/** "Day 3: A small bruise", by date. */
+/** "Day 3: A small bruise", by date. They stand beside points, so one that has none says so. */
 export function followUpLines(
   session: Session,
   isWanted: (followUp: FollowUp) => boolean,
 ): string[] {
   return timelineOf(session, []).flatMap(({ number, followUps }) =>
-    followUps.filter(isWanted).map(({ text }) => `${dayName(number)}: ${text}`),
+    followUps
+      .filter(isWanted)
+      .map(
+        ({ text, pointId }) =>
+          `${dotted(dayName(number), !pointId && t("followUp.wholeSession"))}: ${text}`,
+      ),
   )
 }
 

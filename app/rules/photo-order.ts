@@ -34,14 +34,16 @@ export function defaultPair<Picture extends Photo>(photos: Picture[]): Picture[]
   return null
 }
 
-/** Puts a photo in one place of a pair. A pair never runs backwards in time. */
+/** Puts a photo in one place of a pair. One that would run it backwards takes the other. */
 export function withChoice<Picture extends Photo>(
   pair: Picture[],
   slot: number,
   photo: Picture,
 ): Picture[] {
-  const other = pair[1 - slot].id === photo.id ? pair[slot] : pair[1 - slot]
-  return inPhotoOrder(slot ? [other, photo] : [photo, other])
+  const other = pair[1 - slot]
+  if (other.id === photo.id) return inPhotoOrder([pair[1], pair[0]])
+  const fits = slot ? photo.localDate >= other.localDate : photo.localDate <= other.localDate
+  return pair.map((kept, index) => ((index === slot) === fits ? photo : kept))
 }
 
 /** The app's own views first, then the user's. */

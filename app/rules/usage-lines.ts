@@ -92,6 +92,7 @@ export function editLine(
   const retyped = !!change && "amount" in change
   // The map's line for the old product may come back, under the id that this one had.
   if (after && left) Object.assign(after, { id: tools.newId(), taken: "" })
+  if (after && before.productId && after.productId !== before.productId) after.batch = ""
   if (after && (retyped || (left && before.source === "map"))) after.source = "typed"
 
   const lines = shown.flatMap((line) => (line.id === id ? (after ?? []) : line))

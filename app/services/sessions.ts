@@ -85,7 +85,7 @@ export async function deleteSession(
     const changes = stockChanges(stored.usages, [])
     const { counted } = settleCounts(changes, await listCounts(sql), stored, alreadyCounted)
     const returned = changes.filter((change) => !counted.includes(change))
-    // Removing its moves undoes them all. What must not be undone stays, as a correction.
+    // Where removing its moves returns more or less than that, a correction makes up the rest.
     const remainder = netChanges([...(await removeSessionMoves(sql, id)), ...returned])
     await addStockMoves(
       sql,

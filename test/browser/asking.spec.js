@@ -134,6 +134,47 @@ test("the viewer relabels and removes a photo, swipes through the grid's selecti
   await user.answer("Remove photo")
   await user.tap("Open session")
   await expect(user.all("photo")).toHaveText(["Other · Crown"])
+
+  await test.step("a word is kept without OK, and a viewer whose photo has gone closes", async () => {
+    await user.tap(user.all("photo"))
+    await user.tap("Own word")
+    await user.field("Own word").fill("Nape")
+    await user.tap("Back")
+    await expect(user.all("photo")).toHaveText(["Other · Nape"])
+    await user.tap(user.all("photo"))
+    await user.role("heading", "Other · Nape").waitFor()
+    await user.tap("Edit")
+    await user.tap("Remove photo")
+    await user.text("Remove this photo?").waitFor()
+    await user.answer("Remove photo")
+    await user.button("Log again").waitFor()
+    await user.tap("Back")
+    await expect(user.text("The photos of your sessions appear here")).toBeVisible()
+  })
+})
+
+test("a follow-up's draft is never taken for another point's, nor a whole session's for a place's", async ({
+  user,
+  withSample,
+}) => {
+  await withSample({ sessions: 1 })
+  await user.tap(user.sessions)
+  await user.tap("Add follow-up")
+  await user.field("Follow-up").fill("Tired all day")
+  await user.save()
+  await user.tap(user.all("saved-map"))
+  await user.tap(user.role("img", /^Point 1,/))
+  await user.tap("Add follow-up")
+  await user.field("Follow-up").fill("A lump")
+  await user.tap("Back")
+  await user.text("Kept as a draft").waitFor()
+  await user.tap(user.role("img", /^Point 8,/))
+  await user.tap("Add follow-up")
+  await user.answer("Discard draft")
+  await expect(user.button(/^About: 8 ·/)).toBeVisible()
+  await user.tap("Back")
+  await user.tap("History here")
+  await expect(user.all("history-row")).toContainText("Day 0 · The whole session: Tired all day")
 })
 
 test("Share, opened in mid-import, takes the photos in, and one photo never swaps the pair", async ({

@@ -15,7 +15,7 @@ async function expectAt(user, locator, { x, y }) {
 async function openMap(user, withSample) {
   await withSample()
   await user.tap("Log session")
-  await user.chip("Microneedling")
+  await user.repeatTreatment("Microneedling")
   await user.tap("Map")
   await user.all("map-canvas").waitFor()
   await user.page.getByTestId("tap-shield").waitFor({ state: "detached" })

@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { MapEditor } from "app/models/editors/map-editor"
 import { countWithoutAmount } from "app/rules/draft-maps"
-import { frameFor, framedPlacement } from "app/rules/map-framing"
+import { frameFor, framedPlacement, viewBoxOf } from "app/rules/map-framing"
 import { OUTLINE_BOX, place, toScreen } from "app/rules/map-geometry"
 import { overlaps, placeLabels, startOfTechnique } from "app/rules/map-labels"
 import { beginPinch, beginTouch, carried, endTouch, moveTouch } from "app/rules/touches"
@@ -152,11 +152,26 @@ describe("a finger", () => {
 
 describe("labels", () => {
   function drawn(points, width) {
-    const frame = frameFor(points, width, 380)
-    const placement = framedPlacement(points, frame)
+    const outline = "face-front"
+    const frame = frameFor({ outline, points }, width, 380)
+    const placement = framedPlacement({ outline, points }, frame)
     const wishes = points.map(({ text, ...at }) => ({ text, ...toScreen(at, placement) }))
     return { frame, wishes, labels: placeLabels(wishes, frame) }
   }
+
+  test("of a lone point on a side view's cheek are framed with the nose and lips", () => {
+    const framed = { outline: "face-left", points: [{ x: 0.45, y: 0.6 }] }
+    const frame = frameFor(framed, 320)
+    const [left, top, width, height] = viewBoxOf(framedPlacement(framed, frame), frame)
+      .split(" ")
+      .map(Number)
+    expect([left < 60, top < 400, left + width > 270, top + height > 500]).toEqual([
+      true,
+      true,
+      true,
+      true,
+    ])
+  })
 
   test("of up to 40 points all show, inside the frame, over no other label or point", () => {
     const unit = fc.integer({ min: 0, max: 1000 }).map((value) => value / 1000)

@@ -77,6 +77,25 @@ test("a count later on the session's own day asks, even one that changed nothing
   expect(await outcome(edit(id, using("35")))).toEqual([false, 85])
 })
 
+test.each([
+  [true, [100, 50]],
+  [false, [100, 50, 86]],
+])(
+  "a count keeps its total when an earlier session goes, with Already counted %p",
+  async (answer, totals) => {
+    setClock("2027-01-06T13:00")
+    const { id } = await logSession(diary, { treatmentId, ...using("36") })
+    setClock("2027-01-07T12:00")
+    await adjustStock(diary, productId, "correction", 50_000)
+    setClock("2027-01-08T12:00")
+    await deleteSession(diary, id, answer)
+    let left = 0
+    expect((await allRecords(diary)).stockMoves.map(({ delta }) => (left += delta / 1000))).toEqual(
+      totals,
+    )
+  },
+)
+
 test("one question names every product, and writes nothing", async () => {
   const other = await addProduct(diary, { name: "B" })
   const before = await allRecords(diary)

@@ -1,6 +1,7 @@
 import { listPhotoPage } from "app/db/photos"
 import { replaceAllRecords } from "app/db/whole-diary"
 import { readComparedPair, readSharedPair } from "app/models/queries/photos"
+import { withChoice } from "app/rules/photo-order"
 import { openDiary } from "app/services/diary"
 import { changeSavedPhoto, keepComparedPair } from "app/services/session-photos"
 import { sampleRecords } from "test/sample/records"
@@ -110,4 +111,15 @@ describe("photos", () => {
       expect([await walk("later"), (await walk("earlier")).reverse()]).toEqual([expected, expected])
     },
   )
+})
+
+test.each([
+  [0, "06-22", ["01-05", "06-22"]],
+  [0, "01-06", ["01-06", "01-08"]],
+  [1, "06-22", ["01-05", "06-22"]],
+  [1, "01-01", ["01-01", "01-08"]],
+  [0, "01-08", ["01-05", "01-08"]],
+])("place %d of a pair of 5 and 8 January, given %s, makes %j", (slot, day, days) => {
+  const photoOf = (id) => ({ id, localDate: `2027-${id}` })
+  expect(withChoice(["01-05", "01-08"].map(photoOf), slot, photoOf(day))).toEqual(days.map(photoOf))
 })

@@ -49,6 +49,15 @@ test("a line keeps following the map across saves, and keeps its batch number", 
   expect(editor.lines).toMatchObject([{ amount: "1", batch: "L1" }])
 })
 
+test("a batch number stays with its product", () => {
+  addPoint({ productId: A, amount: "1" })
+  changeLine(0, { batch: "L1" })
+  changeLine(0, { unit: "units" })
+  expect(editor.lines).toMatchObject([{ productId: A, batch: "L1" }])
+  changeLine(0, { productId: B })
+  expect(editor.lines).toMatchObject([{ productId: B, batch: "" }])
+})
+
 test("a line that was typed over stays so, across later edits too", async () => {
   addPoint({ productId: A, amount: "1" })
   changeLine(0, { amount: "1.5" })

@@ -57,7 +57,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const { outline, points } = marked
   const stage = { picture: OUTLINE_BOX, frame }
   const fitted = fittedSize(stage)
-  const [zoom, settled] = useZoom(stage, edits ? undefined : () => framedPlacement(points, frame))
+  const [zoom, settled] = useZoom(stage, edits ? undefined : () => framedPlacement(marked, frame))
   const { live, grips } = zoom.values
   const box = { width: fitted.width * settled.zoom, height: fitted.height * settled.zoom }
   const marks = layOutMarks(marked, { ...settled, ...box, left: 0, top: 0 }, box)

@@ -26,8 +26,9 @@ export const MapDrawing = memo(function MapDrawing({
   ...marked
 }: MapDrawingProps) {
   const { outline, points } = marked
-  const frame = frameFor(framed ?? points, width, tallest)
-  const placement = framedPlacement(framed ?? points, frame)
+  const subject = { outline, points: framed ?? points }
+  const frame = frameFor(subject, width, tallest)
+  const placement = framedPlacement(subject, frame)
   const size = { width: width * scale, height: frame.height * scale }
   return (
     <View style={$drawing}>

@@ -5,6 +5,7 @@ import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { type DescribedPoint, markersShown } from "app/i18n/map-words"
 import { mapTotals, type MeasuredPoint, numberRanges, productUnitKey } from "app/rules/map-totals"
 import type { Product } from "app/rules/records"
 import { $row, colours, fonts, space } from "app/theme/tokens"
@@ -74,15 +75,15 @@ export function BriefLegend({ points, order, products }: MapLegendProps): ReactE
   )
 }
 
-/** Says what the markers show, and changes it. */
-export function LabelSwitch({
-  numbered,
-  onPress,
-}: {
+interface LabelSwitchProps {
+  points: DescribedPoint[]
   numbered: boolean
   onPress(): void
-}): ReactElement {
-  const shown = t(numbered ? "map.numbersShown" : "map.amountsShown")
+}
+
+/** Says what the markers show, and changes it. */
+export function LabelSwitch({ points, numbered, onPress }: LabelSwitchProps): ReactElement {
+  const shown = markersShown(points, numbered)
   return (
     <Tappable
       repeatable

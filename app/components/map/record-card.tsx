@@ -86,7 +86,11 @@ export function RecordCard({
               <AppText preset="quiet" style={$fill}>
                 {title}
               </AppText>
-              <LabelSwitch numbered={numbered} onPress={() => setNumbered(!numbered)} />
+              <LabelSwitch
+                points={points}
+                numbered={numbered}
+                onPress={() => setNumbered(!numbered)}
+              />
               <IconButton
                 icon="open-in-full"
                 label={t("map.openFull", { outline: t(`outline.${outline}`) })}

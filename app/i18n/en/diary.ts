@@ -37,6 +37,7 @@ export const diary = {
     add: "Add follow-up",
     edit: "Edit follow-up",
     about: "About",
+    photosStay: "Saved photos are in the session's timeline, and keep their own dates.",
     wholeSession: "The whole session",
     deleteTitle: "Delete this follow-up?",
     deleteBody: "Its text goes for good. Photos stay with the session.",

@@ -55,7 +55,7 @@ export const photos = {
     retake: "Retake",
     keep: "Keep",
     goesToEditor: "The photo goes into this session.",
-    goesToDraft: "The photo goes into your draft of %{treatment}.",
+    goesToDraft: "The photo goes into your unsaved draft of %{treatment}, %{date}.",
     goesToSession: "The photo goes into %{treatment}, %{date}.",
     addedToDraft: "Added to your draft of %{treatment}",
     addedToSession: "Added to %{treatment}, %{date}",

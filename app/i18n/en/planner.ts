@@ -80,7 +80,7 @@ export const planner = {
   stock: {
     questionTitle: "Does the Shelf already show this?",
     takeBody:
-      "You counted these after this session. If that count already leaves out what it used, choose Already counted.",
+      "You counted these after this session. If what it used was already gone by then, choose Already counted.",
     returnBody:
       "You counted these after this session. If that count is still right, choose Already counted.",
     countedOn: "Counted %{date} · %{amount} on the Shelf now",

@@ -45,7 +45,7 @@ export const safety = {
       one: "1 unsaved draft will be left out. Save it first to include it.",
       other: "%{count} unsaved drafts will be left out. Save them first to include them.",
     },
-    ask: "Recent changes are in no export.",
+    ask: "Recent changes have not been exported.",
     now: "Export",
     later: "Later",
     warning: "The file is not encrypted. Anyone who has it can read your diary.",

@@ -10,10 +10,13 @@ const TIMER_SECONDS = 5
 
 export type Obstacle = "denied" | "missing" | "full"
 
+/** Views are matched one after another, so the camera opens as it was left. */
+let lastSetup = { facing: "front" as "front" | "back", usesTimer: false }
+
 /** The camera of "Match this photo", from asking for it to a shot that is kept or dropped. */
 export class CameraShoot {
-  facing: "front" | "back" = "front"
-  usesTimer = false
+  facing = lastSetup.facing
+  usesTimer = lastSetup.usesTimer
   /** Whether the camera may open. Undefined until that is known. */
   obstacle: Obstacle | null | undefined = undefined
   isReady = false
@@ -75,6 +78,7 @@ export class CameraShoot {
   }
 
   close(): void {
+    lastSetup = { facing: this.facing, usesTimer: this.usesTimer }
     this.isClosed = true
     this.drop()
   }

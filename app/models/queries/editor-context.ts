@@ -11,7 +11,7 @@ import { listTreatments } from "app/db/treatments"
 import { byId } from "app/rules/collections"
 import type { Count } from "app/rules/counts"
 import { checkClockTime, checkDay, dayOf } from "app/rules/days"
-import { draftKey, type MapDraft } from "app/rules/drafts"
+import type { MapDraft } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
 import { pointsOn } from "app/rules/map-edits"
 import { photosToMatch } from "app/rules/photo-order"
@@ -84,8 +84,8 @@ export async function readBatchOffer(sql: Sql, productId: string | null, session
   return { productId, batch: productId && (await readLastBatch(sql, productId, sessionId)) }
 }
 
-/** The one draft for a new record of a kind. */
-export async function readNewDraft(sql: Sql, kind: MapDraft["kind"]) {
-  const draft = await readDraft<MapDraft>(sql, draftKey({ kind }))
+/** The one draft for a new session or sketch, or for a new follow-up of a session. */
+export async function readNewDraft(sql: Sql, key: string) {
+  const draft = await readDraft(sql, key)
   return draft && { draft, treatments: byId(await listTreatments(sql)) }
 }

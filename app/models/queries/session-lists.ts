@@ -7,7 +7,7 @@ import { listTreatments } from "app/db/treatments"
 import { byId, inBatches } from "app/rules/collections"
 import { checkDay } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import type { Day, Session, SessionCursor, SessionFilter } from "app/rules/records"
+import type { Day, Session, SessionCursor, SessionFilter, SessionSummary } from "app/rules/records"
 import { readCatalogue } from "./catalogue"
 
 export { listSessionPage as readSessionPage } from "app/db/session-list"
@@ -18,26 +18,23 @@ export async function readSessionsTab(sql: Sql) {
   return { treatments: byId(treatments), drafts }
 }
 
+export type WholeSession = Session & Pick<SessionSummary, "isTouchUp">
+
 /** Whole sessions, newest first. */
 export async function readWholeSessionPage(
   sql: Sql,
   { upTo, ...filter }: SessionFilter & { upTo?: Day | null },
   limit: number,
   after?: SessionCursor,
-): Promise<Session[]> {
+): Promise<WholeSession[]> {
   const endOfDay = { performedAt: Number.MAX_SAFE_INTEGER, createdAt: 0, id: "" }
   const start = upTo && !checkDay(upTo) ? { localDate: upTo, ...endOfDay } : undefined
   const found = await listSessionPage(sql, filter, limit, after ?? start)
-  const sessions: Session[] = []
+  const sessions: WholeSession[] = []
   for (const batch of inBatches(found, BATCH_SIZE)) {
-    sessions.push(
-      ...(
-        await readSessions(
-          sql,
-          batch.map(({ id }) => id),
-        )
-      ).reverse(),
-    )
+    const ids = batch.map(({ id }) => id)
+    const whole = byId(await readSessions(sql, ids))
+    sessions.push(...batch.map(({ id, isTouchUp }) => ({ ...whole.get(id)!, isTouchUp })))
   }
   return sessions
 }

@@ -94,7 +94,11 @@ function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps
           onPress={chooseSubject}
         />
       )}
-      <PhotoSection editor={editor} />
+      <PhotoSection editor={editor}>
+        {!isNew && session.photos.length > 0 && (
+          <AppText preset="quiet">{t("followUp.photosStay")}</AppText>
+        )}
+      </PhotoSection>
       {!isNew && <DeleteButton kind="followUp" remove={() => editor.delete()} />}
     </DraftPage>
   )

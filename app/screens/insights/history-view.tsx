@@ -17,7 +17,7 @@ import { dotted, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { usePages } from "app/models/hooks/use-pages"
 import type { Catalogue } from "app/models/queries/catalogue"
-import { readWholeSessionPage } from "app/models/queries/session-lists"
+import { readWholeSessionPage, type WholeSession } from "app/models/queries/session-lists"
 import { useAppStore } from "app/models/stores/app-store"
 import { pointsOn } from "app/rules/map-edits"
 import { productOrder } from "app/rules/map-totals"
@@ -112,16 +112,17 @@ export const HistoryView = observer(function HistoryView({ treatments, products 
   )
 })
 
-function sessionLabel(session: Session, treatments: Map<string, Treatment>): string {
+function sessionLabel(session: WholeSession, treatments: Map<string, Treatment>): string {
   const treatment = treatments.get(session.treatmentId)
   return dotted(
     formatDay(session.localDate),
     formatClockTime(sessionClockTime(session)),
     treatment && markedName(treatment),
+    session.isTouchUp && t("session.touchUp"),
   )
 }
 
-type OverlayProps = Catalogue & { outline: Outline; sessions: Session[] }
+type OverlayProps = Catalogue & { outline: Outline; sessions: WholeSession[] }
 
 function Overlay({ sessions, outline, treatments, products }: OverlayProps): ReactElement {
   const [shownId, setShownId] = useState<string>()
@@ -162,7 +163,7 @@ function Overlay({ sessions, outline, treatments, products }: OverlayProps): Rea
           onChange={(next) => setShownId(sessions[next].id)}
         />
       )}
-      <LabelSwitch numbered={numbered} onPress={() => setNumbered(!numbered)} />
+      <LabelSwitch {...{ points, numbered }} onPress={() => setNumbered(!numbered)} />
       <MapLegend {...{ points, order, numbered }} products={marked} />
       <AppText preset="quiet">{t("history.key")}</AppText>
     </Panel>

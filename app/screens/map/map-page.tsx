@@ -115,7 +115,7 @@ export const MapPage = observer(function MapPage({ editor, products, onDone }: M
       {!typing && (
         <View style={$strip}>
           <BriefLegend {...{ points, order, products }} />
-          <LabelSwitch numbered={numbered} onPress={() => map.toggle("numbered")} />
+          <LabelSwitch {...{ points, numbered }} onPress={() => map.toggle("numbered")} />
         </View>
       )}
       <View style={$panel}>

@@ -20,6 +20,7 @@ import { allPoints, findPoint, productOrder } from "app/rules/map-totals"
 import { placeKeyOf } from "app/rules/places"
 import type { Product, Session } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
+import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { $column, $fill, $row, colours, space } from "app/theme/tokens"
 
 export function MapViewer({ route }: StackProps<"MapViewer">): ReactElement {
@@ -64,7 +65,7 @@ export function MapViewer({ route }: StackProps<"MapViewer">): ReactElement {
         )}
       </Measured>
       <View style={$tools}>
-        <LabelSwitch numbered={numbered} onPress={() => setNumbered(!numbered)} />
+        <LabelSwitch {...{ points, numbered }} onPress={() => setNumbered(!numbered)} />
         <View style={$fill} />
         <ZoomButtons canvas={canvas} />
       </View>
@@ -97,6 +98,7 @@ function PickedPoint({
   products,
 }: PickedPointProps): ReactElement {
   const navigation = useStack()
+  const { newFollowUp } = useStartEditor()
   const place = placeKeyOf(outline, point)
   const product = products.get(point.productId ?? "")
   const technique = point.technique || session?.technique
@@ -133,9 +135,7 @@ function PickedPoint({
             <ActionButton
               label={t("followUp.add")}
               style={$action}
-              onPress={() =>
-                navigation.navigate("FollowUpEditor", { sessionId: session.id, pointId: point.id })
-              }
+              onPress={() => newFollowUp({ sessionId: session.id, pointId: point.id })}
             />
           )}
         </View>
@@ -154,7 +154,8 @@ const $tools: ViewStyle = {
 }
 const $panel: ViewStyle = {
   ...$column,
-  height: 176,
+  height: "30%",
+  minHeight: 176,
   gap: space.xs,
   paddingHorizontal: space.md,
   paddingBottom: space.xs,

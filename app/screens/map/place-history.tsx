@@ -5,14 +5,18 @@ import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
-import { formatDay } from "app/i18n/format"
+import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { placeName } from "app/i18n/map-words"
 import { followUpLines, techniquesOf, usedLines } from "app/i18n/session-words"
 import { usePages } from "app/models/hooks/use-pages"
 import { useQuery } from "app/models/hooks/use-query"
-import { readPlaceSummary, readWholeSessionPage } from "app/models/queries/session-lists"
-import type { SessionRecord } from "app/models/queries/session-record"
+import type { Catalogue } from "app/models/queries/catalogue"
+import {
+  readPlaceSummary,
+  readWholeSessionPage,
+  type WholeSession,
+} from "app/models/queries/session-lists"
 import { type StackProps, useStack } from "app/navigators/routes"
 import { unique } from "app/rules/collections"
 import { LIMITS } from "app/rules/limits"
@@ -77,7 +81,7 @@ function PlaceRow({
   place,
   treatments,
   products,
-}: SessionRecord & { place: string }): ReactElement {
+}: Catalogue & { session: WholeSession; place: string }): ReactElement {
   const navigation = useStack()
   const points = pointsAtPlace(session.maps, place)
   const used = usedLines(session, points, products)
@@ -96,7 +100,7 @@ function PlaceRow({
       <View style={$fill}>
         <AppText preset="label">
           {formatDay(session.localDate)}
-          <AppText preset="quiet">{` · ${treatments.get(session.treatmentId)?.name}`}</AppText>
+          <AppText preset="quiet">{` · ${dotted(treatments.get(session.treatmentId)?.name, session.isTouchUp && t("session.touchUp"))}`}</AppText>
         </AppText>
         {used.map((line, index) => (
           <AppText key={index}>{line}</AppText>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useEffectEvent, useState } from "react"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { Chip, ChipGroup } from "app/components/basics/chips"
@@ -26,8 +26,12 @@ export function ViewChips({ value, known, oneLine, onChange }: ViewChipsProps): 
   const [typed, setTyped] = useState<string | null>(null)
   const views = inViewOrder([...VIEWS, ...known, ...(value ? [value] : [])])
   const parsed = parseView(typed ?? "", views)
+  const keepTyped = () => void (parsed.value && onChange(parsed.value))
+  // Done, Back or the next photo keep the word too.
+  const keepOnLeaving = useEffectEvent(keepTyped)
+  useEffect(() => () => keepOnLeaving(), [])
   function finish() {
-    if (parsed.value) onChange(parsed.value)
+    keepTyped()
     if (parsed.value || !typed?.trim()) setTyped(null)
   }
   if (typed !== null) {

@@ -41,12 +41,13 @@ function gridRows(photos: DiaryPhoto[]): GridRow[] {
   )
 }
 
-function gridCaption(photo: DiaryPhoto): string {
+function gridCaption(photo: DiaryPhoto, { view }: PhotoFilter): string {
   const day = daysBetween(photo.sessionDate, photo.localDate)
-  return dotted(
+  const when = dotted(
     formatDay(photo.localDate, "dayInMonth"),
     day > 0 ? dayName(day) : t(`photo.${photo.tag}`),
   )
+  return photo.view && !view ? `${when}\n${photo.view}` : when
 }
 
 /** Every photo that the filter selects, newest first, by month. */
@@ -80,7 +81,7 @@ export const PhotoGrid = observer(function PhotoGrid(props: PhotoGridProps) {
                 <PhotoTile
                   key={column}
                   {...{ photo, name }}
-                  caption={gridCaption(photo)}
+                  caption={gridCaption(photo, filter)}
                   chosen={chosenIds?.includes(photo.id)}
                   style={$fill}
                   onPress={() => onPress(photo)}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText, TextGrowth } from "app/components/basics/app-text"
@@ -27,6 +27,11 @@ export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): R
   const [id, setId] = useState(route.params.id)
   const loading = useQuery(readPhotoInSequence, id, route.params.filter)
   const { data: views = [] } = useQuery(readViews)
+  // Removed on a screen above this one.
+  const isGone = loading.data === null
+  useEffect(() => {
+    if (isGone && navigation.isFocused()) navigation.goBack()
+  }, [isGone, navigation])
   if (!loading.data) return <WaitingPage title={t("photo.single")} loading={loading} />
 
   const { photo, previousId, nextId, treatment } = loading.data

@@ -12,7 +12,7 @@ import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
 import { readSessionStory } from "app/models/queries/session-record"
 import { useAppStore } from "app/models/stores/app-store"
-import { type StackProps, useStack } from "app/navigators/routes"
+import type { StackProps } from "app/navigators/routes"
 import { checkFollowUpCount } from "app/rules/follow-ups"
 import { LIMITS } from "app/rules/limits"
 import type { Session } from "app/rules/records"
@@ -107,7 +107,7 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
 }
 
 function Adding({ session }: { session: Session }): ReactElement {
-  const navigation = useStack()
+  const { newFollowUp } = useStartEditor()
   const dialogs = useDialogs()
   const sessionId = session.id
   const intake = useStoredIntake({ sessionId })
@@ -116,7 +116,7 @@ function Adding({ session }: { session: Session }): ReactElement {
   function addFollowUp() {
     const problem = checkFollowUpCount(session.followUps.length + 1)
     if (problem) dialogs.toast(describeProblem(problem))
-    else navigation.navigate("FollowUpEditor", { sessionId })
+    else void newFollowUp({ sessionId })
   }
   const addPhotos = () =>
     dialogs.show(t("photo.add"), (close) => (

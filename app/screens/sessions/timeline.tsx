@@ -5,7 +5,7 @@ import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
 import { RowCard } from "app/components/layout/surfaces"
 import { PhotoTiles } from "app/components/photos/photo-tiles"
-import { formatDay } from "app/i18n/format"
+import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { pointLine } from "app/i18n/map-words"
 import { dayName } from "app/i18n/photo-words"
@@ -42,7 +42,12 @@ export function Timeline({ session, touchUps, products }: SessionStory): ReactEl
         {found && (
           <View style={$about}>
             <Glyph name="place" size={16} colour={colours.indigo} />
-            <AppText preset="quiet">{pointLine(found.outline, found.point, products)}</AppText>
+            <AppText preset="quiet">
+              {dotted(
+                t("map.point", { number: found.number }),
+                pointLine(found.outline, found.point, products),
+              )}
+            </AppText>
           </View>
         )}
         <AppText>{text}</AppText>

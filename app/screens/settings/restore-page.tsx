@@ -27,7 +27,7 @@ import {
   stageBackup,
   type StagedBackup,
 } from "app/services/backup/restore"
-import { $row } from "app/theme/tokens"
+import { $row, space } from "app/theme/tokens"
 
 export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement {
   const store = useAppStore()
@@ -159,4 +159,4 @@ function Comparison({ backup, present }: Record<"backup" | "present", RecordCoun
 }
 
 const $kind: TextStyle = { flex: 1.6 }
-const $value: TextStyle = { flex: 1, textAlign: "right" }
+const $value: TextStyle = { flex: 1, paddingLeft: space.tiny, textAlign: "right" }

@@ -25,13 +25,11 @@ export function PairShare({ header, pair, onChange }: PairShareProps): ReactElem
   const [withDates, setWithDates] = useState(false)
   const names = [t("photo.before"), t("photo.after")]
   const count = daysBetween(pair[0].localDate, pair[1].localDate)
-  const captions = pair.map((photo, index) =>
-    dotted(
-      names[index],
-      withDays && index === 1 && t(count ? "share.daysLater" : "share.sameDay", { count }),
-      withDates && formatDay(photo.localDate),
-    ),
-  )
+  const days = withDays && t(count ? "share.daysLater" : "share.sameDay", { count })
+  const captions = pair.map(({ localDate }, index) => {
+    const title = dotted(names[index], index === 1 && days)
+    return withDates ? `${title}\n${formatDay(localDate)}` : title
+  })
   const choice = JSON.stringify([pair.map(({ id }) => id), captions])
   const capturing = useCapture(choice)
   const { capture, error, outcome } = capturing

@@ -5,7 +5,9 @@ import { MapDrawing } from "app/components/map/map-drawing"
 import { MapLegend } from "app/components/map/map-legend"
 import { Snapshot } from "app/components/photos/snapshot"
 import { StoredPhoto } from "app/components/photos/stored-photo"
+import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { markersShown } from "app/i18n/map-words"
 import { Refusal } from "app/rules/problem"
 import type { Photo, Product, TreatmentMap } from "app/rules/records"
 import { pairSizes, SHARED_MAP_WIDTH } from "app/rules/share-layout"
@@ -47,7 +49,10 @@ export function MapImage({
           allowFontScaling={false}
           style={{ fontSize: 12 * scale, lineHeight: 18 * scale }}
         >
-          {t("map.markersShow", { shown: t(numbered ? "map.numbersShown" : "map.amountsShown") })}
+          {dotted(
+            t(`outline.${map.baseOutline}`),
+            t("map.markersShow", { shown: markersShown(points, numbered) }),
+          )}
         </AppText>
       </View>
     </Snapshot>

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { ChipGroup } from "app/components/basics/chips"
 import { Measured } from "app/components/basics/measured"
@@ -32,6 +32,8 @@ type Kind = (typeof KINDS)[number]
 
 export function SharePage({ route }: StackProps<"Share">): ReactElement {
   const { id, photoIds = [] } = route.params
+  // The pair's grid needs the room.
+  const isShort = useWindowDimensions().height < 700
   const [chosen, setKind] = useState<Kind | undefined>(
     ([undefined, "photo", "pair"] as const)[photoIds.length],
   )
@@ -55,7 +57,7 @@ export function SharePage({ route }: StackProps<"Share">): ReactElement {
   const kind = chosen && offered[chosen] ? chosen : kinds[0]
   const header = (
     <ChipGroup
-      oneLine={kind === "pair"}
+      oneLine={kind === "pair" && isShort}
       label={t("share.what")}
       choices={kinds.map((value) => ({ value, label: t(`share.${value}`) }))}
       value={kind}
@@ -135,7 +137,11 @@ function MapShare({ header, maps, products }: MapShareProps): ReactElement {
                 onChange={setOutline}
               />
             )}
-            <LabelSwitch numbered={numbered} onPress={() => setNumbered(!numbered)} />
+            <LabelSwitch
+              points={map.points}
+              numbered={numbered}
+              onPress={() => setNumbered(!numbered)}
+            />
           </View>
         </View>
         <Preview>{(frame) => <CapturePreview {...capturing} frame={frame} />}</Preview>

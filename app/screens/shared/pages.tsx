@@ -1,7 +1,7 @@
 import { useScrollToTop } from "@react-navigation/native"
 import { type ReactElement, useRef } from "react"
 import { IconButton } from "app/components/basics/icon-button"
-import { Pending } from "app/components/layout/feedback"
+import { Callout, Pending } from "app/components/layout/feedback"
 import { Page, type PageHandle, type PageProps } from "app/components/layout/page"
 import { t } from "app/i18n/i18n"
 import type { Loading } from "app/models/hooks/use-query"
@@ -43,10 +43,13 @@ export function WaitingPage({
   title: string
   loading: Loading<unknown>
 }): ReactElement {
-  const error = loading.data === null ? t("problem.recordGone") : loading.error
   return (
     <StackPage title={title}>
-      <Pending error={error} retry={loading.retry} />
+      {loading.data === null ? (
+        <Callout tone="info" text={t("problem.recordGone")} />
+      ) : (
+        <Pending error={loading.error} retry={loading.retry} />
+      )}
     </StackPage>
   )
 }

@@ -3,13 +3,14 @@ import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { describeError } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
+import type { FollowUpStart } from "app/models/editors/follow-up-editor"
 import type { SessionStart } from "app/models/editors/session-editor"
 import type { SketchStart } from "app/models/editors/sketch-editor"
 import { useReader } from "app/models/hooks/use-query"
 import { readNewDraft } from "app/models/queries/editor-context"
 import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
-import type { Draft, MapDraft } from "app/rules/drafts"
+import { type Draft, draftKey } from "app/rules/drafts"
 import type { Treatment } from "app/rules/records"
 import { discardDraft } from "app/services/drafts"
 import { draftSummary } from "./draft-summary"
@@ -17,6 +18,7 @@ import { draftSummary } from "./draft-summary"
 interface EditorStarters {
   newSession(start?: SessionStart): Promise<void>
   newSketch(start?: SketchStart): Promise<void>
+  newFollowUp(start: FollowUpStart): Promise<void>
 }
 
 /** There is one draft for a new record of each kind, so starting another asks about it first. */
@@ -42,9 +44,9 @@ export function useStartEditor(): EditorStarters {
     ))
   }
 
-  async function start(kind: MapDraft["kind"], open: () => void, sketchId?: string) {
+  async function start(key: string, open: () => void, sketchId?: string) {
     try {
-      const kept = await read((sql) => readNewDraft(sql, kind))
+      const kept = await read((sql) => readNewDraft(sql, key))
       if (!kept) return open()
       const { draft, treatments } = kept
       const converts = !!sketchId && draft.kind === "session" && draft.sourceSketchId !== sketchId
@@ -58,7 +60,16 @@ export function useStartEditor(): EditorStarters {
 
   return {
     newSession: (params = {}) =>
-      start("session", () => navigation.navigate("SessionEditor", params), params.sketchId),
-    newSketch: (params = {}) => start("sketch", () => navigation.navigate("SketchEditor", params)),
+      start(
+        draftKey({ kind: "session" }),
+        () => navigation.navigate("SessionEditor", params),
+        params.sketchId,
+      ),
+    newSketch: (params = {}) =>
+      start(draftKey({ kind: "sketch" }), () => navigation.navigate("SketchEditor", params)),
+    newFollowUp: (params) =>
+      start(draftKey({ kind: "followUp", sessionId: params.sessionId }), () =>
+        navigation.navigate("FollowUpEditor", params),
+      ),
   }
 }

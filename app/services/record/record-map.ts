@@ -30,8 +30,8 @@ const MANY_POINTS = 40
 /** A map in black and white, framed to its numbered points. */
 export function numberedMap({ baseOutline: outline, points }: TreatmentMap): Markup {
   const isWide = points.length > MANY_POINTS
-  const frame = frameFor(points, isWide ? WIDE : USUAL_WIDTH, isWide ? 900 : undefined)
-  const placement = framedPlacement(points, frame)
+  const frame = frameFor({ outline, points }, isWide ? WIDE : USUAL_WIDTH, isWide ? 900 : undefined)
+  const placement = framedPlacement({ outline, points }, frame)
   const wishes = points.map((point, index) => ({
     ...toScreen(point, placement),
     text: String(index + 1),

@@ -107,8 +107,13 @@ function photosOf(session: Session, { pictures }: RecordContent): Markup {
   })}</div>`
 }
 
+function treatmentName({ id, treatmentId }: Session, content: RecordContent): string {
+  const name = content.treatments.get(treatmentId)!.name
+  return content.touchUpIds.has(id) ? `${name} (${t("session.touchUp")})` : name
+}
+
 function sessionSection(session: Session, content: RecordContent): Markup {
-  const { treatments, products, touchUpIds, withNotes, withPhotos } = content
+  const { products, withNotes, withPhotos } = content
   const used = session.usages.map(({ productId, amount, unit, batch }) => {
     const { name: product, brand } = products.get(productId)!
     return { product, brand, batch, amount: formatAmount(amount, unit) }
@@ -120,7 +125,7 @@ function sessionSection(session: Session, content: RecordContent): Markup {
   )
   const opensShort = (session.maps[0]?.points.length ?? 0) + used.length <= SHORT_TABLE
   return markup`<section><div class="${opensShort ? "short" : ""}">
-<h2>${when} · ${own(treatments.get(session.treatmentId)?.name)}${touchUpIds.has(session.id) && ` (${t("session.touchUp")})`}</h2>
+<h2>${when} · ${own(treatmentName(session, content))}</h2>
 ${!!session.technique && markup`<p><b>${t("field.technique")}:</b> ${own(session.technique)}</p>`}
 ${used.length > 0 && table(["product", "brand", "batch", "amount"], used)}
 ${firstMap}</div>${otherMaps}
@@ -129,7 +134,8 @@ ${withNotes && notesOf(session)}${withPhotos && photosOf(session, content)}
 }
 
 /** One line for each session, so that a reader has the whole history before any detail. */
-function overview({ sessions, place, treatments, products }: RecordContent): Markup {
+function overview(content: RecordContent): Markup {
+  const { sessions, place, products } = content
   const rows = sessions.map((session) => {
     const points = place ? pointsAtPlace(session.maps, place) : []
     const lines = place
@@ -143,7 +149,7 @@ function overview({ sessions, place, treatments, products }: RecordContent): Mar
         )
     return {
       date: formatDay(session.localDate),
-      treatment: treatments.get(session.treatmentId)?.name,
+      treatment: treatmentName(session, content),
       used: lines.join("\n"),
       technique: techniquesOf(session, points),
     }

@@ -52,6 +52,11 @@ export class User {
   chip(name) {
     return this.tap(this.role("radio", name))
   }
+  /** Chooses a treatment that has earlier sessions, and waits for the row that this adds. */
+  async repeatTreatment(name) {
+    await this.chip(name)
+    await this.role("switch", "Touch-up").waitFor()
+  }
   /** Taps a button in the open sheet, and waits for the sheet to go. */
   async answer(name) {
     await this.tap(this.sheet.getByRole("button", { name }).first())
