@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, getTableColumns, inArray, type SQL, sql as raw } from "drizzle-orm"
+import { and, asc, desc, eq, getTableColumns, gt, inArray, type SQL, sql as raw } from "drizzle-orm"
 import type { DiaryPhoto, PhotoFilter } from "app/rules/records"
 import type { Sql } from "./database"
 import { photos, sessions } from "./schema"
@@ -43,7 +43,8 @@ export function listPhotoPage(
     sessionId ? eq(photos.sessionId, sessionId) : undefined,
     treatmentId ? eq(sessions.treatmentId, treatmentId) : undefined,
     view ? eq(photos.view, view) : undefined,
-    after && beyond(after, direction),
+    // Without a range of dates, SQLite answers a small limit by sorting every photo.
+    after ? beyond(after, direction) : gt(photos.localDate, ""),
   )
     .orderBy(...PHOTO_ORDER.map(direction === "earlier" ? desc : asc))
     .limit(limit)

@@ -99,7 +99,7 @@ test("the list pages through every session once, newest first, and keeps the row
   expect(new Set(pages.rows.map((session) => session.treatmentId))).toEqual(new Set([wanted]))
 })
 
-test("start, list, open, save and a month's summary never scan a table that grows", async () => {
+test("start, list, grid, open, save and a month's summary never scan a table that grows", async () => {
   const records = sampleRecords({ sessions: 30, seed: 2 })
   await diary.db.write((sql) => replaceAllRecords(sql, records))
   const session = records.sessions[9]
@@ -117,6 +117,8 @@ test("start, list, open, save and a month's summary never scan a table that grow
       30,
       (await listPhotoPage(sql, { sessionId: session.id }, 1))[0],
     )
+    for (const filter of [{}, { treatmentId: session.treatmentId }, { view: "Front" }])
+      await listPhotoPage(sql, filter, 30)
     await listViews(sql)
     await readMonthSummary(sql, "2027-04")
     await readIntervals(sql, session.treatmentId, 0, 10)
@@ -128,6 +130,8 @@ test("start, list, open, save and a month's summary never scan a table that grow
   const steps = phone.operations
     .filter((name) => /^sql \s*(select|update|delete|with)/i.test(name))
     .map((name) => name.slice(4))
+    // SQLite plans anew for a limit that is bound as an integer, and drivers differ in that.
+    .flatMap((source) => [source, source.replace("limit ?", "limit 30")])
     .flatMap((source) =>
       sqlite
         .prepare(`EXPLAIN QUERY PLAN ${source}`)
