@@ -46,17 +46,12 @@ interface ReadyNextProps {
   children: ReactNode
 }
 
-/** Once the Calendar shows, mounts the likeliest next tab and runs the likeliest screens' code. */
+/** Once the Calendar shows, mounts the likeliest next tab and loads some code ahead. */
 function ReadyNext({ preload, children }: ReadyNextProps): ReactNode {
-  const { tabs, stack } = useContext(ScreensContext)
+  const { tabs, ahead } = useContext(ScreensContext)
   useEffect(
-    () =>
-      afterPaint(
-        () => tabs.Sessions && preload("Sessions"),
-        () => stack.SessionDetail?.(),
-        () => stack.SessionEditor?.(),
-      ),
-    [preload, tabs, stack],
+    () => afterPaint(() => tabs.Sessions && preload("Sessions"), ...ahead),
+    [preload, tabs, ahead],
   )
   return children
 }

@@ -10,7 +10,7 @@ import type { Screens } from "./screens"
 
 // A browser parses all of a script before it runs any. So it starts with the Calendar alone, and
 // fetches the other screens once that shows.
-const FIRST: Screens = { tabs: { Calendar: () => CalendarTab }, stack: {} }
+const FIRST: Screens = { tabs: { Calendar: () => CalendarTab }, stack: {}, ahead: [] }
 const loadScreens = once(async () => (await import("./screens")).SCREENS)
 
 export const useScreens: typeof Phone.useScreens = () => {

@@ -1,4 +1,6 @@
 import type { ComponentType } from "react"
+import { Gesture, GestureDetector } from "react-native-gesture-handler"
+import Animated, { makeMutable } from "react-native-reanimated"
 import { Sheet } from "app/components/dialogs/sheet"
 import { CalendarTab } from "app/screens/calendar/calendar-tab"
 import { FollowUpEditorPage } from "app/screens/editor/follow-up-form"
@@ -58,12 +60,22 @@ const stack: ScreenList<Omit<StackRoutes, "Welcome" | "Tabs">> = {
   Restore: () => RestorePage,
 }
 
-export const SCREENS: Screens = { tabs, stack, sheet: () => Sheet }
+const ahead = [
+  stack.SessionDetail,
+  stack.SessionEditor,
+  // A first use of these libraries would double the time that a map takes to open.
+  () => [Animated, makeMutable(0)],
+  () => [GestureDetector, Gesture.Manual()],
+]
+
+export const SCREENS: Screens = { tabs, stack, ahead, sheet: () => Sheet }
 
 type ScreenList<Routes> = Record<keyof Routes, () => ComponentType<never>>
 
 export interface Screens {
   tabs: Partial<typeof tabs>
   stack: Partial<typeof stack>
+  /** The code that the likeliest taps need. */
+  ahead: (() => unknown)[]
   sheet?: () => typeof Sheet
 }
