@@ -1,4 +1,3 @@
-import type { DecimalMark } from "app/rules/amounts"
 import type * as Phone from "./locale"
 
 type WithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } }
@@ -6,15 +5,11 @@ type WithWeek = Intl.Locale & { getWeekInfo?(): { firstDay: number } }
 // expo-localization gives a browser neither the week's first day nor a currency.
 export const readLocale: typeof Phone.readLocale = () => {
   const languageTag = navigator.language.split("@")[0]
-  let mark: DecimalMark | undefined
   const locale: WithWeek = new Intl.Locale(languageTag)
   return {
     languageTag,
     dateTag: languageTag,
-    // Loading number formats is slow, and the Calendar needs none.
-    get decimalMark() {
-      return (mark ??= (1.5).toLocaleString(languageTag).includes(",") ? "," : ".")
-    },
+    decimalMark: (1.5).toLocaleString(languageTag).includes(",") ? "," : ".",
     weekStart: (locale.getWeekInfo?.().firstDay ?? 1) % 7,
   }
 }
