@@ -1,8 +1,7 @@
 import { and, between, eq, inArray, like, or, type SQL, sql as raw } from "drizzle-orm"
-import { monthNames } from "app/i18n/format"
+import { localDateReader } from "app/i18n/format"
 import type { Outline, SessionFilter } from "app/rules/records"
-import { bareBatch, parseSearch, placeToken } from "app/rules/search"
-import { fold } from "app/rules/text"
+import { bareBatch, parseSearch, placeToken, searchable } from "app/rules/search"
 import type { Sql } from "./database"
 import { listProducts } from "./products"
 import { sessions } from "./schema"
@@ -15,7 +14,7 @@ async function matchSearch(sql: Sql, search: string): Promise<SQL | undefined> {
   const [treatments, products] = await Promise.all([listTreatments(sql), listProducts(sql)])
   const named = (records: { id: string; name: string; brand?: string | null }[], word: string) =>
     records
-      .filter(({ name, brand }) => fold(`${name} ${brand ?? ""}`).includes(word))
+      .filter(({ name, brand }) => searchable([`${brand ?? ""} ${name}`]).includes(word))
       .map(({ id }) => id)
 
   function hasWord(word: string) {
@@ -32,9 +31,9 @@ async function matchSearch(sql: Sql, search: string): Promise<SQL | undefined> {
   }
 
   return and(
-    ...parseSearch(search, monthNames()).map(({ words, places, days }) =>
+    ...parseSearch(search, localDateReader()).map(({ texts, places, days }) =>
       or(
-        and(...words.map(hasWord)),
+        ...texts.map(hasWord),
         ...places.map(hasPlace),
         ...days.map((day) => like(sessions.localDate, day)),
       ),

@@ -1,6 +1,7 @@
 import { amountText } from "app/rules/amounts"
 import type { DeviceLocale } from "app/rules/locale"
 import type { ClockTime, Day, Thousandths, Unit } from "app/rules/records"
+import { type DateReader, dateReader, type DateShape } from "app/rules/search-dates"
 import { t } from "./i18n"
 
 const STYLES = {
@@ -21,6 +22,8 @@ let readLocale: () => DeviceLocale
 let locale: DeviceLocale | undefined
 let formatters: Partial<Record<Style, Intl.DateTimeFormat>> = {}
 
+let readDate: DateReader | undefined
+
 export function deviceLocale(): DeviceLocale {
   return (locale ??= readLocale())
 }
@@ -28,20 +31,23 @@ export function deviceLocale(): DeviceLocale {
 /** At start, and on each return, since Android can change its locale meanwhile. Read on first use. */
 export function adoptLocale(read: () => DeviceLocale): void {
   readLocale = read
-  locale = undefined
+  locale = readDate = undefined
   formatters = {}
 }
 
 // Stored days and times are already local, so they are spelled as if in UTC.
-function spell(style: Style, day: Day, time: ClockTime = "12:00"): string {
+function formatterOf(style: Style): Intl.DateTimeFormat {
   const { dateTag, uses24hourClock } = deviceLocale()
-  const formatter = (formatters[style] ??= new Intl.DateTimeFormat(dateTag, {
+  return (formatters[style] ??= new Intl.DateTimeFormat(dateTag, {
     ...STYLES[style],
     ...(uses24hourClock !== undefined && { hourCycle: uses24hourClock ? "h23" : "h12" }),
     calendar: "gregory",
     timeZone: "UTC",
   }))
-  return formatter.format(Date.parse(`${day}T${time}:00Z`))
+}
+
+function spell(style: Style, day: Day, time: ClockTime = "12:00"): string {
+  return formatterOf(style).format(Date.parse(`${day}T${time}:00Z`))
 }
 
 export function formatDay(day: Day, style: Exclude<Style, "time"> = "day"): string {
@@ -52,15 +58,26 @@ export function formatMonth(month: string): string {
   return spell("month", `${month}-01`)
 }
 
-const ENGLISH_MONTHS =
-  "January February March April May June July August September October November December"
+/** With its weekday in this year, and with its year in any other. */
+export function formatNearDay(day: Day, today: Day): string {
+  return spell(day.slice(0, 4) === today.slice(0, 4) ? "dayInYear" : "day", day)
+}
 
-/** Each month's names that a search accepts: the locale's, and the English of the app's own text. */
-export function monthNames(): string[][] {
-  return ENGLISH_MONTHS.split(" ").map((english, index) => [
-    english,
-    spell("monthName", `2001-${String(index + 1).padStart(2, "0")}-01`),
-  ])
+/** The first days of a year's months fall on every weekday. */
+function shapeOf(style: Style): DateShape {
+  const dates = Array.from({ length: 12 }, (_, month) =>
+    formatterOf(style).formatToParts(Date.UTC(2001, month)),
+  )
+  return dates[0].map(({ type }, index) => ({
+    type,
+    spellings: dates.map((parts) => parts[index]?.value ?? ""),
+  }))
+}
+
+/** Reads back any date that the app prints. */
+export function localDateReader(): DateReader {
+  const styles = (Object.keys(STYLES) as Style[]).filter((style) => "month" in STYLES[style])
+  return (readDate ??= dateReader(styles.map(shapeOf)))
 }
 
 export function formatClockTime(time: ClockTime): string {

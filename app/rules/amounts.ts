@@ -1,18 +1,11 @@
 import { LIMITS } from "./limits"
 import type { Checked, ProblemCode } from "./problem"
 import type { Thousandths } from "./records"
+import { inLatinDigits } from "./text"
 
 export type DecimalMark = "." | ","
 
-// The zero of each script that phone keypads type: Arabic, Persian, Indic scripts, Thai, Burmese.
-const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0x1040]
 const GROUPED = /^[1-9]\d{0,2}(?:( \d{3})+|( \d{2})+ \d{3})$/
-
-function latinDigit(character: string): string {
-  const code = character.charCodeAt(0)
-  const zero = ZEROS.find((start) => code >= start && code <= start + 9)
-  return zero ? String(code - zero) : character
-}
 
 /** Splits at the decimal mark. A mark that repeats, or precedes the other kind, groups digits. */
 function splitNumber(text: string): { whole: string; mark?: string; fraction: string } {
@@ -29,11 +22,11 @@ export function parseAmount(
   const refuse = (code: ProblemCode, values?: Record<string, string | number>) => ({
     problem: { code, values },
   })
-  const text = typed
+  const text = inLatinDigits(typed)
     .replace(/[²³¹⁰-₟]/g, "?")
     .normalize("NFKC")
     .replace(/[\u061c\u200b-\u200f]/g, "")
-    .replace(/[^\d]/g, latinDigit)
+
     .trim()
   if (!text) return refuse("required")
   if (/^[-−–]\s*[\d.,٫]/.test(text)) return refuse("amountNegative")

@@ -2,11 +2,13 @@ import { unique } from "./collections"
 import { allPoints, productOrder } from "./map-totals"
 import { placeKeyOf, PLACES } from "./places"
 import { type Session, VIEWS } from "./records"
-import { fold } from "./text"
+import type { DateReader } from "./search-dates"
+import { searchForm, tidy } from "./text"
 
-/** Met by all its words in a session's text, by one of its places, or by one of its days. */
+/** Met by one of its texts, places or days. */
 export interface SearchTerm {
-  words: string[]
+  /** In the form of `searchable`. */
+  texts: string[]
   /** Places' keys. */
   places: string[]
   /** Days in which _ stands for any digit: "2017-03-__". */
@@ -16,6 +18,28 @@ export interface SearchTerm {
 /** A batch number without its punctuation. */
 export function bareBatch(folded: string): string {
   return folded.replace(/[^\p{L}\p{N}]/gu, "")
+}
+
+/** A decimal mark and a per cent sign mean something: neither 1.5 nor 15% is 15. */
+const PUNCTUATION = /(\d)[.,](?=\d)|(?!%)\p{P}/gu
+
+function unpunctuated(folded: string, filler: "" | " "): string {
+  return tidy(folded.replace(PUNCTUATION, (_, digit) => (digit ? `${digit}.` : filler)))
+}
+
+/** "Touch-up" is "touchup" and "touch up". Punctuation alone is looked for as it is. */
+function spellingsOf(folded: string): string[] {
+  const joined = unpunctuated(folded, "")
+  return joined ? unique([joined, unpunctuated(folded, " ")]) : [folded]
+}
+
+/** Texts in every form that a term may ask for, a line each, so that no phrase spans two. */
+export function searchable(texts: string[]): string {
+  const folded = unique(texts).filter(Boolean).map(searchForm)
+  return folded
+    .flatMap((text) => [...spellingsOf(text), unique(text.match(/\p{P}+/gu) ?? []).join(" ")])
+    .filter(Boolean)
+    .join("\n")
 }
 
 /** Bars keep "forehead" from matching inside "left forehead". */
@@ -40,15 +64,16 @@ export function searchColumns(
     map.points.flatMap((point) => placeKeyOf(map.baseOutline, point) ?? []),
   )
   return {
-    searchText: fold(unique([...texts, ...ownViews]).join(" ")),
+    searchText: searchable([...texts, ...ownViews]),
     searchProductIds: productOrder([...usages, ...points]).join(" "),
-    searchBatches: usages.map(({ batch }) => bareBatch(fold(batch))).join(" "),
+    searchBatches: usages.map(({ batch }) => bareBatch(searchForm(batch))).join(" "),
     searchPlaces: unique(places).map(placeToken).join(""),
   }
 }
 
 /** The places that have all these words, in any order, begun or in the plural. */
-function placesNamed(words: string[]): string[] {
+function placesNamed(phrase: string): string[] {
+  const words = unpunctuated(phrase, " ").split(" ")
   if (words[0].length < 3) return []
   const fits = (part: string, word: string) => part.startsWith(word) || `${part}s` === word
   return [...PLACES.keys()].filter((key) =>
@@ -56,61 +81,52 @@ function placesNamed(words: string[]): string[] {
   )
 }
 
-const YEAR = /^(19|20)\d\d$/
-const pattern = (year?: string, month?: string, day?: string) =>
-  [year ?? "____", month?.padStart(2, "0") ?? "__", day?.padStart(2, "0") ?? "__"].join("-")
-
-/** "2017", "2017-03-20", or "20/3/2017", which is looked for both ways round. */
-function daysInDigits(word: string): string[] {
-  if (!/^\d{1,4}([-./]\d{1,4}){0,2}$/.test(word)) return []
-  const parts = word.split(/\D/)
-  if (YEAR.test(parts[0])) return [pattern(...parts)]
-  const year = parts.pop()!
-  if (!YEAR.test(year)) return []
-  return unique([pattern(year, ...parts), pattern(year, ...[...parts].reverse())])
+function termOf(phrase: string, days: string[] = []): SearchTerm {
+  const places = placesNamed(phrase)
+  // "Cheek, left" also finds a note that says "left cheek".
+  const names = phrase.includes(" ") ? places : []
+  return { texts: unique([...spellingsOf(phrase), ...names]), places, days }
 }
 
-/** A month's name, with a year, a day or both, in any order. */
-function daysNamed(words: string[], monthNames: string[][]): string[] {
-  if (words.length === 1 && /^\d/.test(words[0])) return daysInDigits(words[0])
-  const monthOf = (word: string) =>
-    monthNames.findIndex((names) => word.length > 2 && names.some((name) => name.startsWith(word)))
-  const month = words.find((word) => monthOf(word) >= 0)
-  const year = words.find((word) => YEAR.test(word))
-  const day = words.find((word) => /^\d\d?(st|nd|rd|th)?$/.test(word))
-  if (!month || [month, year, day].filter(Boolean).length < words.length) return []
-  return [pattern(year, String(monthOf(month) + 1), day?.replace(/\D/g, ""))]
-}
+/** "Batch" introduces a number, and is no part of it. */
+const BATCH_WORD = /^(batch|lot)( no| number)?[.:# ]+(?=[^.:# ])/
+const LONGEST_PLACE = 3
 
-const LONGEST_PHRASE = 3
-
-/** Every term must be met. `monthNames` holds each month's spellings. */
-export function parseSearch(search: string, monthNames: string[][]): SearchTerm[] {
-  const months = monthNames.map((names) => names.map(fold))
-  const words = fold(search)
-    // "Batch" introduces a number, and is no part of it.
-    .replace(/(^| )(batch|lot)( no| number)?[.:]? #?(?=\S*\d)/g, " ")
-    .split(" ")
-    .map((word) => word.replace(/(.)[,.;:]+$/, "$1"))
-    .filter(Boolean)
-  const terms: SearchTerm[] = []
-  while (words.length) {
-    for (let length = Math.min(LONGEST_PHRASE, words.length); length > 0; length--) {
-      const phrase = words.slice(0, length)
-      const [places, days] = [placesNamed(phrase), daysNamed(phrase, months)]
-      if (length > 1 && !places.length && !days.length) continue
-      terms.push({ words: words.splice(0, length), places, days })
-      break
-    }
+/** The term that a text starts with, and how much of the text it takes. */
+function firstTerm(text: string, readDate: DateReader): [SearchTerm, number] {
+  const [quoted, ...inside] = /^(?:"([^"]*)"?|'(.+?)'(?= |$))/.exec(text) ?? []
+  if (quoted) {
+    const phrase = inside.join("").trim().replace(BATCH_WORD, "")
+    const date = readDate(phrase)
+    const isDate = date && !unpunctuated(phrase.slice(date.length), "")
+    return [termOf(phrase, isDate ? date.days : []), quoted.length]
   }
-  return terms
+  const date = readDate(text)
+  if (date) return [termOf(text.slice(0, date.length), date.days), date.length]
+  const words = text.split(" ", LONGEST_PLACE)
+  while (words.length > 1 && !placesNamed(words.join(" ")).length) words.pop()
+  return [termOf(words.join(" ")), words.join(" ").length]
+}
+
+/** Every term must be met. */
+export function parseSearch(search: string, readDate: DateReader): SearchTerm[] {
+  const terms: SearchTerm[] = []
+  for (let rest = searchForm(search); rest;) {
+    rest = rest.replace(BATCH_WORD, "")
+    const [term, length] = firstTerm(rest, readDate)
+    terms.push(term)
+    rest = rest.slice(length).trim()
+  }
+  // Beside words, stray punctuation asks for nothing.
+  const worded = terms.filter(({ texts }) => unpunctuated(texts[0], ""))
+  return worded.length ? worded : terms
 }
 
 const MOST_OFFERED = 4
 
 /** The places that a search names, where they are few enough to offer each one's history. */
 export function placesSearched(search: string): string[] {
-  return parseSearch(search, []).flatMap(({ places }) =>
+  return parseSearch(search, () => null).flatMap(({ places }) =>
     places.length > MOST_OFFERED ? [] : places,
   )
 }

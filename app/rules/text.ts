@@ -32,6 +32,9 @@ const PLAIN: Record<string, string> = {
   "’": "'",
   "“": '"',
   "”": '"',
+  "„": '"',
+  "«": '"',
+  "»": '"',
 }
 const UNPLAIN = new RegExp(`[${Object.keys(PLAIN).join("")}]`, "g")
 
@@ -42,6 +45,22 @@ export function fold(text: string): string {
     .replace(/[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g, "")
     .replace(UNPLAIN, (letter) => PLAIN[letter])
     .normalize("NFC")
+}
+
+// The zero of each script that phone keypads type: Arabic, Persian, Indic scripts, Thai, Burmese.
+const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xbe6, 0xc66, 0xce6, 0xd66, 0xe50, 0x1040]
+
+export function inLatinDigits(text: string): string {
+  return text.replace(/[\u0660-\u1049]/g, (character) => {
+    const code = character.charCodeAt(0)
+    const zero = ZEROS.find((start) => code >= start && code <= start + 9)
+    return zero ? String(code - zero) : character
+  })
+}
+
+/** Folded, with plain digits and none of the marks that steer a text's direction. */
+export function searchForm(text: string): string {
+  return inLatinDigits(fold(text.replace(/[\u061c\u200e\u200f\u2066-\u2069]/g, "")))
 }
 
 export function checkLength(text: string, limit: number): Problem | undefined {

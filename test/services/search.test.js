@@ -1,4 +1,5 @@
 import { listSessionPage } from "app/db/session-list"
+import { formatDay } from "app/i18n/format"
 import { readPlaceSummary, readWholeSessionPage } from "app/models/queries/session-lists"
 import { followDevice } from "app/models/stores/app-store"
 import { placesSearched } from "app/rules/search"
@@ -29,6 +30,8 @@ describe("search", () => {
       side: {
         date: "2020-07-01",
         technique: "Three passes",
+        notes: "Crow’s feet, 1.5 deep",
+        touchUp: true,
         maps: [{ baseOutline: "face-left", points: [point({ x: 0.223, y: 0.493 })] }],
       },
       apart: {
@@ -37,6 +40,7 @@ describe("search", () => {
           point({ x: 0.75, y: 0.35, technique: "Cannula" }),
           point({ x: 0.32, y: 0.54 }),
         ),
+        notes: "half left over",
         lines: batch("HX-2297"),
       },
     }
@@ -47,7 +51,13 @@ describe("search", () => {
 
   test.each([
     [["left cheek", "Cheek, left", "left ch", "LEFT CHEEKS"], "side,front"],
+    [['"left cheek"', "“left cheek”", "'left cheek'", '"left cheek', "left-cheek"], "side,front"],
     [["cheek"], "side,apart,front"],
+    [['"left over"', "“half left” cheek"], "apart"],
+    [["crows feet", "crow's feet", '"crows feet"', "touchup", "touch up", "1,5"], "side"],
+    [["20/3/17", "3/20/17", "20th of March 2017", "Mon, Mar 20 2017", '"20 March 2017"'], "front"],
+    [["batch:HX2291", "Batch HX 2291", "batch #hx2291", '"Batch HX-2291 A"'], "front"],
+    [['"over left"', "15", '"passes crows"', "20/3/19"], ""],
     [["left temple right cheek", "cannula"], "apart"],
     [
       [
@@ -74,10 +84,28 @@ describe("search", () => {
     for (const search of searches) expect([search, await found(search)]).toEqual([search, result])
   })
 
-  test("knows the locale's months too", async () => {
-    phone.locale = { languageTag: "de-DE", decimalSeparator: "," }
+  test("finds a place that only a note names, as a phrase", async () => {
+    names[(await log({ date: "2021-01-01", notes: "Sore (left cheek)." })).id] = "note"
+    expect([await found("left cheek"), await found("cheek, left")]).toEqual(
+      Array(2).fill("note,side,front"),
+    )
+  })
+
+  test.each(
+    "en-US en-GB de-DE fr-FR es-ES pt-BR ru-RU pl-PL cs-CZ fi-FI hu-HU tr-TR el-GR he-IL ar-EG hi-IN vi-VN ja-JP zh-CN ko-KR".split(
+      " ",
+    ),
+  )("in %s, every date that the app prints finds its session", async (languageTag) => {
+    phone.locale = { languageTag }
     followDevice()
-    expect(await found("20. März 2017")).toBe("front")
+    names[(await log({ date: "2019-12-11" })).id] = "late"
+    const days = { "2020-07-01": "side", "2019-12-11": "late" }
+    for (const [day, name] of Object.entries(days)) {
+      for (const style of ["day", "fullDay", "dayInYear", "dayInMonth", "month"]) {
+        const printed = formatDay(day, style)
+        expect([printed, await found(`${printed} · Needling`)]).toEqual([printed, name])
+      }
+    }
   })
 
   test("offers the history of a place that it names, which spans outlines and years", async () => {

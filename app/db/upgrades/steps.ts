@@ -6,6 +6,7 @@ import type { Step } from "./step"
 export const STEPS: (Step & { script: string })[] = [
   { script: scripts[0] },
   { script: scripts[1], ...toFormat2 },
+  { script: scripts[2] },
 ]
 
 export const FORMAT_VERSION = STEPS.length

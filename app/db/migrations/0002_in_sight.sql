@@ -1,0 +1,1 @@
+-- Search columns are derived again.
