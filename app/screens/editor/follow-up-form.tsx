@@ -99,7 +99,7 @@ function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps
           <AppText preset="quiet">{t("followUp.photosStay")}</AppText>
         )}
       </PhotoSection>
-      {!isNew && <DeleteButton kind="followUp" remove={() => editor.delete()} />}
+      {!isNew && <DeleteButton kind="followUp" id={editor.id} remove={() => editor.delete()} />}
     </DraftPage>
   )
 }

@@ -163,7 +163,9 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
       <UsageSection editor={editor} catalogue={catalogue} showProblems={triedSaving} />
       <FormInput control={control} name="technique" label={t("field.technique")} />
       <FormInput control={control} name="notes" label={t("field.notes")} multiline />
-      {stored && <DeleteButton kind="session" remove={(answer) => editor.delete(answer)} />}
+      {stored && (
+        <DeleteButton kind="session" id={editor.id} remove={(answer) => editor.delete(answer)} />
+      )}
     </DraftPage>
   )
 })

@@ -69,7 +69,7 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
       />
       {map.button}
       <FormInput control={control} name="notes" label={t("field.notes")} multiline />
-      {!isNew && <DeleteButton kind="sketch" remove={() => editor.delete()} />}
+      {!isNew && <DeleteButton kind="sketch" id={editor.id} remove={() => editor.delete()} />}
     </DraftPage>
   )
 }

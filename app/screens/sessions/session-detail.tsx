@@ -100,7 +100,11 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
             onPress={() => navigation.push("ConvertedSketch", { id: sourceSketchId })}
           />
         )}
-        <DeleteButton kind="session" remove={(answer) => deleteSession(diary, id, answer)} />
+        <DeleteButton
+          kind="session"
+          id={id}
+          remove={(answer) => deleteSession(diary, id, answer)}
+        />
       </View>
     </StackPage>
   )

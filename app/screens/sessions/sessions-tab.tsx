@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import { Segments } from "app/components/basics/chips"
 import { IconButton } from "app/components/basics/icon-button"
@@ -10,7 +10,7 @@ import { LIMITS } from "app/rules/limits"
 import { PhotoGrid, usePhotoFilter } from "app/screens/photos/photo-grid"
 import { TabPage } from "app/screens/shared/pages"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
-import { $column, $row, space } from "app/theme/tokens"
+import { $column, $fill, $invisible, $overlay, $row, space } from "app/theme/tokens"
 import { SessionList } from "./session-list"
 
 const MODES = ["list", "photos"] as const
@@ -40,15 +40,29 @@ export function SessionsTab({ navigation }: TabProps<"Sessions">): ReactElement 
           <SearchField search={filter.search ?? ""} onChange={(search) => narrow({ search })} />
         )}
       </View>
-      {mode === "photos" ? (
-        <PhotoGrid
-          filter={photoFilter}
-          onPress={({ id }) => navigation.navigate("PhotoViewer", { id, filter: photoFilter })}
-        />
-      ) : (
-        <SessionList filter={filter} narrow={narrow} />
-      )}
+      <View style={$fill}>
+        <Kept shown={mode === "list"}>
+          <SessionList filter={filter} narrow={narrow} />
+        </Kept>
+        <Kept shown={mode === "photos"}>
+          <PhotoGrid
+            filter={photoFilter}
+            onPress={({ id }) => navigation.navigate("PhotoViewer", { id, filter: photoFilter })}
+          />
+        </Kept>
+      </View>
     </TabPage>
+  )
+}
+
+/** Once shown it stays laid out, so that its list keeps its place. */
+function Kept({ shown, children }: { shown: boolean; children: ReactNode }): ReactElement {
+  const [wasShown, setWasShown] = useState(shown)
+  if (shown && !wasShown) setWasShown(true)
+  return (
+    <View aria-hidden={!shown} collapsable={false} style={[$overlay, !shown && $away]}>
+      {wasShown && children}
+    </View>
   )
 }
 
@@ -86,4 +100,5 @@ const $controls: ViewStyle = {
   paddingHorizontal: space.md,
   paddingBottom: space.xs,
 }
+const $away: ViewStyle = { ...$invisible, pointerEvents: "none" }
 const $search: TextStyle = { flex: 1, minWidth: 0 }

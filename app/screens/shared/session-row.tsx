@@ -1,11 +1,12 @@
-import { memo } from "react"
+import { observer } from "mobx-react-lite"
 import type { ViewStyle } from "react-native"
 import { RowCard } from "app/components/layout/surfaces"
 import { MiniMap } from "app/components/map/mini-map"
 import { StoredPhoto } from "app/components/photos/stored-photo"
-import { dotted, formatClockTime, formatDay } from "app/i18n/format"
+import { dotted, formatClockTime, formatNearDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { sessionGist } from "app/i18n/session-words"
+import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
 import type { SessionSummary, Treatment } from "app/rules/records"
 import { sessionClockTime } from "app/rules/session-time"
@@ -19,8 +20,13 @@ interface SessionRowProps {
   inDay?: boolean
 }
 
-export const SessionRow = memo(function SessionRow({ session, treatment, inDay }: SessionRowProps) {
+export const SessionRow = observer(function SessionRow({
+  session,
+  treatment,
+  inDay,
+}: SessionRowProps) {
   const navigation = useStack()
+  const { today } = useAppStore()
   const { id, coverFileName, coverMap, isTouchUp } = session
   return (
     <RowCard
@@ -38,7 +44,7 @@ export const SessionRow = memo(function SessionRow({ session, treatment, inDay }
       detail={dotted(
         inDay
           ? formatClockTime(sessionClockTime(session))
-          : formatDay(session.localDate, "dayInYear"),
+          : formatNearDay(session.localDate, today),
         isTouchUp && t("session.touchUp"),
       )}
       more={sessionGist(session)}

@@ -56,7 +56,7 @@ export function ConvertedSketch({
         label={t("session.asBase")}
         onPress={() => newSketch({ baseId: id })}
       />
-      <DeleteButton kind="sketch" remove={() => deleteSketch(diary, id)} />
+      <DeleteButton kind="sketch" id={id} remove={() => deleteSketch(diary, id)} />
     </StackPage>
   )
 }
