@@ -32,3 +32,12 @@ test("deleting a session from History here returns there", async () => {
   await press("Delete")
   await waitFor(() => expect(screen.getAllByTestId("history-row")).toHaveLength(2))
 })
+
+test("a layout that arrives after the list has shrunk is dropped", async () => {
+  let cell = (await screen.findAllByTestId("session-row")).at(-1)
+  while (cell.type !== "View" || !cell.props.onLayout) cell = cell.parent
+  const { onLayout } = cell.props
+  await type("Search", "2027")
+  await gone("Jun 8, 2025")
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 81 } } })).not.toThrow()
+})
