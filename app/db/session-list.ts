@@ -1,9 +1,12 @@
 import { and, between, count, eq, type SQL, sql as raw } from "drizzle-orm"
+import { byId, inBatches } from "app/rules/collections"
 import type { Day, Session, SessionCursor, SessionFilter, SessionSummary } from "app/rules/records"
+import { BATCH_SIZE } from "./bulk"
 import type { Sql } from "./database"
 import { sessions } from "./schema"
 import { matchFilter } from "./session-filter"
 import { IS_FULL, NEWEST_FIRST, olderThan } from "./session-order"
+import { readSessions } from "./sessions"
 
 /** More dots than this are one blot at a row's size. */
 const COVER_POINTS = 40
@@ -53,6 +56,22 @@ export async function listSessionPage(
   return selectSummaries(sql, condition).limit(limit)
 }
 
+export type WholeSession = Session & Pick<SessionSummary, "isTouchUp">
+
+/** In the order given. */
+export async function readWholeSessions(
+  sql: Sql,
+  listed: SessionSummary[],
+): Promise<WholeSession[]> {
+  const found: WholeSession[] = []
+  for (const batch of inBatches(listed, BATCH_SIZE)) {
+    const ids = batch.map(({ id }) => id)
+    const whole = byId(await readSessions(sql, ids))
+    found.push(...batch.map(({ id, isTouchUp }) => ({ ...whole.get(id)!, isTouchUp })))
+  }
+  return found
+}
+
 /** Stops counting at `most`, so that the cost does not grow with the diary. */
 export async function countSessions(
   sql: Sql,
@@ -66,6 +85,10 @@ export async function countSessions(
     .limit(most)
   const [row] = await sql.select({ count: count() }).from(found.as("found"))
   return row.count
+}
+
+export function countAllSessions(sql: Sql): Promise<number> {
+  return sql.$count(sessions)
 }
 
 export function inMonth(month: string): SQL {

@@ -2,6 +2,7 @@ import { amountText } from "app/rules/amounts"
 import type { DeviceLocale } from "app/rules/locale"
 import type { ClockTime, Day, Thousandths, Unit } from "app/rules/records"
 import { type DateReader, dateReader, type DateShape } from "app/rules/search-dates"
+import { isolated } from "./bidi"
 import { t } from "./i18n"
 
 const STYLES = {
@@ -96,5 +97,8 @@ export function formatChange(delta: Thousandths, unit: Unit): string {
 
 /** Joins what is present with a middle dot. */
 export function dotted(...parts: (string | number | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ")
+  return parts
+    .filter(Boolean)
+    .map((part) => isolated(String(part)))
+    .join(" · ")
 }

@@ -1,3 +1,4 @@
+import { isolated } from "./bidi"
 import { common } from "./en/common"
 import { diary } from "./en/diary"
 import { insights } from "./en/insights"
@@ -36,5 +37,5 @@ export function t(key: TextKey, values: Record<string, string | number> = {}): s
     .reduce<unknown>((tree, name) => (tree as Record<string, unknown>)[name], en) as string | Plural
   const text = typeof entry === "string" ? entry : entry[values.count === 1 ? "one" : "other"]
   // One pass, so that a name which looks like a placeholder stays text.
-  return text.replace(/%\{(\w+)\}/g, (_, name) => String(values[name]))
+  return text.replace(/%\{(\w+)\}/g, (_, name) => isolated(String(values[name])))
 }

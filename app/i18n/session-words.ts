@@ -1,7 +1,9 @@
 import { groupBy, unique } from "app/rules/collections"
-import { productUnitKey } from "app/rules/map-totals"
+import { allPoints, productUnitKey } from "app/rules/map-totals"
+import { pointsAtPlace } from "app/rules/places"
 import type { FollowUp, MapPoint, Product, Session, SessionSummary } from "app/rules/records"
 import { timelineOf } from "app/rules/timeline"
+import { isolated } from "./bidi"
 import { dotted, formatAmount } from "./format"
 import { t } from "./i18n"
 import { dayName } from "./photo-words"
@@ -24,7 +26,7 @@ export function followUpLines(
       .filter(isWanted)
       .map(
         ({ text, pointId }) =>
-          `${dotted(dayName(number), !pointId && t("followUp.wholeSession"))}: ${text}`,
+          `${dotted(dayName(number), !pointId && t("followUp.wholeSession"))}: ${isolated(text)}`,
       ),
   )
 }
@@ -34,7 +36,8 @@ export function sessionGist({ used, technique, pointCount, photoCount }: Session
   return (
     dotted(
       ...used.map(
-        ({ name, amount, unit }) => `${name} ${formatAmount(amount, unit).replace(" ", "\u00a0")}`,
+        ({ name, amount, unit }) =>
+          `${isolated(name)} ${formatAmount(amount, unit).replace(" ", "\u00a0")}`,
       ),
     ) ||
     technique ||
@@ -45,8 +48,42 @@ export function sessionGist({ used, technique, pointCount, photoCount }: Session
   )
 }
 
+/** "product · 1 ml · Batch F19", for each product used, and each that is on the map alone. */
+export function usedLines(session: Session, products: Map<string, Product>): string[] {
+  const { usages, maps } = session
+  const onMapOnly = allPoints(maps).filter(
+    ({ productId }) => productId && !usages.some((usage) => usage.productId === productId),
+  )
+  return [
+    ...usages.map(({ productId, amount, unit, batch }) =>
+      dotted(
+        products.get(productId)?.name,
+        formatAmount(amount, unit),
+        batch && t("usage.batchOf", { batch }),
+      ),
+    ),
+    ...pointLines(session, onMapOnly, products),
+  ]
+}
+
+/** What went into a place. Where the map does not say, it is what the whole session used. */
+export function placeLines(
+  session: Session,
+  place: string,
+  products: Map<string, Product>,
+): string[] {
+  const whole = usedLines(session, products)
+  if (!session.maps.length) return [t("place.notRecorded"), ...whole]
+  const points = pointsAtPlace(session.maps, place)
+  const isUnnamed = !points.length || points.some(({ productId }) => !productId)
+  return [
+    ...pointLines(session, points, products),
+    ...(isUnnamed ? whole.map((used) => t("place.wholeSession", { used })) : []),
+  ]
+}
+
 /** What went into some of a session's points: "product · 0.3 ml in 2 points · Batch F19". */
-export function usedLines(
+function pointLines(
   session: Session,
   points: MapPoint[],
   products: Map<string, Product>,

@@ -3,6 +3,7 @@ import type { FollowUpDraft, FollowUpFields } from "./drafts"
 import { LIMITS } from "./limits"
 import { allPoints } from "./map-totals"
 import { checkPhotoCount, datedPhoto } from "./photos"
+import { pointsAtPlace } from "./places"
 import { type Problem, refuseIf } from "./problem"
 import type { Day, FollowUp, Instant, Session } from "./records"
 import { canLogOn } from "./session-time"
@@ -65,4 +66,9 @@ export function withFollowUp(session: Session, draft: FollowUpDraft, now: Instan
   const photos = [...session.photos, ...added]
   refuseIf(checkFollowUpCount(followUps.length) ?? checkPhotoCount(photos.length))
   return { ...session, followUps, photos }
+}
+
+/** One about the whole session is in the history of each of its places. */
+export function concernsPlace({ pointId }: FollowUp, session: Session, place: string): boolean {
+  return !pointId || pointsAtPlace(session.maps, place).some(({ id }) => id === pointId)
 }

@@ -1,6 +1,22 @@
 import { LIMITS } from "./limits"
 import type { Problem } from "./problem"
-import type { SessionSummary } from "./records"
+import type { SessionFilter, SessionSummary, Treatment } from "./records"
+
+/** What a full record holds, and what it leaves out. */
+export interface RecordScope {
+  filter: SessionFilter
+  /** Newest first, and at most one more than a record can hold. */
+  sessions: SessionSummary[]
+  /** For a place: the sessions that have no map, and so may have been there. */
+  unmappedCount: number
+  otherCount: number
+  treatments: Map<string, Treatment>
+}
+
+export interface RecordOptions {
+  withNotes: boolean
+  withPhotos: boolean
+}
 
 export function checkRecordSize(
   sessions: SessionSummary[],

@@ -183,10 +183,14 @@ export interface SessionName {
 
 export interface SessionFilter {
   id?: string
+  /** A session with its touch-ups, or with the session that it touches up. */
+  storyOf?: string
   treatmentId?: string | null
   search?: string
   /** A place's key. */
   place?: string
+  /** Sessions with no map: those alone, or as well as those at `place`. */
+  unmapped?: boolean
   withOutline?: Outline
   year?: string | null
 }

@@ -44,6 +44,7 @@ describe("a full record", () => {
   const words = (page) =>
     page
       .replace(/<style>.*<\/style>/s, "")
+      .replace(/<\/?span[^>]*>/g, "")
       .replace(/<[^>]+>/g, " ")
       .replace(/\s+/g, " ")
 
@@ -75,7 +76,7 @@ describe("a full record", () => {
       "Serum Maker &quot;&gt;&lt;img src=x&gt; 0.1 ml",
       "1 Left cheek Serum 0.1 ml Deep",
       "&lt;b&gt;Private&lt;/b&gt;",
-      "Day 3 · Mar 4, 2027: Private lump",
+      "Mar 4, 2027 · Day 3: Private lump",
       "Left and right are the keeper&#39;s own",
     ])
       expect(words(page)).toContain(text)
@@ -90,6 +91,71 @@ describe("a full record", () => {
       other.includes("Private"),
       other.match(/<img src="data:image\/jpeg;base64,/g).length,
     ]).toEqual([false, 1])
+  })
+
+  test("names its filter, counts what it leaves out, and says what is switched off", async () => {
+    await log({ notes: "Secret" })
+    await log()
+    await log({ treatmentId: await addTreatment(diary, { name: "Peel" }) })
+    expect(words(await pageOf({ treatmentId }))).toContain(
+      "Only the sessions of Needling. The diary has 1 other session, which is left out. Photos are left out.",
+    )
+    expect(words(await pageOf({}, { withPhotos: true }))).toMatch(
+      /no other sessions\. The diary&#39;s keeper/,
+    )
+    expect(words(await pageOf({ search: "secret" }))).toContain("match “secret”")
+    const withoutNotes = await pageOf({ search: "secret" }, { withNotes: false })
+    expect(withoutNotes).not.toMatch(/secret/i)
+    expect(words(withoutNotes)).toContain(
+      "match a search. The diary has 2 other sessions, which are left out. Notes and follow-ups are left out.",
+    )
+  })
+
+  test("of one session holds its touch-up, from either, and opens with its follow-ups in date order", async () => {
+    const full = await log({ date: "2027-03-01" })
+    const touchUp = await log({ date: "2027-03-15", touchUp: true })
+    await log({ date: "2027-06-01" })
+    for (const [date, text] of [
+      ["2027-03-20", "Lump"],
+      ["2027-03-02", "Red"],
+    ])
+      await saveFollowUp(diary, followUpDraft(full, { date, text }))
+    const page = await pageOf({ storyOf: full.id })
+    expect(await pageOf({ storyOf: touchUp.id })).toBe(page)
+    expect(words(page.split('<table class="session">')[0])).toMatch(
+      /1 other session.*Mar 1, 2027 Needling .*Day 1: Red .*Mar 15, 2027 Needling · Touch-up .*Mar 20, 2027 Follow-up of Needling, Mar 1, 2027 Day 19: Lump/,
+    )
+    expect(page.match(/(?<=<h2>\w+, )\w+ \d+/g)).toEqual(["March 1", "March 15"])
+  })
+
+  test("of a place lists sessions with no map, and the session's products where its points name none", async () => {
+    const lines = (batch) => [line(productId, "1", { batch })]
+    await log({
+      date: "2027-01-01",
+      lines: lines("HERE"),
+      maps: faceMap(point(), point(LEFT_CHEEK)),
+    })
+    await log({ date: "2027-02-01", lines: lines("UNKNOWN") })
+    await log({ date: "2027-03-01", lines: lines("ELSEWHERE"), maps: faceMap(point()) })
+    const page = await pageOf({ place: "left cheek" })
+    for (const text of [
+      "1 point In the whole session: Serum · 1 ml · Batch HERE",
+      "Feb 1, 2027 Needling Place not recorded Serum · 1 ml · Batch UNKNOWN",
+      "1 session has no map",
+      "1 other session",
+      "Own right Face front Own left",
+    ])
+      expect(words(page)).toContain(text)
+    expect(page).not.toContain("ELSEWHERE")
+    expect(page.match(/<tbody class="here">.*/g).map(words)).toEqual([" 2 Left cheek "])
+  })
+
+  test("keeps a right-to-left name apart from its amount, and a batch number on one line", async () => {
+    const hebrew = await addProduct(diary, { name: "מילוי" })
+    await log({ lines: [line(hebrew, "0.5", { batch: "HX-2291" })] })
+    expect(await pageOf({})).toContain(
+      '\u2068מילוי\u2069 · 0.5 ml · Batch <span class="whole">HX-2291</span>',
+    )
   })
 
   test.each([

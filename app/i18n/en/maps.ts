@@ -51,9 +51,11 @@ export const maps = {
   place: {
     history: "History here",
     historyOf: "History here: %{place}",
-    count: { one: "1 session, from every outline", other: "%{count} sessions, from every outline" },
-    overLimit: "Over %{limit} sessions, from every outline",
-    empty: "No session has a point here.",
+    count: { one: "1 session here", other: "%{count} sessions here" },
+    unmapped: "%{count} with no map",
+    over: "Over %{limit}",
+    notRecorded: "Place not recorded",
+    wholeSession: "In the whole session: %{used}",
     amountIn: "%{amount} in %{count}",
   },
 }

@@ -1,13 +1,18 @@
-import { BATCH_SIZE } from "app/db/bulk"
 import type { Sql } from "app/db/database"
 import { listDrafts } from "app/db/drafts"
-import { countSessions, listSessionPage, listYears } from "app/db/session-list"
-import { readSessions } from "app/db/sessions"
+import {
+  countSessions,
+  listSessionPage,
+  listYears,
+  readWholeSessions,
+  type WholeSession,
+} from "app/db/session-list"
 import { listTreatments } from "app/db/treatments"
-import { byId, inBatches } from "app/rules/collections"
+import { byId } from "app/rules/collections"
 import { checkDay } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import type { Day, Session, SessionCursor, SessionFilter, SessionSummary } from "app/rules/records"
+import type { Day, SessionCursor, SessionFilter } from "app/rules/records"
+import { readRecordScope } from "app/services/record/record-content"
 import { readCatalogue } from "./catalogue"
 
 export { listSessionPage as readSessionPage } from "app/db/session-list"
@@ -18,8 +23,6 @@ export async function readSessionsTab(sql: Sql) {
   return { treatments: byId(treatments), drafts }
 }
 
-export type WholeSession = Session & Pick<SessionSummary, "isTouchUp">
-
 /** Whole sessions, newest first. */
 export async function readWholeSessionPage(
   sql: Sql,
@@ -29,31 +32,24 @@ export async function readWholeSessionPage(
 ): Promise<WholeSession[]> {
   const endOfDay = { performedAt: Number.MAX_SAFE_INTEGER, createdAt: 0, id: "" }
   const start = upTo && !checkDay(upTo) ? { localDate: upTo, ...endOfDay } : undefined
-  const found = await listSessionPage(sql, filter, limit, after ?? start)
-  const sessions: WholeSession[] = []
-  for (const batch of inBatches(found, BATCH_SIZE)) {
-    const ids = batch.map(({ id }) => id)
-    const whole = byId(await readSessions(sql, ids))
-    sessions.push(...batch.map(({ id, isTouchUp }) => ({ ...whole.get(id)!, isTouchUp })))
-  }
-  return sessions
+  return readWholeSessions(sql, await listSessionPage(sql, filter, limit, after ?? start))
 }
 
 /** The count stops just past what a full record can hold. */
 export async function readPlaceSummary(sql: Sql, place: string) {
-  const [count, catalogue] = await Promise.all([
-    countSessions(sql, { place }, LIMITS.sessionsInRecord + 1),
+  const most = LIMITS.sessionsInRecord + 1
+  const [count, unmapped, catalogue] = await Promise.all([
+    countSessions(sql, { place }, most),
+    countSessions(sql, { unmapped: true }, most),
     readCatalogue(sql),
   ])
-  return { count, ...catalogue }
+  return { count, unmapped, ...catalogue }
 }
 
-/** What a full record would hold, or one session more than it can. */
-export async function readRecordContents(sql: Sql, filter: SessionFilter) {
-  const [sessions, years, { treatments }] = await Promise.all([
-    listSessionPage(sql, filter, LIMITS.sessionsInRecord + 1),
-    listYears(sql, { ...filter, year: null }),
-    readCatalogue(sql),
+export async function readRecordPreview(sql: Sql, filter: SessionFilter) {
+  const [scope, years] = await Promise.all([
+    readRecordScope(sql, filter),
+    filter.storyOf ? [] : listYears(sql, { ...filter, year: null }),
   ])
-  return { sessions, years, treatments }
+  return { scope, years }
 }

@@ -5,48 +5,52 @@ import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
+import type { WholeSession } from "app/db/session-list"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { placeName } from "app/i18n/map-words"
-import { followUpLines, techniquesOf, usedLines } from "app/i18n/session-words"
+import { followUpLines, placeLines, techniquesOf } from "app/i18n/session-words"
 import { usePages } from "app/models/hooks/use-pages"
 import { useQuery } from "app/models/hooks/use-query"
 import type { Catalogue } from "app/models/queries/catalogue"
-import {
-  readPlaceSummary,
-  readWholeSessionPage,
-  type WholeSession,
-} from "app/models/queries/session-lists"
+import { readPlaceSummary, readWholeSessionPage } from "app/models/queries/session-lists"
 import { type StackProps, useStack } from "app/navigators/routes"
 import { unique } from "app/rules/collections"
+import { concernsPlace } from "app/rules/follow-ups"
 import { LIMITS } from "app/rules/limits"
 import { PLACES, pointsAtPlace } from "app/rules/places"
-import type { FollowUp } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { RowList } from "app/screens/shared/row-list"
 import { $fill, $row, colours, radius, space } from "app/theme/tokens"
 
-/** Every session with a point at one place, from all outlines and all years. */
+/** Every session at one place, from all outlines and years, and every one that may have been. */
 export const PlaceHistory = observer(function PlaceHistory({
   route,
   navigation,
 }: StackProps<"PlaceHistory">) {
   const { place } = route.params
   const title = placeName(PLACES.get(place)!)
-  const { rows, shownFilter, error, loadMore } = usePages(readWholeSessionPage, { place }, 10)
+  const { rows, shownFilter, error, loadMore } = usePages(
+    readWholeSessionPage,
+    { place, unmapped: true },
+    10,
+  )
   const loading = useQuery(readPlaceSummary, place)
   if (!loading.data || !shownFilter) {
     return <WaitingPage title={title} loading={{ ...loading, error: loading.error ?? error }} />
   }
 
-  const { count, ...catalogue } = loading.data
+  const { count, unmapped, ...catalogue } = loading.data
   const limit = LIMITS.sessionsInRecord
+  const upToLimit = (found: number) => ({
+    count: found > limit ? t("place.over", { limit }) : found,
+  })
   return (
     <StackPage
       fixed
       title={title}
       footer={
-        count > 0 && (
+        rows.length > 0 && (
           <ActionButton
             preset="primary"
             icon="description"
@@ -63,11 +67,10 @@ export const PlaceHistory = observer(function PlaceHistory({
         onEndReached={loadMore}
         header={
           <AppText preset="quiet">
-            {count > limit
-              ? t("place.overLimit", { limit })
-              : count
-                ? t("place.count", { count })
-                : t("place.empty")}
+            {dotted(
+              t("place.count", upToLimit(count)),
+              unmapped > 0 && t("place.unmapped", upToLimit(unmapped)),
+            )}
           </AppText>
         }
         renderRow={(session) => <PlaceRow {...{ session, place }} {...catalogue} />}
@@ -84,12 +87,11 @@ function PlaceRow({
 }: Catalogue & { session: WholeSession; place: string }): ReactElement {
   const navigation = useStack()
   const points = pointsAtPlace(session.maps, place)
-  const used = usedLines(session, points, products)
-  const isAboutHere = ({ pointId }: FollowUp) => !pointId || points.some(({ id }) => id === pointId)
+  const used = placeLines(session, place, products)
   const quiet = unique([
     techniquesOf(session, points),
     ...points.map(({ note }) => note),
-    ...followUpLines(session, isAboutHere),
+    ...followUpLines(session, (followUp) => concernsPlace(followUp, session, place)),
   ]).filter(Boolean)
   return (
     <Tappable

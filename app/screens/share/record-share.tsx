@@ -9,10 +9,11 @@ import { Panel, Section } from "app/components/layout/surfaces"
 import { describeProblem } from "app/i18n/describe"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { scopeLines } from "app/i18n/record-words"
 import { sessionGist } from "app/i18n/session-words"
 import { useJob } from "app/models/hooks/use-job"
 import { useQuery } from "app/models/hooks/use-query"
-import { readRecordContents } from "app/models/queries/session-lists"
+import { readRecordPreview } from "app/models/queries/session-lists"
 import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
 import { checkRecordSize, countPhotos } from "app/rules/full-record"
@@ -41,10 +42,11 @@ export function RecordShare({
   const [year, setYear] = useState<string | null>(null)
   const title = t(header ? "action.share" : "share.record")
   const narrowed = { ...filter, year }
-  const loading = useQuery(readRecordContents, narrowed)
+  const loading = useQuery(readRecordPreview, narrowed)
   if (!loading.data) return <WaitingPage title={title} loading={loading} />
 
-  const { sessions, treatments, years } = loading.data
+  const { scope, years } = loading.data
+  const { sessions, treatments, unmappedCount } = scope
   const problem = checkRecordSize(sessions, options.withPhotos)
   const isOver = problem?.code === "recordTooManySessions"
   const unlisted = sessions.length - MOST_LISTED
@@ -63,7 +65,7 @@ export function RecordShare({
             preset="primary"
             icon="ios-share"
             label={t("action.share")}
-            disabled={!!problem || !sessions.length}
+            disabled={!!problem || sessions.length + unmappedCount === 0}
             onPress={() => job.start((line) => shareRecord(diary, narrowed, options, line))}
           />
         </JobFooter>
@@ -93,11 +95,15 @@ export function RecordShare({
             ...years.map((value) => ({ value, label: value })),
           ]}
           value={year}
-          onChange={setYear}
+          onChange={(next) => {
+            job.forget()
+            setYear(next)
+          }}
         />
       )}
       {!isOver && (
         <Section title={t("count.sessions", { count: sessions.length })}>
+          <AppText preset="quiet">{scopeLines(scope, options).join(" ")}</AppText>
           <Panel>
             {sessions.slice(0, MOST_LISTED).map((session) => (
               <View key={session.id}>

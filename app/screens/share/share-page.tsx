@@ -67,7 +67,7 @@ export function SharePage({ route }: StackProps<"Share">): ReactElement {
   if (kind === "map") return <MapShare {...{ header, products }} maps={session.maps} />
   if (kind === "photo")
     return <PhotoShare {...{ header, session, photoId }} onChoose={setPhotoId} />
-  if (kind === "record") return <RecordShare header={header} filter={{ id }} />
+  if (kind === "record") return <RecordShare header={header} filter={{ storyOf: id }} />
   return (
     <PairShare
       header={header}

@@ -1,17 +1,12 @@
 import { fromByteArray } from "base64-js"
-import { listProducts } from "app/db/products"
-import { listSessionPage } from "app/db/session-list"
-import { readSessions } from "app/db/sessions"
-import { listTreatments } from "app/db/treatments"
 import { printPage } from "app/platform/printer"
 import { discardScratchFile, type ScratchFile } from "app/platform/scratch"
 import { openShareSheet } from "app/platform/share-sheet"
-import { byId } from "app/rules/collections"
 import { dayOf } from "app/rules/days"
-import { checkRecordSize } from "app/rules/full-record"
-import { LIMITS, MEGABYTE } from "app/rules/limits"
+import type { RecordOptions } from "app/rules/full-record"
+import { MEGABYTE } from "app/rules/limits"
 import { shrinkTo } from "app/rules/photos"
-import { Refusal, refuseIf } from "app/rules/problem"
+import { Refusal } from "app/rules/problem"
 import type { Photo, SessionFilter } from "app/rules/records"
 import type { Diary } from "app/services/diary"
 import { type Job, paced, unlessCancelled } from "app/services/job"
@@ -19,7 +14,8 @@ import { decodeStoredPhoto } from "app/services/photo-import"
 import { freshName } from "app/services/sharing"
 import { asWholeDiaryJob } from "app/services/turns"
 import { withDeadline } from "app/utils/deadline"
-import { type RecordOptions, recordPage } from "./record-page"
+import { readRecordContent } from "./record-content"
+import { recordPage } from "./record-page"
 
 /** Sharp on paper at a third of the page's width. */
 const PRINTED_SIDE = 900
@@ -58,37 +54,19 @@ async function print(page: string, job: Job): Promise<ScratchFile> {
 export async function shareRecord(
   { db }: Diary,
   filter: SessionFilter,
-  options: Pick<RecordOptions, "withNotes" | "withPhotos">,
+  options: RecordOptions,
   job: Job,
 ): Promise<void> {
-  const content = await db.read(async (sql) => {
-    const found = await listSessionPage(sql, filter, LIMITS.sessionsInRecord + 1)
-    refuseIf(found.length ? checkRecordSize(found, options.withPhotos) : { code: "recordGone" })
-    return {
-      sessions: (
-        await readSessions(
-          sql,
-          found.map(({ id }) => id),
-        )
-      ).reverse(),
-      touchUpIds: new Set(found.filter(({ isTouchUp }) => isTouchUp).map(({ id }) => id)),
-      treatments: byId(await listTreatments(sql)),
-      products: byId(await listProducts(sql)),
-    }
-  })
-
+  const content = await db.read((sql) => readRecordContent(sql, filter, options))
   const photos = options.withPhotos ? content.sessions.flatMap((session) => session.photos) : []
-  const pictures = new Map<string, string>()
   const step = paced(job, photos.length)
   const file = await asWholeDiaryJob(async () => {
     for (const [index, photo] of photos.entries()) {
       await step(index)
       const picture = await pictureOf(photo, PICTURES_BYTES / photos.length)
-      if (picture) pictures.set(photo.id, picture)
+      if (picture) content.pictures.set(photo.id, picture)
     }
-    const { place, search, year } = filter
-    const today = dayOf(Date.now())
-    const page = recordPage({ ...content, ...options, place, search, year, pictures, today })
+    const page = recordPage(content, dayOf(Date.now()))
     await step(photos.length)
     return print(page, job)
   })
