@@ -1,8 +1,12 @@
 import { observable, runInAction, when } from "mobx"
 
+const HANDOVER_MS = 1500
+
 const diaryInSight = observable.box(true)
 const waiting = new Set<object>()
 const open = new Set<object>()
+
+let lastEndedAt = -Infinity
 
 async function during<T>(prompts: Set<object>, work: () => Promise<T>): Promise<T> {
   const token = {}
@@ -11,6 +15,7 @@ async function during<T>(prompts: Set<object>, work: () => Promise<T>): Promise<
     return await work()
   } finally {
     prompts.delete(token)
+    if (prompts === open) lastEndedAt = Date.now()
   }
 }
 
@@ -36,6 +41,11 @@ export function showUnlockPrompt<T>(prompt: () => Promise<T>): Promise<T> {
 /** Android reports an open one as leaving the app. */
 export function promptIsOpen(): boolean {
   return open.size > 0
+}
+
+/** Android hands over a prompt's answer a moment before the app is in front again. */
+export function isBackFromPrompt(): boolean {
+  return promptIsOpen() || Date.now() - lastEndedAt < HANDOVER_MS
 }
 
 export function promptIsPending(): boolean {

@@ -2,6 +2,7 @@ import { utimesSync } from "node:fs"
 import { join } from "node:path"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { launchCameraAsync } from "expo-image-picker"
+import { Platform } from "react-native"
 import { writePreference } from "app/platform/preferences"
 import { sessionClockTime } from "app/rules/session-time"
 import { openDiary } from "app/services/diary"
@@ -20,6 +21,7 @@ import {
   setAppState,
   settle,
   tapMap,
+  tellAppState,
   type,
 } from "test/support/app"
 import { setClock } from "test/support/clock"
@@ -85,6 +87,24 @@ describe("behind the lock", () => {
     await unlock()
     await waitFor(() => expect(phone.shared).toHaveLength(1))
   })
+
+  test.each([
+    ["a minute before", 60_000, true],
+    ["just before", 0, Platform.OS === "ios"],
+  ])(
+    "an unlock that is answered in the background, %s the return",
+    async (_, wait, staysLocked) => {
+      await launchWithSession({ locked: true })
+      await leaveAndFailToUnlock()
+      phone.whilePrompting = () => tellAppState("background")
+      await unlock()
+      Object.assign(phone, { whilePrompting: null, authenticates: false })
+      jest.setSystemTime(Date.now() + wait)
+      await setAppState("active")
+      await settle()
+      expect(!!screen.queryByTestId("cover")).toBe(staysLocked)
+    },
+  )
 
   test("no picker opens", async () => {
     await launchWithSession({ locked: true })

@@ -107,9 +107,11 @@ export async function touchMap(frames, beforeLift) {
 }
 export const tapMap = (x, y) => touchMap([[{ x, y }]])
 
+export const tellAppState = (state) =>
+  [...listeners.appState].forEach((listener) => listener(state))
+
 export async function setAppState(...states) {
-  for (const state of states)
-    await act(async () => [...listeners.appState].forEach((listener) => listener(state)))
+  for (const state of states) await act(async () => tellAppState(state))
 }
 
 export const pressAndroidBack = () =>

@@ -9,7 +9,12 @@ import {
   type OwnerCheck,
 } from "app/platform/device-lock"
 import { readPreference, writePreference } from "app/platform/preferences"
-import { forgetPrompts, promptIsOpen, setDiaryInSight } from "app/platform/system-prompts"
+import {
+  forgetPrompts,
+  isBackFromPrompt,
+  promptIsOpen,
+  setDiaryInSight,
+} from "app/platform/system-prompts"
 
 // Past this, whoever returns from our picker or share sheet may be someone else.
 const OWN_PROMPT_GRACE_MS = 5 * 60 * 1000
@@ -21,6 +26,10 @@ export class AppLock {
   private leftForPromptAt: number | null = null
   private asking = false
   private inBackground = false
+  /** Whether the person left the app after the owner was last asked for. */
+  private hasLeft = false
+  /** Android's passcode screen answered while it was still in front. */
+  private opensOnReturn = false
 
   private constructor(public enabled: boolean) {
     this.locked = enabled
@@ -52,12 +61,15 @@ export class AppLock {
   /** A phone whose passcode was removed opens, or its owner would be locked out for good. */
   async unlock(): Promise<void> {
     if (this.asking) return
-    this.asking = true
-    const check = await confirmOwner(t("lock.prompt")).catch(() => "refused")
+    Object.assign(this, { asking: true, hasLeft: false })
+    const confirmed = (await confirmOwner(t("lock.prompt")).catch(() => "refused")) !== "refused"
     runInAction(() => {
       this.asking = false
-      if (check !== "refused") this.locked = false
+      if (!confirmed || this.hasLeft) return
+      this.opensOnReturn = this.locked = this.inBackground
     })
+    // That answer was for whoever left, and someone has since returned.
+    if (confirmed && this.hasLeft && !this.inBackground) await this.unlock()
   }
 
   /** Either way, only the owner can change it. */
@@ -77,17 +89,20 @@ export class AppLock {
       // On iOS our prompts never background the app, so there the person really left.
       const forPrompt = Platform.OS === "android" && promptIsOpen()
       if (forPrompt) this.leftForPromptAt ??= Date.now()
-      else this.locked = this.enabled
+      else Object.assign(this, { locked: this.enabled, hasLeft: true })
       if (this.locked) void closeShareSheet()
     }
     if (state !== "active" || !wasInBackground) return
 
-    const away = this.leftForPromptAt === null ? null : Date.now() - this.leftForPromptAt
-    if (away !== null && away > OWN_PROMPT_GRACE_MS) this.locked = this.enabled
-    this.inBackground = false
-    this.leftForPromptAt = null
+    const neverLeft =
+      this.leftForPromptAt !== null &&
+      Date.now() - this.leftForPromptAt <= OWN_PROMPT_GRACE_MS &&
+      isBackFromPrompt()
+    if (!neverLeft) Object.assign(this, { locked: this.enabled, hasLeft: true })
+    else if (this.opensOnReturn) this.locked = false
+    Object.assign(this, { inBackground: false, leftForPromptAt: null, opensOnReturn: false })
     // Returning from a refused passcode screen must not open it again.
-    if (this.locked && away === null) void this.unlock()
+    if (this.locked && !neverLeft) void this.unlock()
   }
 }
 
