@@ -29,3 +29,7 @@ export async function putFact<Key extends keyof Facts>(
     .values({ key, value })
     .onConflictDoUpdate({ target: facts.key, set: { value } })
 }
+
+export async function deleteFact(sql: Sql, key: keyof Facts): Promise<void> {
+  await sql.delete(facts).where(eq(facts.key, key))
+}

@@ -122,7 +122,7 @@ describe("a backup of one session", () => {
 
   test("is readable, and holds no purchase data", async () => {
     expect(json()).toMatchObject({
-      version: 2,
+      version: 3,
       products: [{ quantity: 9.5 }],
       sessions: [{ notes: "Größe 😀", usages: [{ amount: 0.5 }] }],
     })
@@ -189,7 +189,7 @@ describe("a backup of one session", () => {
     ],
     [
       "newer",
-      () => withJson((edited) => Object.assign(edited, { version: 3, sessions: 7 })),
+      () => withJson((edited) => Object.assign(edited, { version: 99, sessions: 7 })),
       /newer version/,
     ],
     ["damaged in its JSON", () => flipped(entries["diary.json"]), /diary.json .* checksum/],

@@ -14,7 +14,7 @@ import { readLastExport } from "app/models/queries/totals"
 import { dayOf } from "app/rules/days"
 import { asksForExport } from "app/rules/keeping-a-copy"
 import { timelineOf } from "app/rules/timeline"
-import { offerExport, prepareExport } from "app/services/backup/export"
+import { noteExportSaved, prepareExport } from "app/services/backup/export"
 import { putOffExport } from "app/services/backup/put-off"
 import { openDiary } from "app/services/diary"
 import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
@@ -177,13 +177,13 @@ describe("the Calendar asks for an export", () => {
     return asksForExport(unexported, quietUntil, today)
   }
 
-  test("at the fifth changed session, until the file has been offered", async () => {
+  test("at the fifth changed session, until the user has saved the file", async () => {
     for (let count = 0; count < 4; count++) await log("2027-04-01")
     expect(await asks()).toBe(false)
     await log("2027-04-01")
     const prepared = await prepareExport(diary, job())
     expect(await asks()).toBe(true)
-    await offerExport(diary, prepared)
+    await noteExportSaved(diary, prepared)
     expect([await asks(), await read(readLastExport)]).toEqual([false, Date.now()])
   })
 
@@ -197,11 +197,18 @@ describe("the Calendar asks for an export", () => {
     expect([await asksOn("2027-06-02"), await asksOn("2027-06-03")]).toEqual([false, true])
   })
 
+  test("again after an export, which ends Later", async () => {
+    await putOffExport(diary)
+    await noteExportSaved(diary, await prepareExport(diary, job()))
+    for (let count = 0; count < 5; count++) await log("2027-04-01")
+    expect(await asks()).toBe(true)
+  })
+
   test("never for a diary that was just restored, whose last export is that backup", async () => {
     await log("2027-04-20")
     const [backup, madeAt] = [await exportBytes(diary), Date.now()]
     setClock("2027-09-01T12:00")
-    await offerExport(diary, await prepareExport(diary, job()))
+    await noteExportSaved(diary, await prepareExport(diary, job()))
     await restoreBytes(diary, backup)
     expect([await asks(), await read(readLastExport)]).toEqual([false, madeAt])
   })

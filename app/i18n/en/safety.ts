@@ -28,6 +28,8 @@ export const safety = {
     deleteAllBody:
       "Every session, photo, sketch, draft, treatment and product on this device goes for good. A purchase of Insights stays.",
     deleting: "Deleting every record and photo",
+    notDeletedTitle: "Your data was not deleted",
+    notDeleted: "The app closed before it could delete anything. Delete all data is in Settings.",
     deletedAll: "All data was deleted",
   },
   lock: {
@@ -49,11 +51,11 @@ export const safety = {
     now: "Export",
     later: "Later",
     warning: "The file is not encrypted. Anyone who has it can read your diary.",
-    never: "No export prepared yet",
-    last: "Last prepared %{date}",
+    never: "No export saved yet",
+    last: "Last saved %{date}",
+    saved: "I saved it",
     working: "Preparing the file",
-    prepared:
-      "The file was prepared. The app cannot tell whether you kept it, so check that you did.",
+    prepared: "The file was prepared. It counts as your copy once you have saved it somewhere.",
     missing: {
       one: "1 photo's file is missing or damaged on this device, and so in the export:",
       other: "%{count} photos' files are missing or damaged on this device, and so in the export:",

@@ -6,17 +6,20 @@ import { t } from "app/i18n/i18n"
 import { sessionNames } from "app/i18n/photo-words"
 import { useJob } from "app/models/hooks/use-job"
 import { useQuery } from "app/models/hooks/use-query"
+import { useTask } from "app/models/hooks/use-task"
 import { readRecordCounts } from "app/models/queries/totals"
 import { useAppStore } from "app/models/stores/app-store"
+import type { StackProps } from "app/navigators/routes"
+import { openShareSheet } from "app/platform/share-sheet"
 import { JobFooter } from "app/screens/shared/job-footer"
 import { StackPage } from "app/screens/shared/pages"
-import { offerExport, type PreparedExport, prepareExport } from "app/services/backup/export"
+import { noteExportSaved, type PreparedExport, prepareExport } from "app/services/backup/export"
 import { useLastExportText } from "./last-export"
 
-export function ExportPage(): ReactElement {
+export function ExportPage({ navigation }: StackProps<"Export">): ReactElement {
   const { diary } = useAppStore()
   const { data: counts } = useQuery(readRecordCounts)
-  const job = useJob()
+  const [job, noting] = [useJob(), useTask()]
   const lastExport = useLastExportText()
   const [prepared, setPrepared] = useState<PreparedExport>()
 
@@ -25,8 +28,10 @@ export function ExportPage(): ReactElement {
       setPrepared(undefined)
       const result = await prepareExport(diary, line)
       setPrepared(result)
-      await offerExport(diary, result)
+      await openShareSheet(result.file, "zip")
     })
+  const finish = (saved: PreparedExport) =>
+    noting.run(() => noteExportSaved(diary, saved).then(() => navigation.goBack()))
 
   const broken = prepared?.brokenPhotos ?? []
   return (
@@ -34,8 +39,19 @@ export function ExportPage(): ReactElement {
       title={t("export.title")}
       footer={
         <JobFooter job={job} label={t("export.working")}>
-          <Callout text={job.error} />
-          <ActionButton preset="primary" label={t("export.title")} onPress={start} />
+          <Callout text={job.error ?? noting.error} />
+          {prepared && (
+            <ActionButton
+              preset="primary"
+              label={t("export.saved")}
+              onPress={() => finish(prepared)}
+            />
+          )}
+          <ActionButton
+            preset={prepared ? "tinted" : "primary"}
+            label={t("export.title")}
+            onPress={start}
+          />
         </JobFooter>
       }
     >

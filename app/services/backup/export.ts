@@ -1,10 +1,9 @@
 import type { Sql } from "app/db/database"
-import { putFact } from "app/db/facts"
+import { deleteFact, putFact } from "app/db/facts"
 import { markExported } from "app/db/unexported"
 import { countRecords, listAllPhotos, readAllRecords } from "app/db/whole-diary"
 import { photoFileSize, readPhotoFile } from "app/platform/photo-files"
 import { type ScratchFile, writeScratchFile } from "app/platform/scratch"
-import { openShareSheet } from "app/platform/share-sheet"
 import { dayOf } from "app/rules/days"
 import { photoFileNames } from "app/rules/photos"
 import type { Instant, SessionName } from "app/rules/records"
@@ -51,14 +50,11 @@ export function prepareExport({ db }: Diary, job: Job): Promise<PreparedExport> 
   return asWholeDiaryJob(() => db.read((sql) => writeExport(sql, job)))
 }
 
-/** An export counts once its share sheet has been offered. */
-export async function offerExport({ db }: Diary, { file, madeAt }: PreparedExport): Promise<void> {
-  await openShareSheet(file, "zip")
-  await db
-    .write(async (sql) => {
-      await putFact(sql, "lastExportAt", madeAt)
-      await markExported(sql, madeAt)
-    })
-    // The file matters more than the note of its date.
-    .catch(() => undefined)
+/** "I saved it". A share sheet cannot tell whether the file was kept, so only this counts. */
+export function noteExportSaved({ db }: Diary, { madeAt }: PreparedExport): Promise<void> {
+  return db.write(async (sql) => {
+    await putFact(sql, "lastExportAt", madeAt)
+    await deleteFact(sql, "quietUntil")
+    await markExported(sql, madeAt)
+  })
 }

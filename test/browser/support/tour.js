@@ -130,7 +130,7 @@ export async function tourFull(user, look) {
   await user.chip("Overview")
   await see(user.text("Estimated spend"), "overview")
   await user.tap("Settings")
-  await see(user.text("No export prepared yet"), "settings")
+  await see(user.text("No export saved yet"), "settings")
   await user.tap("Regimen")
   await see(user.all("treatment-row"), "regimen")
   await user.tap(user.all("treatment-row").first())
