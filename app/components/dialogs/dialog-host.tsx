@@ -9,7 +9,7 @@ import {
 import { AccessibilityInfo, Keyboard, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { AppText } from "app/components/basics/app-text"
-import { $fill, $shadow, colours, radius, space, TAB_BAR_CLEARANCE } from "app/theme/tokens"
+import { $fill, $shadow, colours, radius, space } from "app/theme/tokens"
 import { type Close, createDialogs, DialogContext } from "./dialogs"
 import type { SheetProps } from "./sheet"
 
@@ -26,7 +26,7 @@ interface DialogHostProps {
 export function DialogHost({ loadSheet, children }: DialogHostProps): ReactElement {
   const [sheet, setSheet] = useState<SheetProps & { id: number }>()
   const [toast, setToast] = useState<{ text: string }>()
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE
+  const top = useSafeAreaInsets().top + space.tiny
 
   const [dialogs] = useState(() => {
     let shown = 0
@@ -63,23 +63,24 @@ export function DialogHost({ loadSheet, children }: DialogHostProps): ReactEleme
       <View aria-hidden={!!sheet} collapsable={false} style={$fill}>
         {children}
       </View>
+      {sheet && loadSheet && createElement(loadSheet(), { key: sheet.id, ...sheet })}
       {toast && (
-        <View style={[$toast, { bottom }]}>
+        <View style={[$toast, { top }]}>
           <AppText role="status" preset="small" colour={colours.card}>
             {toast.text}
           </AppText>
         </View>
       )}
-      {sheet && loadSheet && createElement(loadSheet(), { key: sheet.id, ...sheet })}
     </DialogContext>
   )
 }
 
+// Over the header's title, where there is no button.
 const $toast: ViewStyle = {
   ...$shadow,
   position: "absolute",
   alignSelf: "center",
-  maxWidth: "90%",
+  maxWidth: "64%",
   paddingHorizontal: space.md,
   paddingVertical: space.sm,
   borderRadius: radius.row,
