@@ -1,7 +1,5 @@
 import type { NavigationContainerRefWithCurrent } from "@react-navigation/native"
 import { useEffect } from "react"
-import { ActionButton } from "app/components/basics/action-button"
-import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { describeError } from "app/i18n/describe"
 import { formatDay } from "app/i18n/format"
@@ -12,6 +10,7 @@ import { onNotificationTap } from "app/platform/notifications"
 import { groupBy } from "app/rules/collections"
 import { checkDay } from "app/rules/days"
 import type { Day } from "app/rules/records"
+import { takeUnfinishedDeletion } from "app/services/delete-all"
 import { afterPaint } from "app/utils/after-paint"
 import type { StackRoutes } from "./routes"
 
@@ -37,17 +36,16 @@ export function useChores(navigation: NavigationContainerRefWithCurrent<StackRou
       store.noticeSeen &&
       navigation.navigate("Tabs", { screen: "Calendar", params: { day } }, { pop: true })
     const tellOfLost = (days: Day[]) =>
-      days.length > 0 &&
-      dialogs.show(t("photo.lostTitle"), (close) => (
-        <>
-          <AppText>{lostPhotoLines(days)}</AppText>
-          <ActionButton preset="primary" label={t("action.done")} onPress={() => close()} />
-        </>
-      ))
+      days.length > 0 && dialogs.tell(t("photo.lostTitle"), lostPhotoLines(days))
+    async function tellOfLastRun() {
+      if (await takeUnfinishedDeletion(store.diary))
+        await dialogs.tell(t("settings.notDeletedTitle"), t("settings.notDeleted"))
+      await tellOfLost(await store.tidied())
+    }
 
     const cancel = afterPaint(() => {
       stops.push(startChores(store), onNotificationTap(openDay))
-      store.tidied().then(tellOfLost, (error) => dialogs.toast(describeError(error)))
+      tellOfLastRun().catch((error) => dialogs.toast(describeError(error)))
     })
     return () => {
       cancel()

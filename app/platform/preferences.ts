@@ -11,6 +11,8 @@ interface Preferences {
   lastExportAt: Instant
   /** Where an open picker's photos belong, should Android close the app behind it. */
   photoDestination: PhotoDestination
+  /** Set while all data is being deleted, should the app end meanwhile. */
+  deletingAll: true
   entitlement: Entitlement
 }
 

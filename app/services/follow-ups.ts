@@ -4,6 +4,7 @@ import { withFollowUp } from "app/rules/follow-ups"
 import type { Diary } from "./diary"
 import { releasePhotos } from "./photo-sweep"
 import { changeSession, fileNamesOf } from "./session-store"
+import { dropSharedFiles } from "./sharing"
 
 /** One transaction: the follow-up, its photos and its draft's end. */
 export async function saveFollowUp(diary: Diary, draft: FollowUpDraft): Promise<void> {
@@ -15,11 +16,12 @@ export async function saveFollowUp(diary: Diary, draft: FollowUpDraft): Promise<
 }
 
 /** Photos that came with it stay in the session. */
-export function deleteFollowUp({ db }: Diary, sessionId: string, id: string): Promise<void> {
-  return db.write(async (sql) => {
+export async function deleteFollowUp({ db }: Diary, sessionId: string, id: string): Promise<void> {
+  await db.write(async (sql) => {
     await changeSession(sql, sessionId, ({ followUps }) => ({
       followUps: followUps.filter((followUp) => followUp.id !== id),
     }))
     await deleteDraft(sql, draftKey({ kind: "followUp", sessionId, id }))
   })
+  await dropSharedFiles()
 }

@@ -14,6 +14,7 @@ import type { DiaryPhoto } from "app/rules/records"
 import type { Diary } from "./diary"
 import { releasePhotos } from "./photo-sweep"
 import { changeSession } from "./session-store"
+import { dropSharedFiles } from "./sharing"
 
 /** Without a capture time it is dated today, or with its session if it is tagged Before. */
 export async function addLatePhoto(diary: Diary, id: string, photo: DraftPhoto): Promise<void> {
@@ -47,7 +48,7 @@ export async function changeSavedPhoto(
     const draft = await readDraft<SessionDraft>(sql, draftKey({ kind: "session", id: sessionId }))
     if (draft) await putDraft(sql, { ...draft, photos: changed(draft.photos) }, draft)
   })
-  if (!change) await releasePhotos(diary)
+  if (!change) await Promise.all([releasePhotos(diary), dropSharedFiles()])
 }
 
 export function keepComparedPair({ db }: Diary, ids: string[]): Promise<void> {

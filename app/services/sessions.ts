@@ -16,6 +16,7 @@ import type { Diary } from "./diary"
 import { draftTools } from "./draft-tools"
 import { releasePhotos } from "./photo-sweep"
 import { fileNamesOf, storeSession } from "./session-store"
+import { dropSharedFiles } from "./sharing"
 
 function movesFor(
   changes: StockChange[],
@@ -69,7 +70,7 @@ export async function saveSession(
     return saved
   })
   for (const name of fileNamesOf(draft)) diary.heldPhotos.delete(name)
-  if (dropsPhotos) await releasePhotos(diary)
+  if (dropsPhotos) await Promise.all([releasePhotos(diary), dropSharedFiles()])
   return session
 }
 
@@ -95,5 +96,6 @@ export async function deleteSession(
     await deleteDraftsOfSession(sql, id)
     await deleteSessionRow(sql, id)
   })
+  await dropSharedFiles()
   await releasePhotos(diary)
 }

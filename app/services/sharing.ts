@@ -2,10 +2,11 @@ import { toByteArray } from "base64-js"
 import { readRawDatabase } from "app/platform/diary-home"
 import { newId } from "app/platform/ids"
 import { readPhotoFile } from "app/platform/photo-files"
-import { writeScratchFile } from "app/platform/scratch"
+import { sweepScratchBefore, writeScratchFile } from "app/platform/scratch"
 import { openShareSheet } from "app/platform/share-sheet"
 import { isWholeJpeg } from "app/rules/jpeg"
 import { Refusal } from "app/rules/problem"
+import { inTurn } from "./turns"
 
 /**
  * A name travels with its file, so it says nothing. It is fresh each time, or an app that reads
@@ -34,4 +35,9 @@ export function shareCapture(base64: string): Promise<void> {
 export async function shareRawDatabase(): Promise<void> {
   const file = await writeScratchFile("diary.db", async (write) => write(await readRawDatabase()))
   await openShareSheet(file, "database")
+}
+
+/** A shared file or an export may hold what was just deleted. Never fails: a start sweeps too. */
+export async function dropSharedFiles(): Promise<void> {
+  await inTurn(() => sweepScratchBefore(Infinity)).catch(() => undefined)
 }

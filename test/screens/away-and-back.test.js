@@ -146,6 +146,30 @@ test("while all data is being deleted, the screen says so and offers nothing els
   await find("button", "Add your first treatment")
 })
 
+test("a deletion of all data that a kill undid is told of at the next start", async () => {
+  await launchWithSession()
+  await press("Settings")
+  await press("Delete all data")
+  const release = holdJobs()
+  await press("Delete")
+  await launch(null)
+  expect(await see("Your data was not deleted")).toBeOnTheScreen()
+  await release()
+})
+
+test("a shared record leaves the cache with its session", async () => {
+  await launchWithSession()
+  await openSession()
+  await press("Share")
+  await press("Full record", "radio")
+  await press("Share")
+  await waitFor(() => expect(cachedFiles()).toHaveLength(1))
+  await press("Back")
+  await press("Delete")
+  await press("Delete")
+  await waitFor(() => expect(cachedFiles()).toEqual([]))
+})
+
 test("after travel, today, a new session and its reminder follow the phone, though Date does not", async () => {
   phone.notificationStatus = "granted"
   setClock("2027-03-03T20:00")

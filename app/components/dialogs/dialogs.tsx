@@ -23,6 +23,7 @@ interface Confirmation {
 }
 
 export interface Dialogs extends DialogHandles {
+  tell(title: string, body: string): Promise<unknown>
   /** Asks before something that cannot be undone. */
   confirm(question: Confirmation): Promise<boolean>
   choose<Value>(
@@ -36,6 +37,13 @@ export function createDialogs({ show, toast }: DialogHandles): Dialogs {
   return {
     show,
     toast,
+    tell: (title, body) =>
+      show(title, (close) => (
+        <>
+          <AppText>{body}</AppText>
+          <ActionButton preset="primary" label={t("action.done")} onPress={() => close()} />
+        </>
+      )),
     confirm: ({ title, body, verb, cancel = t("action.cancel") }) =>
       show<boolean>(title, (close) => (
         <>
