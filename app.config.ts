@@ -73,8 +73,15 @@ const config: ExpoConfig = {
         barcodeScannerEnabled: false,
       },
     ],
-    // Built with the iOS 27 SDK, an app without scenes crashes at launch.
-    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+    [
+      "expo-build-properties",
+      {
+        // Built with the iOS 27 SDK, an app without scenes crashes at launch.
+        ios: { enableSceneSupport: true },
+        // The camera still names ML Kit's classes, and a minified build would stop on them.
+        android: { extraProguardRules: "-dontwarn com.google.mlkit.**" },
+      },
+    ],
     ["expo-local-authentication", { faceIDPermission: "Unlocks your diary." }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 220, backgroundColor: PAGE }],
     ["expo-font", { fonts: FONTS }],

@@ -94,6 +94,7 @@ function checkAndroid({ read, linked }) {
   expect(manifest).toContain('android:allowBackup="false"')
   expect(manifest).toMatch(/mlkit.vision.DEPENDENCIES" tools:node="remove"/)
   expect(read("gradle.properties")).toContain("expo.camera.barcode-scanner-enabled=false")
+  expect(read("app/proguard-rules.pro")).toContain("-dontwarn com.google.mlkit.**")
   // The camera's ready-built library links ML Kit, whatever that property says.
   expect(require("../../package.json").expo.autolinking.android.buildFromSource).toEqual([
     "expo-camera",
