@@ -6,6 +6,13 @@ const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|ou
 const UNWRITABLE = /disk I\/O error/i
 const DAMAGED = /not a database|malformed/i
 
+let diskIsFull = () => false
+
+/** For errors whose words say nothing that can be recognised. */
+export function adoptDiskCheck(check: () => boolean): void {
+  diskIsFull = check
+}
+
 export function describeProblem(problem: Problem): string
 export function describeProblem(problem: Problem | undefined): string | undefined
 export function describeProblem(problem: Problem | undefined): string | undefined {
@@ -18,7 +25,7 @@ export function describeError(error: unknown): string {
   // A failed query wraps its cause in a message that quotes the diary's contents.
   if (cause) return describeError(cause)
   // A library's own words can hold paths and ids, and tell the user nothing.
-  if (DISK_FULL.test(name + message)) return t("error.diskFull")
+  if (DISK_FULL.test(name + message) || diskIsFull()) return t("error.diskFull")
   if (UNWRITABLE.test(message)) return t("error.unwritable")
   return t(DAMAGED.test(message) ? "error.damaged" : "error.other")
 }

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from "expo-document-picker"
 import { File, FileMode } from "expo-file-system"
+import { copyAsync } from "expo-file-system/legacy"
 import { Platform } from "react-native"
 import { showSystemPrompt } from "./system-prompts"
 import { scratchPath } from "./scratch"
@@ -31,6 +32,8 @@ export async function chooseBackupFile(): Promise<ChosenFile | null> {
     async open() {
       const file = scratchPath("restore.zip")
       await (isCopy ? source.move(file) : source.copy(file))
+      // A cloud drive can answer with a pipe, which only the older call reads.
+      if (!isCopy && !file.size) await copyAsync({ from: assets[0].uri, to: file.uri })
       const handle = file.open(FileMode.ReadOnly)
       return {
         size: file.size,

@@ -1,4 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system"
+import { getFreeDiskStorageAsync } from "expo-file-system/legacy"
+import { MEGABYTE } from "app/rules/limits"
 import { iosPrivacy } from "./ios-privacy"
 
 export const DATABASE_NAME = "diary.db"
@@ -21,6 +23,14 @@ export function readRawDatabase(): Promise<Uint8Array<ArrayBuffer>> {
 
 /** In bytes. Null where the system will not say. */
 export async function freeSpace(): Promise<number | null> {
-  // The library's figure for iOS leaves out what the system would purge to make room.
-  return (await iosPrivacy()?.availableCapacity(Paths.document.uri)) ?? Paths.availableDiskSpace
+  // Paths' figure leaves out what iOS would purge, and includes what Android reserves.
+  return (await iosPrivacy()?.availableCapacity(Paths.document.uri)) ?? getFreeDiskStorageAsync()
+}
+
+/** More than a failed write of a photo leaves free. */
+const NEARLY_FULL = 20 * MEGABYTE
+
+/** iOS words its errors in the phone's language, so their text cannot tell. */
+export function diskIsFull(): boolean {
+  return (Paths.availableDiskSpace ?? Infinity) < NEARLY_FULL
 }

@@ -41,3 +41,6 @@ export const freeSpace: typeof Phone.freeSpace = async () => {
   const { quota, usage = 0 } = await navigator.storage.estimate()
   return quota === undefined ? null : quota - usage
 }
+
+/** A browser's errors name their cause. */
+export const diskIsFull: typeof Phone.diskIsFull = () => false

@@ -25,7 +25,7 @@ export const LiveCamera: typeof Phone.LiveCamera = ({ facing, frame, onReady, on
       const canvas = new OffscreenCanvas(video.current!.videoWidth, video.current!.videoHeight)
       canvas.getContext("2d")!.drawImage(video.current!, 0, 0)
       const blob = await canvas.convertToBlob({ type: "image/jpeg", quality: 1 })
-      return { uri: URL.createObjectURL(blob), name: null, bytes: blob.size }
+      return { uri: URL.createObjectURL(blob), turn: 0 }
     },
   }))
 

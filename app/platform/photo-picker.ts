@@ -35,6 +35,8 @@ export function discardImage(image: PickedImage): void {
 }
 
 export async function askForCamera(): Promise<boolean> {
+  // Asking pauses an Android app even when it has the permission, which flashes the cover.
+  if ((await Picker.getCameraPermissionsAsync()).granted) return true
   return (await showSystemPrompt(Picker.requestCameraPermissionsAsync)).granted
 }
 

@@ -1,6 +1,7 @@
 import { File } from "expo-file-system"
 import { getLocales } from "expo-localization"
 import { printToFileAsync } from "expo-print"
+import { Platform } from "react-native"
 import { type ScratchFile, scratchPath } from "./scratch"
 
 // In points.
@@ -12,9 +13,10 @@ const USES_LETTER = ["US", "CA", "MX", "PH", "CL", "CO", "VE", "CR", "GT", "PA",
 /** Turns a self-contained page into a PDF of the region's paper size. */
 export async function printPage(html: string, name: string): Promise<ScratchFile> {
   const { uri } = await printToFileAsync({
-    html,
+    // iOS would add the page's own margins to those below.
+    html: Platform.OS === "ios" ? html.replace("</style>", "@page { margin: 0 }</style>") : html,
     ...(USES_LETTER.includes(getLocales()[0].regionCode ?? "") ? LETTER : A4),
-    // For iOS, which ignores the page's own margins. Android ignores these.
+    // Android ignores these.
     margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN },
     // Android would follow the phone's font size.
     textZoom: 100,

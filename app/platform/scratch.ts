@@ -1,5 +1,7 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system"
+import { fullDisk, Refusal } from "app/rules/problem"
 import type { Instant } from "app/rules/records"
+import { diskIsFull } from "./diary-home"
 
 /** A file on its way out of the app. */
 export interface ScratchFile {
@@ -32,8 +34,10 @@ export async function writeScratchFile(
   try {
     await fill(async (bytes) => handle.writeBytes(bytes))
   } catch (error) {
+    // Asked first, since deleting the file makes room.
+    const cause = error instanceof Refusal || !diskIsFull() ? error : fullDisk()
     file.delete()
-    throw error
+    throw cause
   } finally {
     handle.close()
   }

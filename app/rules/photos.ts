@@ -31,8 +31,16 @@ export interface PickedImage {
   bytes: number
   /** EXIF's capture time and its offset, where the picker read them. */
   exif?: Record<string, unknown>
-  /** For a shot from the app's own camera: when it was taken, and the width ÷ height in view. */
-  shot?: { at: Instant; aspect: number }
+  shot?: Shot
+}
+
+/** From the app's own camera. */
+export interface Shot {
+  at: Instant
+  /** The width ÷ height that was in view. */
+  aspect: number
+  /** Clockwise degrees that make it stand as its preview did. */
+  turn: number
 }
 
 export function thumbnailName(fileName: string): string {

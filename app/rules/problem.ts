@@ -23,7 +23,7 @@ export type ProblemCode =
   | "recordTooManySessions"
   | "recordTooManyPhotos"
   | "recordNotPrinted"
-  | "cameraTurned"
+  | "printerSilent"
   | "treatmentNameTaken"
   | "backupNested"
   | "backupCompression"
@@ -86,3 +86,6 @@ export function accepted<T>(checked: Checked<T>): T {
   if (checked.problem) throw new Refusal(checked.problem)
   return checked.value
 }
+
+/** For a library that fails on a full disk without saying so. */
+export const fullDisk = (): Error => new Error("The disk is full")

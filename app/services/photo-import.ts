@@ -24,7 +24,7 @@ async function decode({ uri, bytes, ...image }: PickedImage): Promise<DecodedIma
   const limit = LIMITS.sourceImageMegabytes
   if (bytes > limit * MEGABYTE)
     throw new Refusal({ code: "imageTooLarge", values: { name, limit } })
-  return decodeImage(uri).catch(() => {
+  return decodeImage(uri, image.shot?.turn).catch(() => {
     const format = /\.(hei[cf]|avif|tiff?|dng|jxl)$/i.exec(name)?.[1].toUpperCase()
     throw new Refusal(
       format

@@ -132,7 +132,7 @@ export function cachedFiles() {
 export async function pickerAsset({ fileName = "IMG.jpg", bytes, exif, ...image } = {}) {
   const folder = join(phone.root, "cache/ImagePicker")
   mkdirSync(folder, { recursive: true })
-  const path = join(folder, randomUUID())
+  const path = join(folder, `${randomUUID()}.${fileName.split(".").at(-1)}`)
   writeFileSync(path, bytes ?? (await makeImage({ width: 60, height: 80, ...image })))
   return { uri: `file://${path}`, fileName, exif }
 }

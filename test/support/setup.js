@@ -21,6 +21,14 @@ Object.assign(globalThis, require("web-streams-polyfill"))
 jest.mock("sharp", () => globalThis.requireOutside("sharp"))
 jest.mock("expo-sqlite", () => require("./fakes/sqlite"))
 jest.mock("expo-file-system", () => require("./fakes/file-system"))
+jest.mock("expo-file-system/legacy", () => require("./fakes/file-system").legacy)
+jest.mock("react-native-reanimated", () =>
+  Object.create(jest.requireActual("react-native-reanimated"), {
+    useAnimatedSensor: {
+      value: () => ({ sensor: { get: () => require("./phone").phone.gravity } }),
+    },
+  }),
+)
 jest.mock("expo-image-manipulator", () => require("./fakes/image-manipulator"))
 jest.mock("expo-notifications", () => require("./fakes/notifications"))
 jest.mock("expo-image-picker", () => require("./fakes/devices").imagePicker)

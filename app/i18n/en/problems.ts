@@ -31,7 +31,7 @@ export const problem = {
     "These sessions have %{count} photos, and a full record holds at most %{limit}. Switch Photos off, or choose fewer sessions.",
   recordNotPrinted:
     "This record is too large to print here. Switch Photos off, or choose fewer sessions.",
-  cameraTurned: "The phone was on its side, so the photo would not line up. Hold it upright.",
+  printerSilent: "This phone did not finish making the PDF. Try again.",
   treatmentNameTaken: "“%{name}” is already in the regimen. Give one of them another name.",
   backupNested: "This ZIP file holds another ZIP file. Unzip it once, and choose the one inside.",
   backupCompression:

@@ -103,8 +103,9 @@ export class CameraShoot {
     if (this.isShooting || this.shot) return
     Object.assign(this, { isShooting: true, error: undefined })
     try {
-      const image = await shutter.shoot()
-      runInAction(() => (this.shot = { ...image, shot: { at: Date.now(), aspect } }))
+      const { uri, turn } = await shutter.shoot()
+      const shot = { at: Date.now(), aspect, turn }
+      runInAction(() => (this.shot = { uri, name: null, bytes: 0, shot }))
       if (this.isClosed) this.drop()
     } catch (error) {
       runInAction(() => (this.error = describeError(error)))

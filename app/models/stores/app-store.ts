@@ -1,8 +1,10 @@
 import { action, makeObservable, observable } from "mobx"
 import { createContext, useContext } from "react"
 import { AppState } from "react-native"
+import { adoptDiskCheck } from "app/i18n/describe"
 import { adoptLocale } from "app/i18n/format"
 import { type CalendarPage, readCalendarPage } from "app/models/queries/calendar-page"
+import { diskIsFull } from "app/platform/diary-home"
 import { readLocale } from "app/platform/locale"
 import { readPreference, writePreference } from "app/platform/preferences"
 import { openShop } from "app/platform/shop"
@@ -23,6 +25,7 @@ const showUpgrade = action((done: number, total: number) =>
 /** Takes on the phone's locale and time zone as they are now. */
 export function followDevice(): void {
   adoptLocale(readLocale)
+  adoptDiskCheck(diskIsFull)
   adoptZone(readTrueZone())
 }
 

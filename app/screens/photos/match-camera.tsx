@@ -1,7 +1,7 @@
 import { Image } from "expo-image"
 import { observer } from "mobx-react-lite"
 import { useEffect, useRef, useState } from "react"
-import { StyleSheet, type TextStyle, View, type ViewStyle } from "react-native"
+import { type TextStyle, View, type ViewStyle } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText, TextGrowth } from "app/components/basics/app-text"
@@ -17,6 +17,7 @@ import { PhotoIntake } from "app/models/editors/photo-intake"
 import { useAppLock } from "app/models/stores/app-lock"
 import { LiveCamera, type Shutter } from "app/platform/live-camera"
 import { fittedSize } from "app/rules/map-geometry"
+import type { Size } from "app/rules/photos"
 import type { Photo } from "app/rules/records"
 import {
   $centred,
@@ -141,7 +142,7 @@ export const MatchCamera = observer(function MatchCamera({
                     accessibilityLabel={t("match.shot")}
                     cachePolicy="none"
                     contentFit="cover"
-                    style={StyleSheet.absoluteFill}
+                    style={turned(frame, shot.shot!.turn)}
                   />
                 )}
                 <View
@@ -163,6 +164,12 @@ export const MatchCamera = observer(function MatchCamera({
     </GestureHandlerRootView>
   )
 })
+
+/** Fills the frame once it is turned. */
+function turned({ width, height }: Size, degrees: number) {
+  const size = degrees % 180 ? { width: height, height: width } : { width, height }
+  return { position: "absolute" as const, ...size, transform: [{ rotate: `${degrees}deg` }] }
+}
 
 const $stage: ViewStyle = { ...$centred, flex: 1, backgroundColor: colours.text }
 const $finder: ViewStyle = { ...$centred, overflow: "hidden" }

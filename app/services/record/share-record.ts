@@ -22,8 +22,8 @@ const PRINTED_SIDE = 900
 /** Android's web view drops a page of about 15 MB, and base64 adds a third to each photo. */
 const PAGE_BYTES = 14 * MEGABYTE
 const PICTURES_BYTES = 8 * MEGABYTE
-/** A phone's printer never answers once its web view has died. */
-const PRINT_WAIT_MS = 120_000
+/** Android can collect its printer's web view, which then never answers. Each try waits longer. */
+const PRINT_WAITS_MS = [15_000, 45_000, 90_000]
 
 async function pictureOf({ fileName }: Photo, bytes: number): Promise<string | null> {
   const image = await decodeStoredPhoto(fileName)
@@ -39,14 +39,27 @@ async function pictureOf({ fileName }: Photo, bytes: number): Promise<string | n
 }
 
 async function print(page: string, job: Job): Promise<ScratchFile> {
-  const tooLarge = new Refusal({ code: "recordNotPrinted" })
-  if (new TextEncoder().encode(page).length > PAGE_BYTES) throw tooLarge
-  const printing = printPage(page, freshName("record"))
+  if (new TextEncoder().encode(page).length > PAGE_BYTES)
+    throw new Refusal({ code: "recordNotPrinted" })
+  const silence = new Refusal({ code: "printerSilent" })
+  const tries: Promise<ScratchFile>[] = []
+  let file: ScratchFile | undefined
   try {
-    return await unlessCancelled(job, withDeadline(printing, PRINT_WAIT_MS, tooLarge))
-  } catch (error) {
-    printing.then(discardScratchFile).catch(() => undefined)
-    throw error
+    for (const wait of PRINT_WAITS_MS) {
+      tries.push(printPage(page, freshName("record")))
+      const answer = withDeadline(Promise.race(tries), wait, silence)
+      file = await unlessCancelled(job, answer).catch((error) =>
+        error === silence ? undefined : Promise.reject(error),
+      )
+      if (file) return file
+    }
+    throw silence
+  } finally {
+    for (const printing of tries) {
+      printing
+        .then((late) => (late === file ? undefined : discardScratchFile(late)))
+        .catch(() => undefined)
+    }
   }
 }
 

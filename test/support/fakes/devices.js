@@ -1,5 +1,6 @@
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
+import sharp from "sharp"
 import { phone } from "test/support/phone"
 
 async function takeAssets() {
@@ -11,9 +12,10 @@ async function takeAssets() {
 export const imagePicker = {
   launchImageLibraryAsync: jest.fn(takeAssets),
   launchCameraAsync: jest.fn(takeAssets),
+  getCameraPermissionsAsync: async () => ({ granted: phone.cameraHeld }),
   requestCameraPermissionsAsync: async () => {
     await phone.whileAskingForCamera?.()
-    return { granted: phone.cameraGranted }
+    return { granted: (phone.cameraHeld = phone.cameraGranted) }
   },
   getPendingResultAsync: async () =>
     phone.strandedAssets.length
@@ -81,7 +83,16 @@ export const print = {
 
 export const closeShareSheet = jest.fn(async () => {})
 
+async function replaceWithJpeg(uri, quality) {
+  const path = uri.replace("file://", "")
+  writeFileSync(
+    path,
+    await sharp(readFileSync(path)).flatten({ background: "#fff" }).jpeg({ quality }).toBuffer(),
+  )
+}
+
 export function localModule(name, platform) {
+  if (name === "WhiteGround") return platform === "android" ? { replaceWithJpeg } : null
   if (name === "StoreBilling") return phone.billing
   const excludeFromBackup = async (uri) => void phone.excludedFromBackup.push(uri)
   return name === "DiaryPrivacy" && platform === "ios"

@@ -1,5 +1,6 @@
 import * as fs from "node:fs"
 import { basename, join } from "node:path"
+import { Platform } from "react-native"
 import { phone } from "test/support/phone"
 
 export const FileMode = { ReadOnly: "r", Truncate: "w" }
@@ -56,6 +57,7 @@ export class File extends Entry {
   async copy(target) {
     phone.operate(`file copy ${this.name}`)
     fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL)
+    if (phone.providerIsPipe) fs.truncateSync(target.path)
   }
   async move(target) {
     await this.copy(target)
@@ -97,6 +99,13 @@ export const Paths = {
     return new Directory(phone.root, "cache")
   },
   get availableDiskSpace() {
-    return phone.freeSpace
+    return phone.freeSpace + (Platform.OS === "android" ? ANDROID_RESERVE : 0)
   },
+}
+
+const ANDROID_RESERVE = 2 ** 27
+
+export const legacy = {
+  getFreeDiskStorageAsync: async () => phone.freeSpace,
+  copyAsync: async ({ from, to }) => fs.copyFileSync(new File(from).path, new File(to).path),
 }

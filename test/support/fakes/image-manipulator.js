@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto"
-import { mkdirSync } from "node:fs"
+import { mkdirSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
+import { Platform } from "react-native"
 import sharp from "sharp"
 import { phone } from "test/support/phone"
 
-export const SaveFormat = { JPEG: "jpeg" }
+export const SaveFormat = { JPEG: "jpeg", PNG: "png" }
 
 /** Images and contexts that have not been released. */
 export const unreleased = new Set()
@@ -28,6 +29,10 @@ export const ImageManipulator = {
         edit(`crop ${width}×${height}`, (image) => image.extract({ left, top, width, height }))
         return this
       },
+      rotate(degrees) {
+        edit(`rotate ${degrees}`, (image) => image.rotate(degrees))
+        return this
+      },
       resize(size) {
         edit(`resize ${size.width}×${size.height}`, (image) =>
           image.resize({ ...size, fit: "fill" }),
@@ -48,9 +53,17 @@ export const ImageManipulator = {
           const folder = join(phone.root, "cache/ImageManipulator")
           mkdirSync(folder, { recursive: true })
           const path = join(folder, `${randomUUID()}.jpg`)
-          await pixels()
-            .toFormat(format, { quality: compress * 100 })
-            .toFile(path)
+          const ground = { background: Platform.OS === "android" ? "#000" : "#fff" }
+          const encoder =
+            format === "png"
+              ? pixels().png()
+              : pixels()
+                  .flatten(ground)
+                  .jpeg({ quality: compress * 100 })
+          writeFileSync(
+            path,
+            (await encoder.toBuffer()).subarray(0, phone.cutsImages ? -20 : undefined),
+          )
           return { uri: `file://${path}`, width, height }
         }
         return tracked({ width, height, pixels, saveAsync })
