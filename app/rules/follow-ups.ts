@@ -4,7 +4,7 @@ import { LIMITS } from "./limits"
 import { allPoints } from "./map-totals"
 import { checkPhotoCount, datedPhoto } from "./photos"
 import { pointsAtPlace } from "./places"
-import { type Problem, refuseIf } from "./problem"
+import { type FieldProblems, type Problem, refuseIf } from "./problem"
 import type { Day, FollowUp, Instant, Session } from "./records"
 import { canLogOn } from "./session-time"
 import { checkLength } from "./text"
@@ -36,7 +36,7 @@ export function followUpProblems(
   { isNew, fields: { date, text }, photos }: FollowUpDraft,
   session: Session,
   today: Day,
-): Partial<Record<keyof FollowUpFields, Problem>> {
+): FieldProblems<FollowUpFields> {
   const inRange = date === session.localDate || (date > session.localDate && canLogOn(date, today))
   const isEmpty = !text.trim() && !(isNew && photos.length)
   return {

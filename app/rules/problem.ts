@@ -70,6 +70,8 @@ export interface Problem {
   values?: Record<string, string | number>
 }
 
+export type FieldProblems<Fields> = Partial<Record<keyof Fields, Problem>>
+
 export type Checked<T> = { value: T; problem?: undefined } | { value?: undefined; problem: Problem }
 
 export class Refusal extends Error {

@@ -1,7 +1,7 @@
 import { amountText, type DecimalMark, parseOptionalAmount } from "./amounts"
 import { checkDay } from "./days"
 import { LIMITS } from "./limits"
-import { type Checked, type Problem, refuseIf } from "./problem"
+import { type Checked, type FieldProblems, type Problem, refuseIf } from "./problem"
 import type { Day, Product, Thousandths, Unit } from "./records"
 import { checkLength, checkName, findNamesake, tidy } from "./text"
 
@@ -71,7 +71,7 @@ function readAmounts(
 export function productProblems(
   fields: ProductFields,
   context: ProductContext,
-): Partial<Record<keyof ProductFields, Problem>> {
+): FieldProblems<ProductFields> {
   const { stored, products } = context
   const { quantity, lowThreshold, pricePaid, purchasedQuantity } = readAmounts(fields, context)
   const priceLacksQuantity = typeof pricePaid.value === "number" && !purchasedQuantity.value

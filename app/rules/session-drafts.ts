@@ -4,7 +4,7 @@ import type { SessionDraft, SessionFields } from "./drafts"
 import { LIMITS } from "./limits"
 import { allPoints, mapTotals } from "./map-totals"
 import { checkPhotoCount, datedPhoto } from "./photos"
-import { type Problem, refuseIf } from "./problem"
+import { type FieldProblems, refuseIf } from "./problem"
 import type { Day, Instant, Product, Session, Sketch } from "./records"
 import { checkSessionDay, sessionClockTime, toSessionTime } from "./session-time"
 import { checkLength } from "./text"
@@ -120,7 +120,7 @@ export function sessionFieldProblems(
   fields: SessionFields,
   today: Day,
   stored: Session | null,
-): Partial<Record<keyof SessionFields, Problem>> {
+): FieldProblems<SessionFields> {
   const earliest = stored?.followUps.map((followUp) => followUp.localDate).sort()[0]
   return {
     treatmentId: fields.treatmentId ? undefined : { code: "treatmentMissing" },

@@ -2,7 +2,7 @@ import { checkDay } from "./days"
 import { copyMaps, type DraftTools, toDraftMaps, toStoredMaps } from "./draft-maps"
 import type { SketchDraft, SketchFields } from "./drafts"
 import { LIMITS } from "./limits"
-import { type Problem, refuseIf } from "./problem"
+import { type FieldProblems, refuseIf } from "./problem"
 import type { Instant, Session, Sketch } from "./records"
 import { checkLength } from "./text"
 
@@ -32,9 +32,7 @@ export function draftOfSketch(sketch: Sketch, tools: DraftTools): SketchDraft {
   }
 }
 
-export function sketchFieldProblems(
-  fields: SketchFields,
-): Partial<Record<keyof SketchFields, Problem>> {
+export function sketchFieldProblems(fields: SketchFields): FieldProblems<SketchFields> {
   return {
     plannedDate: fields.plannedDate === null ? undefined : checkDay(fields.plannedDate),
     notes: checkLength(fields.notes, LIMITS.notes),

@@ -1,7 +1,7 @@
 import { parseAmount } from "./amounts"
 import { checkClockTime, checkDay } from "./days"
 import { LIMITS } from "./limits"
-import { accepted, type Checked, type Problem, refuseIf } from "./problem"
+import { accepted, type Checked, type FieldProblems, type Problem, refuseIf } from "./problem"
 import type { Treatment } from "./records"
 import { checkName, findNamesake, nameKey, tidy } from "./text"
 
@@ -33,7 +33,7 @@ export function treatmentProblems(
   fields: TreatmentFields,
   id: string,
   all: Treatment[],
-): Partial<Record<keyof TreatmentFields, Problem>> {
+): FieldProblems<TreatmentFields> {
   const stored = all.find((treatment) => treatment.id === id)
   const keepsName = stored && (stored.archived || nameKey(stored.name) === nameKey(fields.name))
   return {

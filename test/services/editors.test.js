@@ -39,7 +39,7 @@ beforeEach(async () => {
 })
 
 const drafts = () => diary.db.read(listDrafts)
-const write = (editor, notes) => editor.update({ fields: { ...editor.draft.fields, notes } })
+const write = (editor, notes) => editor.setFields({ notes })
 const measured = (more) => point({ productId, unit: "ml", amount: "0.5", ...more })
 async function pickInto(editor) {
   phone.pickerAssets.push(await pickerAsset())
@@ -265,7 +265,7 @@ test("a new session offers the day of its first photo, until it has that date", 
   await editor.intake.add("library")
   await editor.settle()
   expect(editor.dateOnOffer).toBe("2026-05-14")
-  editor.update({ fields: { ...editor.draft.fields, date: "2026-05-14" } })
+  editor.setFields({ date: "2026-05-14" })
   expect(editor.dateOnOffer).toBeNull()
 })
 

@@ -201,7 +201,7 @@ test("a change in the viewer survives the saving of an older edit", async () => 
   const photos = [await importedPhoto(diary), await importedPhoto(diary)]
   const { id: sessionId } = await logSession(diary, { treatmentId, photos })
   const first = await SessionEditor.open(diary, { id: sessionId })
-  first.update({ fields: { ...first.draft.fields, notes: "Later" } })
+  first.setFields({ notes: "Later" })
   await first.close()
   await changeSavedPhoto(
     diary,
@@ -230,8 +230,8 @@ test("a deleted session leaves no file, and no trace of its text in the database
   const database = () =>
     readFileSync(join(phone.root, "documents/SQLite/diary.db"), "latin1").toLowerCase()
   const editor = await SessionEditor.open(diary, {})
+  editor.setFields({ notes: "Secret ".repeat(700) })
   editor.update({
-    fields: { ...editor.draft.fields, notes: "Secret ".repeat(700) },
     maps: faceMap(point({ note: "Secret point" })),
     photos: [await importedPhoto(diary)],
   })

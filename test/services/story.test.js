@@ -109,7 +109,7 @@ describe("a follow-up", () => {
   test("keeps its text and photo through a kill, dates both, and is saved once", async () => {
     const first = await FollowUpEditor.open(diary, { sessionId: session.id })
     expect(first.draft.fields.date).toBe("2027-04-20")
-    first.update({ fields: { date: "2027-04-19", text: "A bruise", pointId: null } })
+    first.setFields({ date: "2027-04-19", text: "A bruise", pointId: null })
     phone.pickerAssets.push(await pickerAsset())
     await first.intake.add("library")
     await first.settle()
@@ -143,7 +143,7 @@ describe("a follow-up", () => {
     ).toEqual([])
     const [{ id }] = await stored()
     const editor = await FollowUpEditor.open(diary, { sessionId: session.id, id })
-    editor.update({ fields: { ...editor.draft.fields, text: "A lump" } })
+    editor.setFields({ text: "A lump" })
     await editor.save()
     expect([await found("bruise"), await found("lump")]).toEqual([0, 1])
     await deleteFollowUp(diary, session.id, id)

@@ -1,14 +1,5 @@
 import type { ReactElement } from "react"
-import {
-  type Control,
-  type FieldErrors,
-  type FieldValues,
-  type Path,
-  type Resolver,
-  useController,
-} from "react-hook-form"
-import { describeProblem } from "app/i18n/describe"
-import type { Problem } from "app/rules/problem"
+import { type Control, type FieldValues, type Path, useController } from "react-hook-form"
 import { ChipGroup, type ChipGroupProps } from "app/components/basics/chips"
 import {
   FieldFrame,
@@ -19,24 +10,11 @@ import {
   type SwitchRowProps,
 } from "./fields"
 import { MomentField, type MomentFieldProps } from "./moment-field"
+import { QuietInput, type QuietInputProps } from "./quiet-lines"
 
 type Bound<Fields extends FieldValues, Props> = Omit<Props, "value" | "onChange"> & {
   control: Control<Fields>
   name: Path<Fields>
-}
-
-/** Lets a form show the same rules that its service enforces. */
-export function ruleResolver<Fields extends FieldValues>(
-  problemsOf: (fields: Fields) => Partial<Record<keyof Fields, Problem>>,
-): Resolver<Fields> {
-  return (values) => {
-    const errors = Object.entries(problemsOf(values)).flatMap(([name, problem]) =>
-      problem ? [[name, { type: problem.code, message: describeProblem(problem) }]] : [],
-    )
-    return errors.length
-      ? { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Fields> }
-      : { values, errors: {} }
-  }
 }
 
 function useBinding<Fields extends FieldValues>(control: Control<Fields>, name: Path<Fields>) {
@@ -52,6 +30,15 @@ export function FormInput<Fields extends FieldValues>({
 }: Bound<Fields, InputFieldProps>): ReactElement {
   const { value, onChange, attach, error } = useBinding(control, name)
   return <InputField {...rest} ref={attach} value={value} onChangeText={onChange} error={error} />
+}
+
+export function FormQuietInput<Fields extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: Bound<Fields, QuietInputProps>): ReactElement {
+  const { value, onChange, error } = useBinding(control, name)
+  return <QuietInput {...rest} value={value} onChangeText={onChange} error={error} />
 }
 
 export function FormMoment<Fields extends FieldValues>({

@@ -2,9 +2,14 @@ import { readDraft } from "app/db/drafts"
 import { readSession } from "app/db/sessions"
 import { newId } from "app/platform/ids"
 import { dayOf } from "app/rules/days"
-import { draftKey, type FollowUpDraft } from "app/rules/drafts"
-import { checkFollowUpCount, draftOfFollowUp, newFollowUpDraft } from "app/rules/follow-ups"
-import { Refusal, refuseIf } from "app/rules/problem"
+import { draftKey, type FollowUpDraft, type FollowUpFields } from "app/rules/drafts"
+import {
+  checkFollowUpCount,
+  draftOfFollowUp,
+  followUpProblems,
+  newFollowUpDraft,
+} from "app/rules/follow-ups"
+import { type FieldProblems, Refusal, refuseIf } from "app/rules/problem"
 import type { Day, Session } from "app/rules/records"
 import type { Diary } from "app/services/diary"
 import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
@@ -48,6 +53,10 @@ export class FollowUpEditor extends PhotoDraftKeeper<FollowUpDraft> {
 
   override get sessionDate(): Day {
     return this.session.localDate
+  }
+
+  problemsOf(fields: FollowUpFields): FieldProblems<FollowUpFields> {
+    return followUpProblems({ ...this.draft, fields }, this.session, dayOf(Date.now()))
   }
 
   save(): Promise<void> {

@@ -33,7 +33,7 @@ export abstract class PhotoDraftKeeper<Content extends PhotoDraft> extends Draft
       bringBackPhoto: action,
     })
     const receive = (photo: DraftPhoto) => {
-      this.update(withPhoto(this.draft, photo, Date.now()))
+      this.setPhotos(withPhoto(this.draft, photo, Date.now()).photos)
       return this.keep()
     }
     const place = { draftKey: draftKey(draft) }

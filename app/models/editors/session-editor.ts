@@ -14,10 +14,17 @@ import {
 } from "app/models/queries/editor-context"
 import { newId } from "app/platform/ids"
 import { countIncludes } from "app/rules/counts"
+import { dayOf } from "app/rules/days"
 import { draftTotals } from "app/rules/draft-maps"
-import { draftKey, type DraftLine, type DraftMap, type SessionDraft } from "app/rules/drafts"
+import {
+  draftKey,
+  type DraftLine,
+  type DraftMap,
+  type SessionDraft,
+  type SessionFields,
+} from "app/rules/drafts"
 import type { MapTotal } from "app/rules/map-totals"
-import { Refusal } from "app/rules/problem"
+import { type FieldProblems, Refusal } from "app/rules/problem"
 import type { Day, Product, ProductUnit, Session } from "app/rules/records"
 import {
   blankSessionDraft,
@@ -25,6 +32,7 @@ import {
   dateOnOffer,
   draftOfSession,
   repeatOfSession,
+  sessionFieldProblems,
   withLatePhotos,
 } from "app/rules/session-drafts"
 import {
@@ -133,6 +141,10 @@ export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
           ) ?? alreadyCounted
         ),
     )
+  }
+
+  problemsOf(fields: SessionFields): FieldProblems<SessionFields> {
+    return sessionFieldProblems(fields, dayOf(Date.now()), this.stored)
   }
 
   linesAreValid(products: Map<string, Product>): boolean {

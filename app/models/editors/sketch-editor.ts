@@ -3,9 +3,10 @@ import type { Standing } from "app/db/session-neighbours"
 import { readSession } from "app/db/sessions"
 import { readSketch } from "app/db/sketches"
 import { standingOf } from "app/models/queries/editor-context"
-import { draftKey, type SketchDraft } from "app/rules/drafts"
+import { draftKey, type SketchDraft, type SketchFields } from "app/rules/drafts"
+import type { FieldProblems } from "app/rules/problem"
 import type { Day } from "app/rules/records"
-import { draftOfSketch, newSketchDraft } from "app/rules/sketch-drafts"
+import { draftOfSketch, newSketchDraft, sketchFieldProblems } from "app/rules/sketch-drafts"
 import type { Diary } from "app/services/diary"
 import { draftTools } from "app/services/draft-tools"
 import { deleteSketch, saveSketch } from "app/services/sketches"
@@ -41,6 +42,10 @@ export class SketchEditor extends DraftKeeper<SketchDraft> {
         : newSketchDraft(base, fields, draftTools())
       return new SketchEditor(diary, draft, false)
     })
+  }
+
+  problemsOf(fields: SketchFields): FieldProblems<SketchFields> {
+    return sketchFieldProblems(fields)
   }
 
   save(): Promise<void> {

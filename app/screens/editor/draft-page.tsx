@@ -2,7 +2,7 @@ import { usePreventRemove } from "@react-navigation/native"
 import { reaction } from "mobx"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, type ReactNode, useEffect } from "react"
-import type { FieldValues, UseFormReturn } from "react-hook-form"
+import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { FaultContext, useFaultFinder } from "app/components/forms/faults"
@@ -13,8 +13,8 @@ import { useTask } from "app/models/hooks/use-task"
 import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
 import type { Draft } from "app/rules/drafts"
-import type { Problem } from "app/rules/problem"
 import { StackPage } from "app/screens/shared/pages"
+import { space } from "app/theme/tokens"
 
 /** A screen that takes the form's place for a while, such as its map. */
 export interface Cover {
@@ -22,12 +22,10 @@ export interface Cover {
   close(): void
 }
 
-interface DraftPageProps<Fields extends FieldValues> {
+interface DraftPageProps<Content extends Draft> {
   title: string
-  editor: DraftKeeper<Draft>
-  form: UseFormReturn<Fields>
+  editor: DraftKeeper<Content>
   cover?: Cover | null
-  problemsOf(fields: Fields): Partial<Record<keyof Fields, Problem>>
   /** Checks what lies outside the form's own fields, and shows what is wrong there. */
   checkRest?(): boolean
   /** Runs once everything is valid. */
@@ -38,16 +36,16 @@ interface DraftPageProps<Fields extends FieldValues> {
 }
 
 /** What the editors with a draft share: keeping it, saving and leaving. */
-export const DraftPage = observer(function DraftPage<Fields extends FieldValues>(
-  props: DraftPageProps<Fields>,
+export const DraftPage = observer(function DraftPage<Content extends Draft>(
+  props: DraftPageProps<Content>,
 ) {
-  const { title, editor, form, cover, problemsOf, checkRest, onSave, alsoFinish, children } = props
+  const { title, editor, cover, checkRest, onSave, alsoFinish, children } = props
   const navigation = useStack()
   const dialogs = useDialogs()
   const task = useTask()
   const { signIn, page, summary, show } = useFaultFinder()
   const { keepError, isNew } = editor
-  useDraftLife(editor, form, task.forget)
+  useDraftLife(editor, task.forget)
 
   usePreventRemove(!!cover || editor.busy || !!keepError, async ({ data }) => {
     if (cover) return cover.close()
@@ -66,8 +64,8 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
       if (editor.draft.kind === "followUp") await editor.settle()
       const restIsValid = checkRest?.() ?? true
       // The rules are asked directly: the form's own submit would draw every field twice more.
-      if (!restIsValid || Object.values(problemsOf(form.getValues())).some(Boolean))
-        await form.trigger().then(show)
+      if (!restIsValid || Object.values(editor.problemsOf(editor.fields)).some(Boolean))
+        await editor.form.trigger().then(show)
       else if (!editor.ended) await act()
     })
 
@@ -113,34 +111,32 @@ export const DraftPage = observer(function DraftPage<Fields extends FieldValues>
       }
     >
       <Callout tone="info" text={editor.resumed && !isNew && t("draft.resumed")} />
-      <FaultContext value={signIn}>{children}</FaultContext>
+      <FaultContext value={signIn}>
+        <View style={$form}>{children}</View>
+      </FaultContext>
     </StackPage>
   )
 })
 
-/** Feeds the form's fields to the draft, and lets go of the draft when the screen goes. */
-function useDraftLife<Fields extends FieldValues>(
-  editor: DraftKeeper<Draft>,
-  form: UseFormReturn<Fields>,
+/** Lets go of the draft when the screen goes. */
+function useDraftLife<Content extends Draft>(
+  editor: DraftKeeper<Content>,
   onChange: () => void,
 ): void {
   const store = useAppStore()
   const { toast } = useDialogs()
   useEffect(() => {
     const stopTelling = reaction(() => editor.draft, onChange)
-    const stopFeeding = form.subscribe({
-      formState: { values: true },
-      callback: ({ values }) =>
-        editor.update({ fields: { ...editor.draft.fields, ...values } } as Partial<Draft>),
-    })
     return () => {
       stopTelling()
-      stopFeeding()
+
       void editor.close().then(() => {
         if (editor.ended || !editor.isKept) return
         store.reload()
         if (!editor.keepError) toast(t("draft.kept"))
       })
     }
-  }, [editor, form, store, toast, onChange])
+  }, [editor, store, toast, onChange])
 }
+
+const $form: ViewStyle = { gap: space.sm }

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react"
-import { useForm, useWatch } from "react-hook-form"
+import { useWatch } from "react-hook-form"
 import { AppText } from "app/components/basics/app-text"
 import type { MenuChoice } from "app/components/dialogs/choice-list"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { SelectField } from "app/components/forms/fields"
-import { FormInput, FormMoment, ruleResolver } from "app/components/forms/form-fields"
+import { FormInput, FormMoment } from "app/components/forms/form-fields"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { pointLine } from "app/i18n/map-words"
@@ -15,8 +15,6 @@ import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
 import { checkDay, daysBetween } from "app/rules/days"
-import type { FollowUpFields } from "app/rules/drafts"
-import { followUpProblems } from "app/rules/follow-ups"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { DraftPage } from "./draft-page"
@@ -38,16 +36,8 @@ type FollowUpFormProps = Catalogue & { title: string; editor: FollowUpEditor }
 
 function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps): ReactElement {
   const navigation = useStack()
-  const store = useAppStore()
   const dialogs = useDialogs()
-  const { session, isNew } = editor
-  const problemsOf = (fields: FollowUpFields) =>
-    followUpProblems({ ...editor.draft, fields }, session, store.today)
-  const form = useForm<FollowUpFields>({
-    defaultValues: editor.draft.fields,
-    mode: "onChange",
-    resolver: ruleResolver(problemsOf),
-  })
+  const { session, isNew, form } = editor
   const { control } = form
   const [date, pointId] = useWatch({ control, name: ["date", "pointId"] })
 
@@ -66,10 +56,7 @@ function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps
   }
 
   return (
-    <DraftPage
-      {...{ title, editor, form, problemsOf }}
-      onSave={() => editor.save().then(() => navigation.goBack())}
-    >
+    <DraftPage {...{ title, editor }} onSave={() => editor.save().then(() => navigation.goBack())}>
       <AppText preset="quiet">
         {dotted(treatments.get(session.treatmentId)?.name, formatDay(session.localDate))}
       </AppText>

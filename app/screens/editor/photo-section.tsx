@@ -10,10 +10,11 @@ import { Section } from "app/components/layout/surfaces"
 import { PhotoTiles } from "app/components/photos/photo-tiles"
 import { StoredPhoto } from "app/components/photos/stored-photo"
 import { t } from "app/i18n/i18n"
-import { PhotoDraftKeeper } from "app/models/editors/photo-draft-keeper"
+import type { FollowUpEditor } from "app/models/editors/follow-up-editor"
+import type { SessionEditor } from "app/models/editors/session-editor"
 import { useQueryOnce } from "app/models/hooks/use-query"
 import { readViews } from "app/models/queries/photos"
-import type { DraftPhoto, PhotoDraft } from "app/rules/drafts"
+import type { DraftPhoto } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
 import { inPhotoOrder } from "app/rules/photo-order"
 import { type PhotoChange, shrinkTo } from "app/rules/photos"
@@ -21,7 +22,7 @@ import { IntakeStatus, PhotoButtons } from "app/screens/photos/photo-adder"
 import { PhotoFields, ViewChips } from "app/screens/photos/photo-fields"
 import { $row, radius } from "app/theme/tokens"
 
-type Editor = PhotoDraftKeeper<PhotoDraft>
+type Editor = SessionEditor | FollowUpEditor
 
 interface PhotoSectionProps {
   editor: Editor

@@ -1,11 +1,9 @@
-import { untracked } from "mobx"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useState } from "react"
-import { useForm } from "react-hook-form"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { FormInput, FormMoment, FormSwitch, ruleResolver } from "app/components/forms/form-fields"
+import { FormInput, FormMoment, FormSwitch } from "app/components/forms/form-fields"
 import { Callout } from "app/components/layout/feedback"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
@@ -18,9 +16,7 @@ import {
 } from "app/models/queries/editor-context"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
-import type { SessionFields } from "app/rules/drafts"
 import type { Photo } from "app/rules/records"
-import { sessionFieldProblems } from "app/rules/session-drafts"
 import { MatchCamera } from "app/screens/photos/match-camera"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
@@ -58,19 +54,14 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
   const withCounts = useCountQuestion()
   const [triedSaving, setTriedSaving] = useState(false)
   const [toMatch, setToMatch] = useState<Photo[] | null>(null)
-  const [firstFields] = useState(() => untracked(() => editor.draft.fields))
+
   const { stored, dateOnOffer } = editor
   const { products } = catalogue
   const { standing, earlierAtFirst } = editor
   const seed = { args: [standing] as [typeof standing], data: earlierAtFirst }
   const { data: earlier = earlierAtFirst } = useSeededQuery(seed, readEarlierSessions, standing)
   const map = useMapCover(editor, products)
-  const problemsOf = (fields: SessionFields) => sessionFieldProblems(fields, store.today, stored)
-  const form = useForm<SessionFields>({
-    defaultValues: firstFields,
-    mode: "onChange",
-    resolver: ruleResolver(problemsOf),
-  })
+  const { form } = editor
   const { control } = form
 
   function checkRest() {
@@ -113,11 +104,11 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
 
   return (
     <DraftPage
-      {...{ title, editor, form, problemsOf, checkRest }}
+      {...{ title, editor, checkRest }}
       cover={camera ?? map.cover}
       onSave={() => withCounts(save)}
     >
-      <TreatmentField required form={form} treatments={catalogue.treatments} />
+      <TreatmentField required control={control} treatments={catalogue.treatments} />
       <View style={$when}>
         <FormMoment
           control={control}

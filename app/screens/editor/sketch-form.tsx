@@ -1,14 +1,11 @@
 import type { ReactElement } from "react"
-import { useForm } from "react-hook-form"
-import { FormInput, FormMoment, ruleResolver } from "app/components/forms/form-fields"
+import { FormInput, FormMoment } from "app/components/forms/form-fields"
 import { t } from "app/i18n/i18n"
 import { SketchEditor } from "app/models/editors/sketch-editor"
 import { useOnce, useQuery } from "app/models/hooks/use-query"
 import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
-import type { SketchFields } from "app/rules/drafts"
-import { sketchFieldProblems } from "app/rules/sketch-drafts"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
@@ -35,12 +32,7 @@ interface SketchFormProps {
 function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement {
   const navigation = useStack()
   const { newSession } = useStartEditor()
-  const { id, isNew, fields } = editor.draft
-  const form = useForm<SketchFields>({
-    defaultValues: fields,
-    mode: "onChange",
-    resolver: ruleResolver(sketchFieldProblems),
-  })
+  const { id, isNew, form } = editor
   const { control } = form
   const map = useMapCover(editor, catalogue.products)
 
@@ -52,14 +44,13 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
 
   return (
     <DraftPage
-      {...{ title, editor, form }}
-      problemsOf={sketchFieldProblems}
+      {...{ title, editor }}
       cover={map.cover}
       checkRest={map.checkPoints}
       onSave={save}
       alsoFinish={{ label: t("sketch.convert"), act: convert }}
     >
-      <TreatmentField form={form} treatments={catalogue.treatments} />
+      <TreatmentField control={control} treatments={catalogue.treatments} />
       <FormMoment
         optional
         control={control}

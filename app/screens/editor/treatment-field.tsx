@@ -1,5 +1,5 @@
-import type { ReactElement } from "react"
-import { type FieldValues, type Path, useController, type UseFormReturn } from "react-hook-form"
+import { type ReactElement, useState } from "react"
+import { type Control, type FieldValues, type Path, useController } from "react-hook-form"
 import { Chip, ChipGroup } from "app/components/basics/chips"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { FieldFrame, SelectField } from "app/components/forms/fields"
@@ -10,7 +10,7 @@ import { treatmentChoices } from "app/screens/shared/choices"
 import { useNewRecord } from "app/screens/shared/use-new-record"
 
 interface TreatmentFieldProps<Fields extends FieldValues> {
-  form: UseFormReturn<Fields>
+  control: Control<Fields>
   treatments: Map<string, Treatment>
   required?: boolean
 }
@@ -22,16 +22,15 @@ const ADD = Symbol("add")
 export function TreatmentField<Fields extends { treatmentId: string | null }>(
   props: TreatmentFieldProps<Fields>,
 ): ReactElement {
-  const { form, treatments, required } = props
+  const { control, treatments, required } = props
   const name = "treatmentId" as Path<Fields>
   const newTreatment = useNewRecord("TreatmentEditor", treatments)
   const dialogs = useDialogs()
-  const { field, fieldState } = useController({ control: form.control, name })
+  const { field, fieldState } = useController({ control, name })
+  const [firstId] = useState<string | null>(field.value)
   const { value, onChange } = field
   const frame = { label: t("field.treatment"), required, error: fieldState.error?.message }
-  const own = treatmentChoices(
-    choosable(treatments, form.formState.defaultValues?.treatmentId as string),
-  )
+  const own = treatmentChoices(choosable(treatments, firstId))
   const choices = required ? own : [{ value: null, label: t("field.none") }, ...own]
   const add = () => newTreatment(({ id }) => onChange(id))
 

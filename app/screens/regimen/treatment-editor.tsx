@@ -1,16 +1,11 @@
 import type { ReactElement } from "react"
 import { type Control, useController, useForm, useWatch } from "react-hook-form"
 import { SwitchRow } from "app/components/forms/fields"
-import {
-  FormChips,
-  FormInput,
-  FormMoment,
-  FormSwitch,
-  ruleResolver,
-} from "app/components/forms/form-fields"
+import { FormChips, FormInput, FormMoment, FormSwitch } from "app/components/forms/form-fields"
 import { Callout } from "app/components/layout/feedback"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { ruleResolver } from "app/models/editors/rule-resolver"
 import { useNotificationPermission } from "app/models/hooks/use-notification-permission"
 import { useQueryOnce } from "app/models/hooks/use-query"
 import { readTreatmentUse } from "app/models/queries/catalogue"
