@@ -31,7 +31,7 @@ export const treatments = sqliteTable("treatments", {
   id: text().primaryKey(),
   name: text().notNull(),
   category: text({ enum: CATEGORIES }).notNull(),
-  frequencyDays: integer().notNull(),
+  frequencyDays: integer(),
   anchorDate: text().notNull(),
   tracked: flag(),
   reminderOn: flag(),
@@ -81,7 +81,7 @@ export const sessions = sqliteTable(
     createdAt: integer().notNull(),
     updatedAt: integer().notNull(),
     notes: text().notNull(),
-    touchUp: flag().default(false),
+    touchUpOf: text().references((): AnySQLiteColumn => sessions.id),
     technique: blankText(),
     countAnswers: text({ mode: "json" }).$type<CountAnswer[]>().notNull().default([]),
     // Derived on every save, so that a search reads one row for each session.
@@ -99,6 +99,9 @@ export const sessions = sqliteTable(
       table.createdAt,
       table.id,
     ),
+    index("touchUps_by_session")
+      .on(table.touchUpOf)
+      .where(sql`touchUpOf IS NOT NULL`),
     index("sessions_by_sketch").on(table.sourceSketchId),
   ],
 )

@@ -5,9 +5,6 @@ import { bareBatch, parseSearch, placeToken, searchable } from "app/rules/search
 import type { Sql } from "./database"
 import { listProducts } from "./products"
 import { sessions } from "./schema"
-import { selectSummaries } from "./session-list"
-import { findEarlier, listTouchUps } from "./session-neighbours"
-import { IS_FULL } from "./session-order"
 import { listTreatments } from "./treatments"
 
 // instr has no wildcards, so % and _ are plain text.
@@ -50,14 +47,9 @@ export function hasOutline(outline: Outline): SQL {
 
 export const HAS_PHOTOS = raw`EXISTS (SELECT 1 FROM photos WHERE sessionId = sessions.id)`
 
-async function matchStory(sql: Sql, id: string): Promise<SQL> {
-  const [session] = await selectSummaries(sql, eq(sessions.id, id))
-  const full = session?.isTouchUp ? await findEarlier(sql, session, IS_FULL) : session
-  const story = full ? [full, ...(await listTouchUps(sql, full))] : []
-  return inArray(
-    sessions.id,
-    story.map((one) => one.id),
-  )
+function inStoryOf(id: string): SQL {
+  const full = raw`(SELECT coalesce(touchUpOf, id) FROM sessions WHERE id = ${id})`
+  return raw`(sessions.id = ${full} OR sessions.touchUpOf = ${full})`
 }
 
 const UNMAPPED = raw`NOT EXISTS (SELECT 1 FROM maps WHERE sessionId = sessions.id)`
@@ -68,7 +60,7 @@ export async function matchFilter(sql: Sql, filter: SessionFilter): Promise<SQL 
     id ? eq(sessions.id, id) : undefined,
     treatmentId ? eq(sessions.treatmentId, treatmentId) : undefined,
     year ? between(sessions.localDate, `${year}-01-01`, `${year}-12-31`) : undefined,
-    storyOf ? await matchStory(sql, storyOf) : undefined,
+    storyOf ? inStoryOf(storyOf) : undefined,
     or(place ? hasPlace(place) : undefined, unmapped ? UNMAPPED : undefined),
     withOutline && hasOutline(withOutline),
     search?.trim() ? await matchSearch(sql, search) : undefined,

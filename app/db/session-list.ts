@@ -5,7 +5,7 @@ import { BATCH_SIZE } from "./bulk"
 import type { Sql } from "./database"
 import { sessions } from "./schema"
 import { matchFilter } from "./session-filter"
-import { IS_FULL, NEWEST_FIRST, olderThan } from "./session-order"
+import { NEWEST_FIRST, olderThan } from "./session-order"
 import { readSessions } from "./sessions"
 
 /** More dots than this are one blot at a row's size. */
@@ -20,7 +20,7 @@ export function selectSummaries(sql: Sql, condition: SQL | undefined) {
   return sql
     .select({
       ...{ id, treatmentId, localDate, performedAt, utcOffsetMinutes, createdAt, technique },
-      isTouchUp: raw`NOT ${IS_FULL}`.mapWith(Boolean),
+      touchUpOf: sessions.touchUpOf,
       used: parsed<SessionSummary["used"]>(raw`(
         SELECT json_group_array(json_object('name', name, 'amount', amount, 'unit', unit)) FROM (
           SELECT name, amount, line.unit FROM productUsages AS line
@@ -56,18 +56,13 @@ export async function listSessionPage(
   return selectSummaries(sql, condition).limit(limit)
 }
 
-export type WholeSession = Session & Pick<SessionSummary, "isTouchUp">
-
 /** In the order given. */
-export async function readWholeSessions(
-  sql: Sql,
-  listed: SessionSummary[],
-): Promise<WholeSession[]> {
-  const found: WholeSession[] = []
+export async function readWholeSessions(sql: Sql, listed: SessionSummary[]): Promise<Session[]> {
+  const found: Session[] = []
   for (const batch of inBatches(listed, BATCH_SIZE)) {
     const ids = batch.map(({ id }) => id)
     const whole = byId(await readSessions(sql, ids))
-    found.push(...batch.map(({ id, isTouchUp }) => ({ ...whole.get(id)!, isTouchUp })))
+    found.push(...ids.map((id) => whole.get(id)!))
   }
   return found
 }

@@ -3,7 +3,7 @@ import type { SessionCursor, SessionSummary } from "app/rules/records"
 import type { Sql } from "./database"
 import { sessions } from "./schema"
 import { selectSummaries } from "./session-list"
-import { IS_FULL, newerThan, olderThan, SESSION_ORDER } from "./session-order"
+import { olderThan } from "./session-order"
 
 /** Where a session, or a draft of one, stands among its treatment's. */
 export type Standing = SessionCursor & { treatmentId: string }
@@ -21,21 +21,19 @@ export async function findEarlier(
   return earlier
 }
 
-/** What follows a full session, up to the next full one or to `until`. Oldest first. */
+/** Oldest first, up to `until`. */
 export async function listTouchUps(
   sql: Sql,
-  full: Standing,
+  id: string,
   until?: Standing,
 ): Promise<SessionSummary[]> {
-  const later = and(ofTreatment(full), newerThan(full), until && ne(sessions.id, until.id))
-  const { id, localDate, performedAt, createdAt } = sessions
-  const [next] = await sql
-    .select({ id, localDate, performedAt, createdAt })
-    .from(sessions)
-    .where(and(later, IS_FULL))
-    .orderBy(...SESSION_ORDER)
-    .limit(1)
-  return (
-    await selectSummaries(sql, and(later, next && olderThan(next), until && olderThan(until)))
-  ).reverse()
+  const earlier = until && and(ne(sessions.id, until.id), olderThan(until))
+  return (await selectSummaries(sql, and(eq(sessions.touchUpOf, id), earlier))).reverse()
+}
+
+export async function readSummary(
+  sql: Sql,
+  id: string | null,
+): Promise<SessionSummary | undefined> {
+  return id ? (await selectSummaries(sql, eq(sessions.id, id)))[0] : undefined
 }

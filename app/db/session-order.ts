@@ -22,11 +22,4 @@ export function olderThan(cursor: SessionCursor): SQL {
   return raw`${SESSION_ORDER} < ${valuesOf(cursor)}`
 }
 
-export function newerThan(cursor: SessionCursor): SQL {
-  return raw`${SESSION_ORDER} > ${valuesOf(cursor)}`
-}
-
-/** A treatment's first session is a full one, whatever its switch says. */
-export const IS_FULL = raw`(sessions.touchUp = 0 OR sessions.id = (
-  SELECT id FROM sessions AS first WHERE first.treatmentId = sessions.treatmentId
-  ORDER BY localDate, performedAt, createdAt, id LIMIT 1))`
+export const IS_FULL = raw`sessions.touchUpOf IS NULL`

@@ -41,7 +41,7 @@ export type StackRoutes = {
   ConvertedSketch: { id: string }
   Regimen: undefined
   /** An id that nothing has yet makes a new record. */
-  TreatmentEditor: { id: string }
+  TreatmentEditor: { id: string; track?: true }
   ProductEditor: { id: string }
   AdjustStock: { id: string }
   Settings: undefined

@@ -38,11 +38,17 @@ export interface DraftPhoto extends Omit<Photo, "takenAt" | "localDate"> {
   localDate: Day | null
 }
 
-export interface SessionFields {
+export interface TreatmentChoice {
   treatmentId: string | null
+  /** Of a treatment that Save makes, where none is chosen. */
+  treatmentName: string
+}
+
+export interface SessionFields extends TreatmentChoice {
   date: Day
   time: ClockTime
-  touchUp: boolean
+  /** It counts only while the form shows that session. */
+  touchUpOf: string | null
   technique: string
   notes: string
 }

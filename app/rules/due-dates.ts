@@ -20,7 +20,7 @@ export interface WantedReminder {
 
 /** Null for a treatment that is archived or not tracked. */
 export function nextDueDate(treatment: TreatmentStatus): Day | null {
-  if (treatment.archived || !treatment.tracked) return null
+  if (treatment.archived || !treatment.tracked || !treatment.frequencyDays) return null
   return shiftDay(treatment.lastSessionDate ?? treatment.anchorDate, treatment.frequencyDays)
 }
 

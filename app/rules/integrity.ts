@@ -47,6 +47,7 @@ export function checkIntegrity(records: DiaryRecords): Problem | undefined {
     ["product", products, [...points, ...usages, ...stockMoves].map((line) => line.productId)],
     ["sketch", sketches, sessions.map((session) => session.sourceSketchId)],
     ["session", sessions, sketches.map((sketch) => sketch.convertedSessionId)],
+    ["session", sessions, sessions.map((session) => session.touchUpOf)],
     ["session", sessions, stockMoves.map((move) => move.sessionId)],
     ...sessions
       .filter((session) => session.followUps.length)

@@ -31,7 +31,8 @@ export interface Treatment {
   id: string
   name: string
   category: Category
-  frequencyDays: number
+  /** Null only while it is not tracked. */
+  frequencyDays: number | null
   anchorDate: Day
   tracked: boolean
   reminderOn: boolean
@@ -139,8 +140,8 @@ export interface SessionTime {
 export interface Session extends SessionTime {
   id: string
   treatmentId: string
-  /** With no earlier session of its treatment, it counts as a full one all the same. */
-  touchUp: boolean
+  /** The full session that this one touches up. */
+  touchUpOf: string | null
   technique: string
   notes: string
   status: "logged"
@@ -163,8 +164,7 @@ export type SessionCursor = Pick<Session, "localDate" | "performedAt" | "created
 /** What a list shows of a session. */
 export interface SessionSummary extends SessionCursor, SessionTime {
   treatmentId: string
-  /** False too for a touch-up that counts as a full session. */
-  isTouchUp: boolean
+  touchUpOf: string | null
   technique: string
   used: { name: string; amount: Thousandths; unit: Unit }[]
   photoCount: number

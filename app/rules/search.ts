@@ -54,7 +54,7 @@ export function searchColumns(
   const texts = [
     session.notes,
     session.technique,
-    session.touchUp ? "touch-up" : "",
+    session.touchUpOf ? "touch-up" : "",
     ...points.flatMap(({ note, technique }) => [note, technique]),
     ...usages.map(({ batch }) => batch),
     ...followUps.map(({ text }) => text),

@@ -8,6 +8,7 @@ import { type FieldProblems, refuseIf } from "./problem"
 import type { Day, Instant, Product, Session, Sketch } from "./records"
 import { checkSessionDay, sessionClockTime, toSessionTime } from "./session-time"
 import { checkLength } from "./text"
+import { checkTreatmentChoice } from "./treatment-form"
 import {
   followsMap,
   isUntouched,
@@ -27,7 +28,15 @@ export function blankSessionDraft(
     kind: "session",
     id,
     isNew: true,
-    fields: { treatmentId, date, time: clockTimeOf(now), touchUp: false, technique: "", notes: "" },
+    fields: {
+      treatmentId,
+      treatmentName: "",
+      date,
+      time: clockTimeOf(now),
+      touchUpOf: null,
+      technique: "",
+      notes: "",
+    },
     maps: [],
     lines: [],
     removedLines: [],
@@ -40,16 +49,17 @@ export function blankSessionDraft(
 
 export function draftOfSession(session: Session, { decimalMark }: DraftTools): SessionDraft {
   const { id, localDate, removedLines, photos, sourceSketchId } = session
-  const { treatmentId, touchUp, technique, notes } = session
+  const { treatmentId, touchUpOf, technique, notes } = session
   return {
     kind: "session",
     id,
     isNew: false,
     fields: {
       treatmentId,
+      treatmentName: "",
       date: localDate,
       time: sessionClockTime(session),
-      touchUp,
+      touchUpOf,
       technique,
       notes,
     },
@@ -123,7 +133,7 @@ export function sessionFieldProblems(
 ): FieldProblems<SessionFields> {
   const earliest = stored?.followUps.map((followUp) => followUp.localDate).sort()[0]
   return {
-    treatmentId: fields.treatmentId ? undefined : { code: "treatmentMissing" },
+    treatmentName: checkTreatmentChoice(fields),
     date:
       checkSessionDay(fields.date, today, stored?.localDate) ??
       (earliest && fields.date > earliest ? { code: "sessionAfterFollowUp" } : undefined),
@@ -162,7 +172,7 @@ export function toSession(
     id: draft.id,
     treatmentId: fields.treatmentId!,
     ...time,
-    touchUp: fields.touchUp,
+    touchUpOf: fields.touchUpOf,
     technique: fields.technique.trim(),
     notes: fields.notes,
     status: "logged",

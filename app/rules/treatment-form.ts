@@ -1,5 +1,6 @@
 import { parseAmount } from "./amounts"
 import { checkClockTime, checkDay } from "./days"
+import type { TreatmentChoice } from "./drafts"
 import { LIMITS } from "./limits"
 import { accepted, type Checked, type FieldProblems, type Problem, refuseIf } from "./problem"
 import type { Treatment } from "./records"
@@ -17,6 +18,10 @@ export function parseFrequency(typed: string): Checked<number> {
   return whole && days >= 1 && days <= LIMITS.frequencyDays
     ? { value: days }
     : { problem: { code: "frequencyRange", values: { limit: LIMITS.frequencyDays } } }
+}
+
+function frequencyOf({ tracked, frequencyDays }: TreatmentFields): Checked<number | null> {
+  return tracked || frequencyDays.trim() ? parseFrequency(frequencyDays) : { value: null }
 }
 
 export function checkTreatmentNameFree(
@@ -40,7 +45,7 @@ export function treatmentProblems(
     name:
       checkName(fields.name) ??
       (keepsName ? undefined : checkTreatmentNameFree(fields.name, id, all)),
-    frequencyDays: parseFrequency(fields.frequencyDays).problem,
+    frequencyDays: frequencyOf(fields).problem,
     anchorDate: checkDay(fields.anchorDate),
     reminderTime: checkClockTime(fields.reminderTime),
   }
@@ -55,8 +60,16 @@ export function toTreatmentSettings(
   const { category, anchorDate, tracked, reminderTime, colour } = fields
   return {
     name: tidy(fields.name),
-    frequencyDays: accepted(parseFrequency(fields.frequencyDays)),
+    frequencyDays: accepted(frequencyOf(fields)),
     reminderOn: tracked && fields.reminderOn,
     ...{ category, anchorDate, tracked, reminderTime, colour },
   }
+}
+
+export function checkTreatmentChoice({
+  treatmentId,
+  treatmentName,
+}: TreatmentChoice): Problem | undefined {
+  if (treatmentId) return undefined
+  return tidy(treatmentName) ? checkName(treatmentName) : { code: "treatmentMissing" }
 }

@@ -1,9 +1,11 @@
 import type { Sql } from "app/db/database"
 import { markLoose, unmarkLoose } from "app/db/loose-photos"
+import { listTouchUps } from "app/db/session-neighbours"
 import { insertSessions, readSession, updateSession } from "app/db/sessions"
 import { markUnexported } from "app/db/unexported"
 import { Refusal } from "app/rules/problem"
 import type { Session } from "app/rules/records"
+import { canTouchUp } from "app/rules/touch-ups"
 
 export const fileNamesOf = (owner: { photos: { fileName: string }[] } | null): string[] =>
   owner?.photos.map((photo) => photo.fileName) ?? []
@@ -37,4 +39,16 @@ export async function changeSession(
   if (!stored) throw new Refusal({ code: "recordGone" })
   const now = Date.now()
   await storeSession(sql, { ...stored, ...change(stored, now), updatedAt: now }, stored)
+}
+
+/** Each of its touch-ups that it no longer fits becomes a full session. With null, all do. */
+export async function releaseTouchUps(
+  sql: Sql,
+  id: string,
+  session: Session | null,
+): Promise<void> {
+  for (const touchUp of await listTouchUps(sql, id)) {
+    if (!session || !canTouchUp(session, touchUp))
+      await changeSession(sql, touchUp.id, () => ({ touchUpOf: null }))
+  }
 }

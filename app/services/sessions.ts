@@ -1,6 +1,7 @@
 import { deleteDraft, deleteDraftsOfSession } from "app/db/drafts"
 import { markLoose } from "app/db/loose-photos"
 import { listProducts } from "app/db/products"
+import { readSummary } from "app/db/session-neighbours"
 import { deleteSessionRow, readSession } from "app/db/sessions"
 import { markConverted, readSketch } from "app/db/sketches"
 import { addStockMoves, listCounts, removeSessionMoves } from "app/db/stock-moves"
@@ -11,12 +12,14 @@ import { Refusal } from "app/rules/problem"
 import type { Session, StockMove } from "app/rules/records"
 import { toSession } from "app/rules/session-drafts"
 import { netChanges, type StockChange, stockChanges } from "app/rules/stock"
+import { canTouchUp } from "app/rules/touch-ups"
 import { reuse } from "app/utils/reuse"
 import type { Diary } from "./diary"
 import { draftTools } from "./draft-tools"
 import { releasePhotos } from "./photo-sweep"
-import { fileNamesOf, storeSession } from "./session-store"
+import { fileNamesOf, releaseTouchUps, storeSession } from "./session-store"
 import { dropSharedFiles } from "./sharing"
+import { ensureTreatment } from "./treatments"
 
 function movesFor(
   changes: StockChange[],
@@ -45,8 +48,13 @@ export async function saveSession(
     if (!stored && !draft.isNew) throw new Refusal({ code: "recordGone" })
     const converts = !stored && draft.sourceSketchId
     const sketch = converts ? await readSketch(sql, converts) : null
+    const treatmentId = await ensureTreatment(sql, draft.fields)
+    const full = await readSummary(sql, draft.fields.touchUpOf)
+    const isLinked =
+      full && canTouchUp(full, { id: draft.id, treatmentId, localDate: draft.fields.date })
+    const fields = { ...draft.fields, treatmentId, touchUpOf: isLinked ? full.id : null }
     const described = toSession(
-      { ...draft, sourceSketchId: sketch?.id ?? null },
+      { ...draft, fields, sourceSketchId: sketch?.id ?? null },
       { stored, products, now },
       draftTools(),
     )
@@ -56,6 +64,7 @@ export async function saveSession(
     const saved = reuse(stored, { ...described, countAnswers })
 
     await storeSession(sql, saved, stored)
+    if (stored) await releaseTouchUps(sql, saved.id, saved)
     dropsPhotos = fileNamesOf(stored).some((name) => !fileNamesOf(saved).includes(name))
     const offsets = counted.map((change) => ({ ...change, delta: -change.delta }))
     await addStockMoves(sql, [
@@ -94,6 +103,7 @@ export async function deleteSession(
     )
     await markLoose(sql, fileNamesOf(stored))
     await deleteDraftsOfSession(sql, id)
+    await releaseTouchUps(sql, id, null)
     await deleteSessionRow(sql, id)
   })
   await dropSharedFiles()

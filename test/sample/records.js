@@ -89,7 +89,8 @@ function makeMap(random, { about, spots }, products) {
   return { id: random.id(), baseOutline: outline, points }
 }
 
-function makeSession(random, { day, today, kind, treatmentId, products, touchUp }) {
+function makeSession(random, { day, today, kind, treatmentId, products, touchUpOf }) {
+  const touchUp = !!touchUpOf
   const time = toSessionTime(
     day,
     `${day === today ? "00" : random.int(17, 21)}:${random.int(1, 5)}0`,
@@ -122,7 +123,7 @@ function makeSession(random, { day, today, kind, treatmentId, products, touchUp 
     id: random.id(),
     treatmentId,
     ...time,
-    touchUp,
+    touchUpOf,
     technique: kind.technique ?? "",
     notes: touchUp ? "" : random.pick(NOTES),
     status: "logged",
@@ -191,6 +192,7 @@ export function sampleRecords({ sessions: count, seed, today = dayOf(Date.now())
   }
 
   for (const product of products) move(product, 100_000, null, start, dayAt(0))
+  const latestFull = {}
   const sessions = Array.from({ length: count }, (_, index) => {
     // Counted back from today's Booster. In every other round, a touch-up takes Body care's turn.
     const age = count - 1 - index
@@ -203,8 +205,9 @@ export function sampleRecords({ sessions: count, seed, today = dayOf(Date.now())
       kind,
       treatmentId,
       products,
-      touchUp,
+      touchUpOf: touchUp ? latestFull[treatmentId] : null,
     })
+    if (!touchUp) latestFull[treatmentId] = session.id
     for (const { productId, taken } of session.usages) {
       const product = products.find(({ id }) => id === productId)
       if (product.quantity < taken) move(product, 100_000, null, session.performedAt)

@@ -113,7 +113,7 @@ describe("a full record", () => {
 
   test("of one session holds its touch-up, from either, and opens with its follow-ups in date order", async () => {
     const full = await log({ date: "2027-03-01" })
-    const touchUp = await log({ date: "2027-03-15", touchUp: true })
+    const touchUp = await log({ date: "2027-03-15", touchUpOf: full.id })
     await log({ date: "2027-06-01" })
     for (const [date, text] of [
       ["2027-03-20", "Lump"],

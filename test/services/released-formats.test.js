@@ -33,6 +33,10 @@ const comparable = (records) => ({
   stockMoves: [...records.stockMoves].sort((a, b) => a.id.localeCompare(b.id)),
 })
 
+/** What these fields became is checked by what the app shows, further down. */
+const REPLACED = ["touchUp", "pointId", "removedLines", "countAnswers"]
+const withoutReplaced = (key, value) => (REPLACED.includes(key) ? undefined : value)
+
 beforeEach(() => setClock("2027-01-06T12:00"))
 
 test("the app runs the SQL files as they are, one for each format, and each released format has a fixture", () => {
@@ -47,7 +51,9 @@ test("the app runs the SQL files as they are, one for each format, and each rele
 
 describe.each(readdirSync("test/fixtures"))("%s", (format) => {
   test("its database opens whole, its backup restores whole, and the two agree", async () => {
-    const expected = comparable(JSON.parse(readFileSync(fixture(format, "records.json"), "utf8")))
+    const expected = comparable(
+      JSON.parse(readFileSync(fixture(format, "records.json"), "utf8"), withoutReplaced),
+    )
     install(format)
     const diary = await openDiary()
     await sweepPhotos(diary)
@@ -111,7 +117,7 @@ describe("a format-1 diary with every kind of draft", () => {
     expect(await (await SessionEditor.open(await openDiary(), {})).save()).toMatchObject({
       notes: "New session draft",
       technique: "",
-      touchUp: false,
+      touchUpOf: null,
       usages: [{ amount: 5000 }],
       maps: [{ points: [{ technique: "" }, { technique: "" }] }],
     })
@@ -225,7 +231,7 @@ describe("a format-2 diary", () => {
           fileName: [expect.any(String), expect.any(String)],
         })),
       },
-      { touchUp: true },
+      { touchUpOf: sessions[0].id },
       { notes: "Edit draft" },
       { notes: "New session draft", technique: "Two passes", usages: [{ amount: 1000 }] },
     ])

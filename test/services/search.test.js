@@ -31,7 +31,7 @@ describe("search", () => {
         date: "2020-07-01",
         technique: "Three passes",
         notes: "Crow’s feet, 1.5 deep",
-        touchUp: true,
+        touchUpOf: "front",
         maps: [{ baseOutline: "face-left", points: [point({ x: 0.223, y: 0.493 })] }],
       },
       apart: {
@@ -44,7 +44,8 @@ describe("search", () => {
         lines: batch("HX-2297"),
       },
     }
-    for (const [name, change] of Object.entries(sessions)) names[(await log(change)).id] = name
+    for (const [name, change] of Object.entries(sessions))
+      names[(await log({ id: name, ...change })).id] = name
   })
   const named = (sessions) => sessions.map(({ id }) => names[id]).join()
   const found = async (search) => named(await read(listSessionPage, { search }, 9))

@@ -46,7 +46,7 @@ export function arbitraryDiary(seed) {
     id: id(),
     name: `T${text()}`,
     category: pick(CATEGORIES),
-    frequencyDays: pick([1, 365, int(1, 365)]),
+    frequencyDays: pick([null, 1, 365, int(1, 365)]),
     anchorDate: day(),
     tracked: chance(0.5),
     reminderOn: chance(0.5),
@@ -92,7 +92,7 @@ export function arbitraryDiary(seed) {
     performedAt: instant(),
     localDate: day(),
     utcOffsetMinutes: pick([0, -720, 345, 840]),
-    touchUp: chance(0.3),
+
     technique: text(),
     countAnswers: some(2, () => ({ countId: id(), alreadyCounted: chance(0.5) })),
     notes: text(),
@@ -122,6 +122,7 @@ export function arbitraryDiary(seed) {
     })),
   }))
   for (const session of sessions) {
+    session.touchUpOf = maybe(pick(sessions).id)
     session.followUps = some(2, () => ({
       id: id(),
       localDate: day(),

@@ -73,10 +73,10 @@ export const point = (more) => ({
 })
 export const faceMap = (...points) => [{ baseOutline: "face-front", points }]
 
-function changed(draft, { date, time, notes, treatmentId, touchUp, technique, ...rest }) {
-  const fields = Object.entries({ date, time, notes, treatmentId, touchUp, technique }).filter(
-    ([, value]) => value !== undefined,
-  )
+function changed(draft, change = {}) {
+  const given = Object.entries(change).filter(([, value]) => value !== undefined)
+  const fields = given.filter(([name]) => name in draft.fields)
+  const rest = Object.fromEntries(given.filter(([name]) => !(name in draft.fields)))
   return { ...draft, ...rest, fields: { ...draft.fields, ...Object.fromEntries(fields) } }
 }
 

@@ -47,9 +47,11 @@ export function Chip({
     >
       {icon && <Glyph name={icon} size={18} colour={ink} />}
       {colour && <View style={[$swatch, { backgroundColor: visibleOn(colours.card, colour) }]} />}
-      <AppText preset="small" colour={ink} numberOfLines={opens ? 1 : undefined}>
-        {label}
-      </AppText>
+      {!!label && (
+        <AppText preset="small" colour={ink} numberOfLines={opens ? 1 : undefined}>
+          {label}
+        </AppText>
+      )}
       {opens && <Glyph name="expand-more" size={18} colour={ink} />}
     </Tappable>
   )

@@ -5,7 +5,7 @@ import { colours, fonts } from "app/theme/tokens"
 
 interface IntervalChartProps {
   days: number[]
-  target: number
+  target: number | null
   width: number
   label: string
 }
@@ -18,21 +18,24 @@ const LABEL_ROOM = 20
 export function IntervalChart({ days, target, width, label }: IntervalChartProps): ReactElement {
   const slot = width / days.length
   const barWidth = Math.min(22, slot * 0.6)
-  const topOf = (value: number) => HEIGHT - (value / Math.max(target, ...days)) * (HEIGHT - TOP)
-  const level = topOf(target)
+  const topOf = (value: number) =>
+    HEIGHT - (value / Math.max(target ?? 1, ...days)) * (HEIGHT - TOP)
+  const level = target && topOf(target)
   return (
     <View accessible role="img" aria-label={label}>
       <Svg width={width} height={HEIGHT + LABEL_ROOM}>
         <Line x1={0} x2={width} y1={HEIGHT} y2={HEIGHT} stroke={colours.divider} />
-        <Line
-          x1={2}
-          x2={width - 2}
-          y1={level}
-          y2={level}
-          stroke={colours.amber}
-          strokeWidth={3}
-          strokeLinecap="round"
-        />
+        {level && (
+          <Line
+            x1={2}
+            x2={width - 2}
+            y1={level}
+            y2={level}
+            stroke={colours.amber}
+            strokeWidth={3}
+            strokeLinecap="round"
+          />
+        )}
         {days.map((value, index) => {
           const [middle, top] = [(index + 0.5) * slot, topOf(value)]
           return (

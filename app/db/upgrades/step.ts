@@ -12,6 +12,8 @@ export interface UpgradeContext {
 
 /** What a format needs beyond its SQL script. */
 export interface Step {
+  /** SQL to run before the script, to set aside what it drops. */
+  before?: string
   /** Runs after the script. It uses raw SQL, since the schema in code may be a later one. */
   rows?(sql: Sql, context: UpgradeContext): Promise<void>
   /** Both change their argument. */

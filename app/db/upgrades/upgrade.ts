@@ -43,8 +43,8 @@ export async function upgradeDatabase(
   from: number,
   context: UpgradeContext,
 ): Promise<void> {
-  for (const { script, rows } of STEPS.slice(from)) {
-    await connection.execute(script)
+  for (const { before = "", script, rows } of STEPS.slice(from)) {
+    await connection.execute(before + script)
     await rows?.(sql, context)
   }
   await upgradeDrafts(sql, from)

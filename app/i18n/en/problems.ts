@@ -12,7 +12,7 @@ export const problem = {
   dateInvalid: "Enter a real date.",
   timeInvalid: "Enter a time of day.",
   sessionInFuture: "A session can be dated at most one day ahead. Plans belong in sketches.",
-  treatmentMissing: "Choose a treatment.",
+  treatmentMissing: "Choose or name a treatment.",
   productMissing: "Choose a product.",
   recordGone: "This record has been deleted.",
   pointInvalid: "Point %{number} has an amount, technique or note that cannot be saved.",

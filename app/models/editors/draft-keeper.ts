@@ -90,8 +90,9 @@ export abstract class DraftKeeper<Content extends Draft> {
   }
 
   setFields(change: Partial<Content["fields"]>): void {
-    for (const [name, value] of Object.entries(change)) {
-      this.form.setValue(name as Path<Content["fields"]>, value as never, { shouldValidate: true })
+    for (const [name, value] of Object.entries(change) as [Path<Content["fields"]>, never][]) {
+      // This takes an error away, and leaves new ones to Save.
+      this.form.setValue(name, value, { shouldValidate: this.form.getFieldState(name).invalid })
     }
   }
 

@@ -15,7 +15,7 @@ import type { MapDraft } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
 import { pointsOn } from "app/rules/map-edits"
 import { photosToMatch } from "app/rules/photo-order"
-import type { Day, MapPoint, Outline, Photo, Session } from "app/rules/records"
+import type { Day, MapPoint, Outline, Photo, Session, SessionSummary } from "app/rules/records"
 import { toSessionTime } from "app/rules/session-time"
 import { type Catalogue, readCatalogue } from "./catalogue"
 
@@ -45,7 +45,7 @@ export async function readPreviousPoints(
 ): Promise<PreviousPoints | null> {
   const previous = standing && (await findEarlier(sql, standing, IS_FULL, hasOutline(outline)))
   if (!previous) return null
-  const touchUps = await listTouchUps(sql, previous, standing)
+  const touchUps = await listTouchUps(sql, previous.id, standing)
   const ids = [previous, ...touchUps].map(({ id }) => id)
   const maps = await readMaps(sql, "sessionId", ids)
   const points = ids.flatMap((id) => pointsOn(maps.get(id) ?? [], outline))
@@ -53,8 +53,8 @@ export async function readPreviousPoints(
 }
 
 export interface EarlierSessions {
-  /** Whether the session can be a touch-up. */
-  exist: boolean
+  /** The session that it can be a touch-up of. */
+  full?: SessionSummary
   /** Last time's photos, one for each view. */
   photos: Photo[]
 }
@@ -63,12 +63,15 @@ export async function readEarlierSessions(
   sql: Sql,
   standing: Standing | null,
 ): Promise<EarlierSessions> {
-  if (!standing || !(await findEarlier(sql, standing))) return { exist: false, photos: [] }
+  if (!standing) return { photos: [] }
   const last = await findEarlier(sql, standing, HAS_PHOTOS)
   const photos = last
     ? await listPhotoPage(sql, { sessionId: last.id }, LIMITS.photosInSession)
     : []
-  return { exist: true, photos: photosToMatch(photos.reverse()) }
+  return {
+    full: await findEarlier(sql, standing, IS_FULL),
+    photos: photosToMatch(photos.reverse()),
+  }
 }
 
 export interface EditorCatalogue extends Catalogue {

@@ -1,17 +1,11 @@
 import type { Sql } from "app/db/database"
 import { listDrafts } from "app/db/drafts"
-import {
-  countSessions,
-  listSessionPage,
-  listYears,
-  readWholeSessions,
-  type WholeSession,
-} from "app/db/session-list"
+import { countSessions, listSessionPage, listYears, readWholeSessions } from "app/db/session-list"
 import { listTreatments } from "app/db/treatments"
 import { byId } from "app/rules/collections"
 import { checkDay } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import type { Day, SessionCursor, SessionFilter } from "app/rules/records"
+import type { Day, Session, SessionCursor, SessionFilter } from "app/rules/records"
 import { readRecordScope } from "app/services/record/record-content"
 import { readCatalogue } from "./catalogue"
 
@@ -29,7 +23,7 @@ export async function readWholeSessionPage(
   { upTo, ...filter }: SessionFilter & { upTo?: Day | null },
   limit: number,
   after?: SessionCursor,
-): Promise<WholeSession[]> {
+): Promise<Session[]> {
   const endOfDay = { performedAt: Number.MAX_SAFE_INTEGER, createdAt: 0, id: "" }
   const start = upTo && !checkDay(upTo) ? { localDate: upTo, ...endOfDay } : undefined
   return readWholeSessions(sql, await listSessionPage(sql, filter, limit, after ?? start))

@@ -1,7 +1,6 @@
 import type { Sql } from "app/db/database"
 import { listDraftsOfSession } from "app/db/drafts"
-import { findEarlier, listTouchUps } from "app/db/session-neighbours"
-import { IS_FULL } from "app/db/session-order"
+import { listTouchUps, readSummary } from "app/db/session-neighbours"
 import { readSession } from "app/db/sessions"
 import { readSketch } from "app/db/sketches"
 import type { Draft } from "app/rules/drafts"
@@ -27,14 +26,19 @@ export interface SessionStory extends SessionRecord {
 }
 
 export async function readSessionStory(sql: Sql, id: string): Promise<SessionStory | null> {
-  const [record, drafts] = await Promise.all([
+  const [record, drafts, touchUps] = await Promise.all([
     readSessionRecord(sql, id),
     listDraftsOfSession(sql, id),
+    listTouchUps(sql, id),
   ])
-  if (!record) return null
-  const { session } = record
-  const parent = session.touchUp ? await findEarlier(sql, session, IS_FULL) : undefined
-  return { ...record, drafts, parent, touchUps: parent ? [] : await listTouchUps(sql, session) }
+  return (
+    record && {
+      ...record,
+      drafts,
+      touchUps,
+      parent: await readSummary(sql, record.session.touchUpOf),
+    }
+  )
 }
 
 /** A session's maps or a sketch's. Null once it is deleted. */

@@ -73,13 +73,13 @@ export const CalendarTab = observer(function CalendarTab({
       {page ? (
         <>
           {page.treatments.size === 0 && (
-            <NothingHere
-              icon="event-repeat"
-              title={t("calendar.firstTitle")}
-              body={t("calendar.firstBody")}
-            >
+            <NothingHere icon="event-repeat" body={t("calendar.empty")}>
               <ActionButton
                 preset="primary"
+                label={t("session.log")}
+                onPress={() => newSession()}
+              />
+              <ActionButton
                 label={t("calendar.first")}
                 onPress={() => navigation.navigate("TreatmentEditor", { id: newId() })}
               />
@@ -100,7 +100,7 @@ export const CalendarTab = observer(function CalendarTab({
             <MonthGrid page={page} today={today} selected={day} onSelect={selectDay} />
           </Panel>
           {monthOf(page.day) === page.month ? (
-            <DayList page={page} today={today} />
+            (away || page.treatments.size > 0) && <DayList page={page} today={today} />
           ) : (
             <AppText preset="quiet">{t("calendar.pickDay")}</AppText>
           )}

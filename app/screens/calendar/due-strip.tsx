@@ -78,7 +78,7 @@ function DueCard({
       onPress={onPress}
     >
       <ProgressRing
-        part={Math.min(1, Math.max(0, 1 - daysLeft / frequencyDays))}
+        part={Math.min(1, Math.max(0, 1 - daysLeft / frequencyDays!))}
         colour={visibleOn(colours.card, colour)}
         text={daysLeft < 0 ? "!" : String(daysLeft)}
       />

@@ -3,7 +3,8 @@ import { type ReactElement, useState } from "react"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { FormInput, FormMoment, FormSwitch } from "app/components/forms/form-fields"
+import { SwitchRow } from "app/components/forms/fields"
+import { FormInput, FormMoment } from "app/components/forms/form-fields"
 import { Callout } from "app/components/layout/feedback"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
@@ -24,7 +25,7 @@ import { useCountQuestion } from "app/screens/shared/use-count-question"
 import { space } from "app/theme/tokens"
 import { DraftPage } from "./draft-page"
 import { PhotoSection } from "./photo-section"
-import { TreatmentField } from "./treatment-field"
+import { SessionTreatment } from "./treatment-field"
 import { UsageSection } from "./usage-section"
 import { useMapCover } from "./use-map-cover"
 
@@ -108,7 +109,7 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
       cover={camera ?? map.cover}
       onSave={() => withCounts(save)}
     >
-      <TreatmentField required control={control} treatments={catalogue.treatments} />
+      <SessionTreatment editor={editor} treatments={catalogue.treatments} />
       <View style={$when}>
         <FormMoment
           control={control}
@@ -125,12 +126,12 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
           style={$time}
         />
       </View>
-      {earlier.exist && (
-        <FormSwitch
-          control={control}
-          name="touchUp"
+      {earlier.full && (
+        <SwitchRow
           label={t("session.touchUp")}
-          hint={t("session.touchUpHint")}
+          hint={t("session.touchUpOf", { date: formatDay(earlier.full.localDate) })}
+          value={!!editor.fields.touchUpOf}
+          onChange={(on) => editor.setFields({ touchUpOf: on ? earlier.full!.id : null })}
         />
       )}
       {map.button}

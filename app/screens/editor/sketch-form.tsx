@@ -1,4 +1,6 @@
 import type { ReactElement } from "react"
+import { useWatch } from "react-hook-form"
+import { FieldFrame } from "app/components/forms/fields"
 import { FormInput, FormMoment } from "app/components/forms/form-fields"
 import { t } from "app/i18n/i18n"
 import { SketchEditor } from "app/models/editors/sketch-editor"
@@ -8,9 +10,10 @@ import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
+import { TreatmentChips } from "app/screens/shared/treatment-chips"
+import { useNewRecord } from "app/screens/shared/use-new-record"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { DraftPage } from "./draft-page"
-import { TreatmentField } from "./treatment-field"
 import { useMapCover } from "./use-map-cover"
 
 export function SketchEditorPage({ route }: StackProps<"SketchEditor">): ReactElement {
@@ -34,6 +37,9 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
   const { newSession } = useStartEditor()
   const { id, isNew, form } = editor
   const { control } = form
+  const treatmentId = useWatch({ control, name: "treatmentId" })
+  const setTreatment = (chosenId: string | null) => editor.setFields({ treatmentId: chosenId })
+  const newTreatment = useNewRecord("TreatmentEditor", catalogue.treatments)
   const map = useMapCover(editor, catalogue.products)
 
   async function save() {
@@ -50,7 +56,15 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
       onSave={save}
       alsoFinish={{ label: t("sketch.convert"), act: convert }}
     >
-      <TreatmentField control={control} treatments={catalogue.treatments} />
+      <FieldFrame label={t("field.treatment")}>
+        <TreatmentChips
+          optional
+          treatments={catalogue.treatments}
+          value={treatmentId}
+          onChange={setTreatment}
+          onAdd={() => newTreatment((added) => setTreatment(added.id))}
+        />
+      </FieldFrame>
       <FormMoment
         optional
         control={control}

@@ -13,7 +13,6 @@ import { Panel, Section } from "app/components/layout/surfaces"
 import { MapDrawing } from "app/components/map/map-drawing"
 import { LabelSwitch, MapLegend } from "app/components/map/map-legend"
 import { WIDEST_DRAWING } from "app/components/map/record-card"
-import type { WholeSession } from "app/db/session-list"
 import { dotted, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { usePages } from "app/models/hooks/use-pages"
@@ -113,17 +112,17 @@ export const HistoryView = observer(function HistoryView({ treatments, products 
   )
 })
 
-function sessionLabel(session: WholeSession, treatments: Map<string, Treatment>): string {
+function sessionLabel(session: Session, treatments: Map<string, Treatment>): string {
   const treatment = treatments.get(session.treatmentId)
   return dotted(
     formatDay(session.localDate),
     formatClockTime(sessionClockTime(session)),
     treatment && markedName(treatment),
-    session.isTouchUp && t("session.touchUp"),
+    session.touchUpOf && t("session.touchUp"),
   )
 }
 
-type OverlayProps = Catalogue & { outline: Outline; sessions: WholeSession[] }
+type OverlayProps = Catalogue & { outline: Outline; sessions: Session[] }
 
 function Overlay({ sessions, outline, treatments, products }: OverlayProps): ReactElement {
   const [shownId, setShownId] = useState<string>()

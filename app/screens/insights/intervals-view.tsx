@@ -57,10 +57,12 @@ function Intervals({ treatment }: { treatment: Treatment }): ReactElement {
           />
         )}
       </Measured>
-      <View style={$row}>
-        <View style={$targetKey} />
-        <AppText preset="quiet">{t("intervals.target", { days: inDays(target) })}</AppText>
-      </View>
+      {target && (
+        <View style={$row}>
+          <View style={$targetKey} />
+          <AppText preset="quiet">{t("intervals.target", { days: inDays(target) })}</AppText>
+        </View>
+      )}
       {(data.hasEarlier || page > 0) && (
         <View style={$row}>
           <ActionButton

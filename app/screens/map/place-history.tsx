@@ -5,7 +5,6 @@ import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
-import type { WholeSession } from "app/db/session-list"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { placeName } from "app/i18n/map-words"
@@ -19,6 +18,7 @@ import { unique } from "app/rules/collections"
 import { concernsPlace } from "app/rules/follow-ups"
 import { LIMITS } from "app/rules/limits"
 import { PLACES, pointsAtPlace } from "app/rules/places"
+import type { Session } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { RowList } from "app/screens/shared/row-list"
 import { $fill, $row, colours, radius, space } from "app/theme/tokens"
@@ -84,7 +84,7 @@ function PlaceRow({
   place,
   treatments,
   products,
-}: Catalogue & { session: WholeSession; place: string }): ReactElement {
+}: Catalogue & { session: Session; place: string }): ReactElement {
   const navigation = useStack()
   const points = pointsAtPlace(session.maps, place)
   const used = placeLines(session, place, products)
@@ -102,7 +102,7 @@ function PlaceRow({
       <View style={$fill}>
         <AppText preset="label">
           {formatDay(session.localDate)}
-          <AppText preset="quiet">{` · ${dotted(treatments.get(session.treatmentId)?.name, session.isTouchUp && t("session.touchUp"))}`}</AppText>
+          <AppText preset="quiet">{` · ${dotted(treatments.get(session.treatmentId)?.name, session.touchUpOf && t("session.touchUp"))}`}</AppText>
         </AppText>
         {used.map((line, index) => (
           <AppText key={index}>{line}</AppText>

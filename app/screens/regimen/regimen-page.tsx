@@ -20,6 +20,7 @@ import { moveTreatment, setTreatmentArchived } from "app/services/treatments"
 import { $stack } from "app/theme/tokens"
 
 function scheduleText(treatment: TreatmentStatus, today: Day): string {
+  if (!treatment.frequencyDays) return t("regimen.untracked")
   const due = nextDueDate(treatment)
   const every = t("regimen.every", { count: treatment.frequencyDays })
   if (treatment.archived) return every

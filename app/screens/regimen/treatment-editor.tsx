@@ -11,45 +11,35 @@ import { useQueryOnce } from "app/models/hooks/use-query"
 import { readTreatmentUse } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
-import { dayOf } from "app/rules/days"
 import type { TreatmentStatus } from "app/rules/due-dates"
 import { CATEGORIES } from "app/rules/records"
 import { type TreatmentFields, treatmentProblems } from "app/rules/treatment-form"
 import { type Ending, FormPage } from "app/screens/shared/form-page"
 import { WaitingPage } from "app/screens/shared/pages"
 import { SettingsLink } from "app/screens/shared/settings-link"
-import { deleteTreatment, saveTreatment, setTreatmentArchived } from "app/services/treatments"
-import { markColours } from "app/theme/tokens"
+import {
+  blankTreatment,
+  deleteTreatment,
+  saveTreatment,
+  setTreatmentArchived,
+} from "app/services/treatments"
 import { ColourField } from "./colour-field"
 
 export function TreatmentEditor({ route }: StackProps<"TreatmentEditor">): ReactElement {
   const loading = useQueryOnce(readTreatmentUse, route.params.id)
   if (!loading.data) return <WaitingPage title={t("field.treatment")} loading={loading} />
-  return <TreatmentForm id={route.params.id} {...loading.data} />
-}
-
-function blankFields(all: TreatmentStatus[]): TreatmentFields {
-  const palette = Object.values(markColours)
-  return {
-    name: "",
-    category: "other",
-    frequencyDays: "",
-    anchorDate: dayOf(Date.now()),
-    tracked: true,
-    reminderOn: false,
-    reminderTime: "09:00",
-    colour: palette.find((colour) => all.every((other) => other.colour !== colour)) ?? palette[0],
-  }
+  return <TreatmentForm {...route.params} {...loading.data} />
 }
 
 interface TreatmentFormProps {
   id: string
+  track?: boolean
   all: TreatmentStatus[]
   /** Whether a session, sketch or draft refers to it. */
   used: boolean
 }
 
-function TreatmentForm({ id, all, used }: TreatmentFormProps): ReactElement {
+function TreatmentForm({ id, track, all, used }: TreatmentFormProps): ReactElement {
   const { diary } = useAppStore()
   const stored = all.find((treatment) => treatment.id === id)
   const lastSession = stored?.lastSessionDate
@@ -57,13 +47,16 @@ function TreatmentForm({ id, all, used }: TreatmentFormProps): ReactElement {
     defaultValues: stored
       ? {
           ...stored,
-          frequencyDays: String(stored.frequencyDays),
+          frequencyDays: String(stored.frequencyDays ?? ""),
+          tracked: track ?? stored.tracked,
           reminderOn: stored.reminderOn && stored.tracked,
         }
-      : blankFields(all),
+      : blankTreatment(all),
     resolver: ruleResolver((fields) => treatmentProblems(fields, id, all)),
   })
   const { control } = form
+
+  const tracked = useWatch({ control, name: "tracked" })
 
   const archive: Ending = {
     label: t(stored?.archived ? "action.bringBack" : "action.archive"),
@@ -94,7 +87,8 @@ function TreatmentForm({ id, all, used }: TreatmentFormProps): ReactElement {
         choices={CATEGORIES.map((value) => ({ value, label: t(`category.${value}`) }))}
       />
       <FormInput
-        required
+        required={tracked}
+        autoFocus={track}
         control={control}
         name="frequencyDays"
         label={t("regimen.frequency")}

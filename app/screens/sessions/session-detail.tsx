@@ -34,6 +34,7 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
   if (!loading.data) return <WaitingPage title={t("session.title")} loading={loading} />
 
   const { session, treatments, products, parent, drafts } = loading.data
+  const treatment = treatments.get(session.treatmentId)!
   const { maps, usages, technique, sourceSketchId } = session
   return (
     <StackPage
@@ -63,7 +64,7 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
     >
       <View style={$stack}>
         <View>
-          <AppText preset="title">{treatments.get(session.treatmentId)?.name}</AppText>
+          <AppText preset="title">{treatment.name}</AppText>
           <AppText preset="quiet">
             {dotted(
               formatDay(session.localDate, "fullDay"),
@@ -87,6 +88,16 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
       <Timeline {...loading.data} />
       <Adding key={id} session={session} />
       <View style={$stack}>
+        {!treatment.frequencyDays && !treatment.archived && (
+          <ActionButton
+            preset="plain"
+            icon="event-repeat"
+            label={t("regimen.setFrequency")}
+            onPress={() =>
+              navigation.navigate("TreatmentEditor", { id: treatment.id, track: true })
+            }
+          />
+        )}
         <ActionButton
           preset="plain"
           icon="draw"

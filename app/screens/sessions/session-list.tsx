@@ -55,7 +55,7 @@ export const SessionList = observer(function SessionList({ filter, narrow }: Ses
       onEndReached={loadMore}
       header={
         <>
-          <TreatmentChips {...{ treatments, narrow }} treatmentId={filter.treatmentId ?? null} />
+          <TreatmentFilter {...{ treatments, narrow }} treatmentId={filter.treatmentId ?? null} />
           {isFiltered && rows.length > 0 && (
             <SideScroller>
               {placesSearched(shownFilter.search ?? "").map((place) => (
@@ -106,16 +106,16 @@ export const SessionList = observer(function SessionList({ filter, narrow }: Ses
   )
 })
 
-interface TreatmentChipsProps extends Pick<SessionListProps, "narrow"> {
+interface TreatmentFilterProps extends Pick<SessionListProps, "narrow"> {
   treatments: Map<string, TreatmentStatus>
   treatmentId: string | null
 }
 
-const TreatmentChips = memo(function TreatmentChips({
+const TreatmentFilter = memo(function TreatmentFilter({
   treatments,
   treatmentId,
   narrow,
-}: TreatmentChipsProps) {
+}: TreatmentFilterProps) {
   const logged = [...treatments.values()].filter((one) => one.lastSessionDate)
   // A filter ends with its treatment's last session.
   const isOrphaned = !!treatmentId && !logged.some(({ id }) => id === treatmentId)

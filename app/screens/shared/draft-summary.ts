@@ -14,6 +14,7 @@ export function draftSummary(draft: Draft, treatments: Map<string, Treatment>): 
     draft.kind === "followUp"
       ? t("followUp.title")
       : treatments.get(draft.fields.treatmentId ?? "")?.name,
+    draft.kind === "session" && draft.fields.treatmentName,
     day && !checkDay(day) && formatDay(day),
     points > 0 && t("count.points", { count: points }),
     photos > 0 && t("count.photos", { count: photos }),

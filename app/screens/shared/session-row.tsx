@@ -27,7 +27,7 @@ export const SessionRow = observer(function SessionRow({
 }: SessionRowProps) {
   const navigation = useStack()
   const { today } = useAppStore()
-  const { id, coverFileName, coverMap, isTouchUp } = session
+  const { id, coverFileName, coverMap, touchUpOf } = session
   return (
     <RowCard
       testID={inDay ? "logged-row" : "session-row"}
@@ -45,7 +45,7 @@ export const SessionRow = observer(function SessionRow({
         inDay
           ? formatClockTime(sessionClockTime(session))
           : formatNearDay(session.localDate, today),
-        isTouchUp && t("session.touchUp"),
+        touchUpOf && t("session.touchUp"),
       )}
       more={sessionGist(session)}
       verb={inDay ? t("action.open") : undefined}

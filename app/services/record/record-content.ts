@@ -5,7 +5,6 @@ import {
   countSessions,
   listSessionPage,
   readWholeSessions,
-  type WholeSession,
 } from "app/db/session-list"
 import { listTreatments } from "app/db/treatments"
 import { dotted } from "app/i18n/format"
@@ -14,7 +13,7 @@ import { byId } from "app/rules/collections"
 import { checkRecordSize, type RecordOptions, type RecordScope } from "app/rules/full-record"
 import { LIMITS } from "app/rules/limits"
 import { Refusal, refuseIf } from "app/rules/problem"
-import type { Product, SessionFilter } from "app/rules/records"
+import type { Product, Session, SessionFilter } from "app/rules/records"
 
 const NO_LIMIT = Number.MAX_SAFE_INTEGER
 
@@ -34,8 +33,8 @@ export async function readRecordScope(sql: Sql, filter: SessionFilter): Promise<
 export interface RecordContent extends RecordOptions {
   scope: RecordScope
   /** Both are oldest first. */
-  sessions: WholeSession[]
-  unmapped: WholeSession[]
+  sessions: Session[]
+  unmapped: Session[]
   products: Map<string, Product>
   /** By photo id, as data URIs. A photo whose file is lost has none. */
   pictures: Map<string, string>
@@ -61,9 +60,9 @@ export async function readRecordContent(
   }
 }
 
-export function treatmentOf(session: WholeSession, { scope }: RecordContent): string {
+export function treatmentOf(session: Session, { scope }: RecordContent): string {
   return dotted(
     scope.treatments.get(session.treatmentId)!.name,
-    session.isTouchUp && t("session.touchUp"),
+    session.touchUpOf && t("session.touchUp"),
   )
 }

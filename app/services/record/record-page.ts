@@ -1,4 +1,3 @@
-import type { WholeSession } from "app/db/session-list"
 import { isolated } from "app/i18n/bidi"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
@@ -8,7 +7,7 @@ import { placeLines, techniquesOf, usedLines } from "app/i18n/session-words"
 import { compareText, unique } from "app/rules/collections"
 import { allPoints } from "app/rules/map-totals"
 import { PLACES, pointsAtPlace } from "app/rules/places"
-import type { Day } from "app/rules/records"
+import type { Day, Session } from "app/rules/records"
 import { Markup, markup } from "./markup"
 import { type RecordContent, treatmentOf } from "./record-content"
 import { outlineDefinitions } from "./record-map"
@@ -16,7 +15,7 @@ import { followUpHeading, sessionSection } from "./record-session"
 import { RECORD_STYLE } from "./record-style"
 import { recordTable } from "./record-table"
 
-function overviewRows(session: WholeSession, content: RecordContent) {
+function overviewRows(session: Session, content: RecordContent) {
   const { scope, products, withNotes } = content
   const { place } = scope.filter
   const treatment = treatmentOf(session, content)
@@ -41,7 +40,7 @@ function overviewRows(session: WholeSession, content: RecordContent) {
 }
 
 /** Sessions and follow-ups by date, so that a reader has the whole history before any detail. */
-function overview(sessions: WholeSession[], content: RecordContent): Markup {
+function overview(sessions: Session[], content: RecordContent): Markup {
   const rows = sessions
     .flatMap((session) => overviewRows(session, content))
     .sort((a, b) => compareText(a.day, b.day))

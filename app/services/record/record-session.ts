@@ -1,4 +1,3 @@
-import type { WholeSession } from "app/db/session-list"
 import { dotted, formatAmount, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { pointPlace } from "app/i18n/map-words"
@@ -60,7 +59,7 @@ ${followUps.length > 0 && markup`<h3>${t("followUp.plural")}</h3>${followUps}`}`
 }
 
 /** Each names its session, for a print engine that repeats no heading. */
-function picturesOf(session: WholeSession, content: RecordContent): Markup {
+function picturesOf(session: Session, content: RecordContent): Markup {
   const owner = dotted(treatmentOf(session, content), formatDay(session.localDate))
   return markup`<div>${inPhotoOrder(session.photos).map((photo) => {
     const picture = content.pictures.get(photo.id)
@@ -73,7 +72,7 @@ function picturesOf(session: WholeSession, content: RecordContent): Markup {
 }
 
 /** It is a table so that its heading repeats on each page that it runs onto. */
-export function sessionSection(session: WholeSession, content: RecordContent): Markup {
+export function sessionSection(session: Session, content: RecordContent): Markup {
   const { products, withNotes, withPhotos } = content
   const used = session.usages.map(({ productId, amount, unit, batch }) => {
     const { name: product, brand } = products.get(productId)!

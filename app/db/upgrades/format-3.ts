@@ -1,0 +1,70 @@
+import { sql as raw } from "drizzle-orm"
+import type { Sql } from "app/db/database"
+import { compareText } from "app/rules/collections"
+import { listed, type Older, type Step } from "./step"
+
+interface Switched {
+  id: string
+  treatmentId: string
+  touchUp: unknown
+}
+
+/** Format 2 showed a touch-up under its treatment's latest full session. Takes the oldest first. */
+function linkTouchUps(sessions: Switched[]): Map<string, string> {
+  const [latestFull, links] = [new Map<string, string>(), new Map<string, string>()]
+  for (const { id, treatmentId, touchUp } of sessions) {
+    const full = latestFull.get(treatmentId)
+    if (touchUp && full) links.set(id, full)
+    else latestFull.set(treatmentId, id)
+  }
+  return links
+}
+
+async function linkTouchUpRows(sql: Sql): Promise<void> {
+  const rows = await sql.values<[string, string, number]>(raw`
+    SELECT id, treatmentId, id IN switchedOn FROM sessions ORDER BY localDate, performedAt, createdAt, id`)
+  const links = linkTouchUps(
+    rows.map(([id, treatmentId, touchUp]) => ({ id, treatmentId, touchUp })),
+  )
+  await sql.run(raw`UPDATE sessions SET touchUpOf = link.value ->> 1
+    FROM json_each(${JSON.stringify([...links])}) AS link WHERE sessions.id = link.value ->> 0`)
+  await sql.run(raw`UPDATE drafts SET content = json_set(content, '$.fields.touchUpOf', (
+      SELECT id FROM sessions
+      WHERE treatmentId = content ->> '$.fields.treatmentId' AND touchUpOf IS NULL AND id <> content ->> 'id'
+        AND (localDate, strftime('%H:%M', performedAt / 1000 + utcOffsetMinutes * 60, 'unixepoch'))
+          <= (content ->> '$.fields.date', content ->> '$.fields.time')
+      ORDER BY localDate DESC, performedAt DESC LIMIT 1))
+    WHERE content ->> '$.fields.touchUp'`)
+  await sql.run(raw`DROP TABLE switchedOn`)
+}
+
+const instantOf = (text: unknown) => Date.parse(`${text}`)
+
+const byDiaryOrder = (a: Older, b: Older) =>
+  compareText(`${a.localDate}`, `${b.localDate}`) ||
+  instantOf(a.performedAt) - instantOf(b.performedAt) ||
+  instantOf(a.createdAt) - instantOf(b.createdAt) ||
+  compareText(`${a.id}`, `${b.id}`)
+
+/** Stores what format 2 derived, and changes no quantity. */
+export const toFormat3: Step = {
+  before: `CREATE TEMP TABLE switchedOn AS SELECT id FROM sessions WHERE touchUp;`,
+
+  async rows(sql) {
+    await linkTouchUpRows(sql)
+  },
+
+  draft(draft) {
+    if (draft.kind !== "session") return
+    const { touchUp, ...fields } = draft.fields as Older
+    draft.fields = { touchUpOf: null, treatmentName: "", ...fields }
+  },
+
+  backup(diary) {
+    const sessions = listed([diary], "sessions").sort(byDiaryOrder)
+    const links = linkTouchUps(sessions as unknown as Switched[])
+    for (const session of sessions) {
+      session.touchUpOf = links.get(`${session.id}`) ?? null
+    }
+  },
+}
