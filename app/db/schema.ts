@@ -19,6 +19,7 @@ import {
   PHOTO_TAGS,
   type ProductUnit,
   SKETCH_STATUSES,
+  type Spot,
   UNITS,
 } from "app/rules/records"
 
@@ -234,11 +235,13 @@ export const followUps = sqliteTable(
     position: integer().notNull(),
     localDate: text().notNull(),
     text: text().notNull(),
-    // No foreign key: a save writes a session's points afresh, and then clears what is gone.
-    pointId: text(),
+    spot: text({ mode: "json" }).$type<Spot>(),
     createdAt: integer().notNull(),
   },
-  (table) => [index("followUps_by_session").on(table.sessionId, table.position)],
+  (table) => [
+    index("followUps_by_session").on(table.sessionId, table.position),
+    index("followUps_by_date").on(table.localDate),
+  ],
 )
 
 /** The sessions that hold changes which are in no export, each with its first such change. */

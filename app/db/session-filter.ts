@@ -1,5 +1,6 @@
-import { and, between, eq, inArray, like, or, type SQL, sql as raw } from "drizzle-orm"
+import { and, between, eq, inArray, like, lte, not, or, type SQL, sql as raw } from "drizzle-orm"
 import { localDateReader } from "app/i18n/format"
+import { checkDay } from "app/rules/days"
 import type { Outline, SessionFilter } from "app/rules/records"
 import { bareBatch, parseSearch, placeToken, searchable } from "app/rules/search"
 import type { Sql } from "./database"
@@ -55,13 +56,15 @@ function inStoryOf(id: string): SQL {
 const UNMAPPED = raw`NOT EXISTS (SELECT 1 FROM maps WHERE sessionId = sessions.id)`
 
 export async function matchFilter(sql: Sql, filter: SessionFilter): Promise<SQL | undefined> {
-  const { id, storyOf, treatmentId, search, place, unmapped, withOutline, year } = filter
+  const { id, storyOf, treatmentId, search, place, unmapped, withOutline, year, upTo } = filter
   return and(
     id ? eq(sessions.id, id) : undefined,
     treatmentId ? eq(sessions.treatmentId, treatmentId) : undefined,
     year ? between(sessions.localDate, `${year}-01-01`, `${year}-12-31`) : undefined,
+    upTo && !checkDay(upTo) ? lte(sessions.localDate, upTo) : undefined,
     storyOf ? inStoryOf(storyOf) : undefined,
     or(place ? hasPlace(place) : undefined, unmapped ? UNMAPPED : undefined),
+    filter.notAt ? not(hasPlace(filter.notAt)) : undefined,
     withOutline && hasOutline(withOutline),
     search?.trim() ? await matchSearch(sql, search) : undefined,
   )

@@ -1,9 +1,17 @@
-import { and, between, count, eq, type SQL, sql as raw } from "drizzle-orm"
+import { and, between, count, eq, getTableColumns, type SQL, sql as raw } from "drizzle-orm"
 import { byId, inBatches } from "app/rules/collections"
-import type { Day, Session, SessionCursor, SessionFilter, SessionSummary } from "app/rules/records"
+import type {
+  Day,
+  DiaryPhoto,
+  FollowUp,
+  Session,
+  SessionCursor,
+  SessionFilter,
+  SessionSummary,
+} from "app/rules/records"
 import { BATCH_SIZE } from "./bulk"
 import type { Sql } from "./database"
-import { sessions } from "./schema"
+import { followUps, sessions } from "./schema"
 import { matchFilter } from "./session-filter"
 import { NEWEST_FIRST, olderThan } from "./session-order"
 import { readSessions } from "./sessions"
@@ -111,4 +119,16 @@ export async function listYears(sql: Sql, filter: SessionFilter): Promise<string
     .map((row) => row.year)
     .sort()
     .reverse()
+}
+
+export type DayFollowUp = FollowUp & Pick<DiaryPhoto, "sessionId" | "sessionDate" | "treatmentId">
+
+export function listFollowUpsOn(sql: Sql, day: Day): Promise<DayFollowUp[]> {
+  const { localDate: sessionDate, treatmentId } = sessions
+  return sql
+    .select({ ...getTableColumns(followUps), sessionDate, treatmentId })
+    .from(followUps)
+    .innerJoin(sessions, eq(sessions.id, followUps.sessionId))
+    .where(eq(followUps.localDate, day))
+    .orderBy(followUps.createdAt)
 }

@@ -1,7 +1,7 @@
 import type { Position } from "app/rules/map-geometry"
 import { startOfTechnique } from "app/rules/map-labels"
 import { type Place, placeOf } from "app/rules/places"
-import type { MapPoint, Outline, Product } from "app/rules/records"
+import type { MapPoint, Outline, Product, Spot } from "app/rules/records"
 import { dotted, formatAmount } from "./format"
 import { t } from "./i18n"
 
@@ -13,6 +13,10 @@ export function placeName({ label, side }: Place): string {
 export function pointPlace(outline: Outline, point: Position): string | null {
   const place = placeOf(outline, point)
   return place && placeName(place)
+}
+
+export function spotName(spot: Spot): string {
+  return pointPlace(spot.outline, spot) ?? t(`outline.${spot.outline}`)
 }
 
 /** "Point 3, Left cheek" */

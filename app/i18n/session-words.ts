@@ -1,11 +1,13 @@
 import { groupBy, unique } from "app/rules/collections"
+import { daysBetween } from "app/rules/days"
 import { allPoints, productUnitKey } from "app/rules/map-totals"
 import { pointsAtPlace } from "app/rules/places"
-import type { FollowUp, MapPoint, Product, Session, SessionSummary } from "app/rules/records"
+import type { Day, FollowUp, MapPoint, Product, Session, SessionSummary } from "app/rules/records"
 import { timelineOf } from "app/rules/timeline"
 import { isolated } from "./bidi"
 import { dotted, formatAmount } from "./format"
 import { t } from "./i18n"
+import { spotName } from "./map-words"
 import { dayName } from "./photo-words"
 
 /** "Batch K41", for each batch of a product that a session used. */
@@ -16,7 +18,12 @@ export function batchesOf(session: Session, productId: string | null): string {
   return batches.length ? t("usage.batchOf", { batch: unique(batches).join(", ") }) : ""
 }
 
-/** "Day 3: A small bruise", by date. They stand beside points, so one that has none says so. */
+/** "Day 3 · Left cheek" */
+export function followUpHeading({ localDate, spot }: FollowUp, sessionDate: Day): string {
+  return dotted(dayName(daysBetween(sessionDate, localDate)), spot && spotName(spot))
+}
+
+/** "Day 3: A small bruise", by date. They stand beside a place, so one that has none says so. */
 export function followUpLines(
   session: Session,
   isWanted: (followUp: FollowUp) => boolean,
@@ -25,8 +32,8 @@ export function followUpLines(
     followUps
       .filter(isWanted)
       .map(
-        ({ text, pointId }) =>
-          `${dotted(dayName(number), !pointId && t("followUp.wholeSession"))}: ${isolated(text)}`,
+        ({ text, spot }) =>
+          `${dotted(dayName(number), !spot && t("followUp.wholeSession"))}: ${isolated(text) || t("followUp.title")}`,
       ),
   )
 }

@@ -6,6 +6,7 @@ import type {
   Outline,
   Photo,
   ProductUnit,
+  Spot,
   Thousandths,
   Unit,
 } from "./records"
@@ -91,7 +92,7 @@ export interface SketchDraft {
 export interface FollowUpFields {
   date: Day
   text: string
-  pointId: string | null
+  spot: Spot | null
 }
 
 export interface FollowUpDraft {

@@ -1,9 +1,8 @@
 import { checkDay, dayOf, instantOf } from "./days"
 import type { FollowUpDraft, FollowUpFields } from "./drafts"
 import { LIMITS } from "./limits"
-import { allPoints } from "./map-totals"
 import { checkPhotoCount, datedPhoto } from "./photos"
-import { pointsAtPlace } from "./places"
+import { placeKeyOf } from "./places"
 import { type FieldProblems, type Problem, refuseIf } from "./problem"
 import type { Day, FollowUp, Instant, Session } from "./records"
 import { canLogOn } from "./session-time"
@@ -12,17 +11,15 @@ import { checkLength } from "./text"
 export function newFollowUpDraft(
   id: string,
   session: Session,
-  pointId: string | null,
-  today: Day,
+  { date, spot }: Pick<FollowUpFields, "date" | "spot">,
 ): FollowUpDraft {
-  const date = today < session.localDate ? session.localDate : today
-  const fields = { date, text: "", pointId }
+  const fields = { date: date < session.localDate ? session.localDate : date, text: "", spot }
   return { kind: "followUp", id, isNew: true, sessionId: session.id, fields, photos: [] }
 }
 
 export function draftOfFollowUp(followUp: FollowUp, sessionId: string): FollowUpDraft {
-  const { id, localDate: date, text, pointId } = followUp
-  const fields = { date, text, pointId }
+  const { id, localDate: date, text, spot } = followUp
+  const fields = { date, text, spot }
   return { kind: "followUp", id, isNew: false, sessionId, fields, photos: [] }
 }
 
@@ -33,12 +30,12 @@ export function checkFollowUpCount(count: number): Problem | undefined {
 
 /** A new follow-up may be photos alone. */
 export function followUpProblems(
-  { isNew, fields: { date, text }, photos }: FollowUpDraft,
+  { isNew, fields: { date, text, spot }, photos }: FollowUpDraft,
   session: Session,
   today: Day,
 ): FieldProblems<FollowUpFields> {
   const inRange = date === session.localDate || (date > session.localDate && canLogOn(date, today))
-  const isEmpty = !text.trim() && !(isNew && photos.length)
+  const isEmpty = !text.trim() && !spot && !(isNew && photos.length)
   return {
     date: checkDay(date) ?? (inRange ? undefined : { code: "followUpDate" }),
     text: isEmpty ? { code: "required" } : checkLength(text, LIMITS.notes),
@@ -48,18 +45,18 @@ export function followUpProblems(
 /** The session with a draft's follow-up and photos. Refuses a draft that breaks a rule. */
 export function withFollowUp(session: Session, draft: FollowUpDraft, now: Instant): Session {
   Object.values(followUpProblems(draft, session, dayOf(now))).forEach(refuseIf)
-  const { date, text, pointId } = draft.fields
+  const { date, text, spot } = draft.fields
   const stored = session.followUps.find(({ id }) => id === draft.id)
   const followUp = {
     id: draft.id,
     localDate: date,
     text,
-    pointId: allPoints(session.maps).find(({ id }) => id === pointId)?.id ?? null,
+    spot,
     createdAt: stored?.createdAt ?? now,
   }
   const followUps = stored
     ? session.followUps.map((other) => (other === stored ? followUp : other))
-    : [...session.followUps, ...(text.trim() ? [followUp] : [])]
+    : [...session.followUps, ...(text.trim() || spot ? [followUp] : [])]
   const added = draft.photos
     .filter((photo) => !session.photos.some(({ id }) => id === photo.id))
     .map((photo) => datedPhoto(photo, instantOf(date), date))
@@ -69,6 +66,6 @@ export function withFollowUp(session: Session, draft: FollowUpDraft, now: Instan
 }
 
 /** One about the whole session is in the history of each of its places. */
-export function concernsPlace({ pointId }: FollowUp, session: Session, place: string): boolean {
-  return !pointId || pointsAtPlace(session.maps, place).some(({ id }) => id === pointId)
+export function concernsPlace({ spot }: FollowUp, place: string): boolean {
+  return !spot || placeKeyOf(spot.outline, spot) === place
 }

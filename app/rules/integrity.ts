@@ -49,13 +49,6 @@ export function checkIntegrity(records: DiaryRecords): Problem | undefined {
     ["session", sessions, sketches.map((sketch) => sketch.convertedSessionId)],
     ["session", sessions, sessions.map((session) => session.touchUpOf)],
     ["session", sessions, stockMoves.map((move) => move.sessionId)],
-    ...sessions
-      .filter((session) => session.followUps.length)
-      .map((session): Reference => [
-        "point",
-        allPoints(session.maps),
-        session.followUps.map(({ pointId }) => pointId),
-      ]),
   ]
   for (const [kind, targets, wanted] of references) {
     const known = new Set(idsOf(targets))

@@ -1,13 +1,9 @@
 import { type DecimalMark, parseAmount } from "./amounts"
 import type { DraftMap, DraftPoint } from "./drafts"
-import { type Position, storable } from "./map-geometry"
-import type { Outline } from "./records"
+import { storable } from "./map-geometry"
+import type { Outline, Spot } from "./records"
 
 export type Repeated = Pick<DraftPoint, "productId" | "unit" | "amount" | "technique">
-
-export interface Spot extends Position {
-  outline: Outline
-}
 
 const OTHER_SIDE: Partial<Record<Outline, Outline>> = {
   "face-left": "face-right",

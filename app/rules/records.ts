@@ -118,11 +118,18 @@ export interface Photo {
   height: number
 }
 
+/** A position on an outline. */
+export interface Spot {
+  outline: Outline
+  x: number
+  y: number
+}
+
 export interface FollowUp {
   id: string
   localDate: Day
   text: string
-  pointId: string | null
+  spot: Spot | null
   createdAt: Instant
 }
 
@@ -191,8 +198,11 @@ export interface SessionFilter {
   place?: string
   /** Sessions with no map: those alone, or as well as those at `place`. */
   unmapped?: boolean
+  /** A place's key. A follow-up can put a session with no map there. */
+  notAt?: string
   withOutline?: Outline
   year?: string | null
+  upTo?: Day | null
 }
 
 export interface PhotoFilter {

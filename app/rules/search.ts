@@ -60,9 +60,12 @@ export function searchColumns(
     ...followUps.map(({ text }) => text),
   ]
   const ownViews = photos.flatMap(({ view }) => (view && !VIEWS.includes(view) ? view : []))
-  const places = maps.flatMap((map) =>
-    map.points.flatMap((point) => placeKeyOf(map.baseOutline, point) ?? []),
-  )
+  const places = [
+    ...maps.flatMap((map) =>
+      map.points.flatMap((point) => placeKeyOf(map.baseOutline, point) ?? []),
+    ),
+    ...followUps.flatMap(({ spot }) => (spot && placeKeyOf(spot.outline, spot)) ?? []),
+  ]
   return {
     searchText: searchable([...texts, ...ownViews]),
     searchProductIds: productOrder([...usages, ...points]).join(" "),

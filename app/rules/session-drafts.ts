@@ -167,7 +167,7 @@ export function toSession(
       }
     })
   const time = toSessionTime(fields.date, fields.time, stored ?? undefined)
-  const pointIds = new Set<string | null>(allPoints(maps).map(({ id }) => id))
+
   return {
     id: draft.id,
     treatmentId: fields.treatmentId!,
@@ -185,8 +185,6 @@ export function toSession(
     usages,
     photos: draft.photos.map((photo) => datedPhoto(photo, time.performedAt, time.localDate)),
     // Follow-ups have their own writes, so they come from the stored session and never the draft.
-    followUps: (stored?.followUps ?? []).map((followUp) =>
-      pointIds.has(followUp.pointId) ? followUp : { ...followUp, pointId: null },
-    ),
+    followUps: stored?.followUps ?? [],
   }
 }

@@ -112,11 +112,11 @@ function makeSession(random, { day, today, kind, treatmentId, products, touchUpO
     const batch = used.includes(line) ? "" : `K${random.int(1000, 9999)}`
     return { id: random.id(), productId, amount, unit, taken: amount, batch, followsMap: !!batch }
   })
-  const followUp = () => ({
+  const followUp = ({ x, y } = random.pick(map.points)) => ({
     id: random.id(),
     localDate: later(3),
     text: random.pick(FOLLOW_UPS),
-    pointId: random.pick(map.points).id,
+    spot: { outline: map.baseOutline, x, y },
     createdAt: time.performedAt,
   })
   return {

@@ -122,7 +122,7 @@ describe("a follow-up", () => {
   test("keeps its text and photo through a kill, dates both, and is saved once", async () => {
     const first = await FollowUpEditor.open(diary, { sessionId: session.id })
     expect(first.draft.fields.date).toBe("2027-04-20")
-    first.setFields({ date: "2027-04-19", text: "A bruise", pointId: null })
+    first.setFields({ date: "2027-04-19", text: "A bruise" })
     phone.pickerAssets.push(await pickerAsset())
     await first.intake.add("library")
     await first.settle()
@@ -140,12 +140,22 @@ describe("a follow-up", () => {
 
   test("outlives an older edit of its session, and the deletion of its point", async () => {
     const older = await editedDraft(diary, session.id, { notes: "Edited" })
-    const pointId = session.maps[0].points[0].id
-    await add({ pointId })
+    const spot = { outline: "face-front", x: 0.5, y: 0.25 }
+    await add({ spot })
     await saveSession(diary, older)
-    expect(await stored()).toMatchObject([{ text: "A bruise", pointId }])
     await editSession(diary, session.id, { maps: [] })
-    expect(await stored()).toMatchObject([{ text: "A bruise", pointId: null }])
+    expect(await stored()).toMatchObject([{ text: "A bruise", spot }])
+  })
+
+  test("can be a spot alone, where no point is, and is listed there and on its day", async () => {
+    await add({ text: "", spot: { outline: "body-back", x: 0.44, y: 0.6 } })
+    const page = await read(readCalendarPage, "2027-04", "2027-04-20")
+    expect(page).toMatchObject({
+      followUps: [{ sessionId: session.id }],
+      marks: [{ localDate: "2027-04-17" }],
+      latest: { id: session.id },
+    })
+    expect(await read(listSessionPage, { place: "left thigh" }, 9)).toHaveLength(1)
   })
 
   test("is searched, edited and deleted, and never copied", async () => {

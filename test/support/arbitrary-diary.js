@@ -127,7 +127,7 @@ export function arbitraryDiary(seed) {
       id: id(),
       localDate: day(),
       text: text(),
-      pointId: maybe(session.maps[0]?.points[0].id ?? null),
+      spot: maybe({ outline: pick(OUTLINES), x: fraction(), y: fraction() }),
       createdAt: instant(),
     }))
   }

@@ -84,7 +84,7 @@ export const newDraft = (change) => changed(blankSessionDraft(randomUUID(), Date
 /** Where a count is in question, this and editSession take from the Shelf. */
 export const logSession = (diary, change) => saveSession(diary, newDraft(change), false)
 export function followUpDraft(session, fields, photos = []) {
-  const draft = newFollowUpDraft(randomUUID(), session, null, dayOf(Date.now()))
+  const draft = newFollowUpDraft(randomUUID(), session, { date: dayOf(Date.now()), spot: null })
   return { ...draft, fields: { ...draft.fields, ...fields }, photos }
 }
 export const loadSession = (diary, id) => diary.db.read((sql) => readSession(sql, id))

@@ -20,6 +20,7 @@ import {
   type Position,
   storable,
   toFraction,
+  toScreen,
 } from "app/rules/map-geometry"
 import { DOT_SIZE, LABEL_HEIGHT, overlaps } from "app/rules/map-labels"
 import type { Size } from "app/rules/photos"
@@ -43,21 +44,26 @@ export interface CanvasEdits {
 
 interface MapCanvasProps extends MarkedPoints {
   frame: Size
-  selectedId: string | undefined
+  selectedId?: string
   showsMidline?: boolean
   onSelect(id: string): void
   /** Without them the map is only looked at, and opens framed to its points. */
   edits?: CanvasEdits
-  ref: Ref<CanvasHandle>
+  pin?: Position
+  onPin?(position: Position): void
+  ref?: Ref<CanvasHandle>
 }
 
 /** A map that zooms. Fingers move one layer by its transform, and markers are laid out at rest. */
 export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { frame, selectedId, showsMidline, onSelect, edits, ref, ...marked } = props
+  const { frame, selectedId, showsMidline, onSelect, edits, pin, onPin, ref, ...marked } = props
   const { outline, points } = marked
   const stage = { picture: OUTLINE_BOX, frame }
   const fitted = fittedSize(stage)
-  const [zoom, settled] = useZoom(stage, edits ? undefined : () => framedPlacement(marked, frame))
+  const [zoom, settled] = useZoom(
+    stage,
+    edits || onPin ? undefined : () => framedPlacement(marked, frame),
+  )
   const { live, grips } = zoom.values
   const box = { width: fitted.width * settled.zoom, height: fitted.height * settled.zoom }
   const marks = layOutMarks(marked, { ...settled, ...box, left: 0, top: 0 }, box)
@@ -93,7 +99,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
       (edits ? undefined : pointAt(points, at, placement, TOUCH_TARGET / 2)?.id)
     const fraction = toFraction(at, placement)
     if (id) onSelect(id)
-    else if (isInBox(fraction)) edits?.add(storable(fraction))
+    else if (isInBox(fraction)) (onPin ?? edits?.add.bind(edits))?.(storable(fraction))
   }
 
   function onTouch(result: TouchResult) {
@@ -118,6 +124,17 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
         <View style={[$markers, box, { transform: [{ scale: 1 / settled.zoom }] }]}>
           {showsMidline && <View style={$midline} />}
           <Markers {...marked} marks={marks} />
+          {pin && (
+            <View
+              style={[
+                $ring,
+                boxAt(toScreen(pin, { ...settled, ...box, left: 0, top: 0 }), {
+                  width: 32,
+                  height: 32,
+                }),
+              ]}
+            />
+          )}
           {ring && (
             <View style={[$ring, boxAt(ring.at, { width: width + 10, height: height + 10 })]} />
           )}

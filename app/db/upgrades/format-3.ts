@@ -38,6 +38,27 @@ async function linkTouchUpRows(sql: Sql): Promise<void> {
   await sql.run(raw`DROP TABLE switchedOn`)
 }
 
+async function giveFollowUpsSpots(sql: Sql): Promise<void> {
+  const spotOf = (pointId: string) =>
+    raw.raw(`(
+    SELECT json_object('outline', baseOutline, 'x', x, 'y', y)
+    FROM mapPoints JOIN maps ON maps.id = mapId WHERE mapPoints.id = ${pointId})`)
+  await sql.run(raw`UPDATE followUps SET spot = ${spotOf("pointId")}
+    FROM aboutPoints WHERE aboutPoints.id = followUps.id`)
+  await sql.run(raw`UPDATE drafts
+    SET content = json_set(content, '$.fields.spot', json(${spotOf("content ->> '$.fields.pointId'")}))
+    WHERE content ->> 'kind' = 'followUp'`)
+  await sql.run(raw`DROP TABLE aboutPoints`)
+}
+
+function spotIn(session: Older, pointId: unknown): Older | null {
+  for (const map of listed([session], "maps")) {
+    const point = listed([map], "points").find(({ id }) => id === pointId)
+    if (point) return { outline: map.baseOutline, x: point.x, y: point.y }
+  }
+  return null
+}
+
 const instantOf = (text: unknown) => Date.parse(`${text}`)
 
 const byDiaryOrder = (a: Older, b: Older) =>
@@ -48,13 +69,16 @@ const byDiaryOrder = (a: Older, b: Older) =>
 
 /** Stores what format 2 derived, and changes no quantity. */
 export const toFormat3: Step = {
-  before: `CREATE TEMP TABLE switchedOn AS SELECT id FROM sessions WHERE touchUp;`,
+  before: `CREATE TEMP TABLE switchedOn AS SELECT id FROM sessions WHERE touchUp;
+    CREATE TEMP TABLE aboutPoints AS SELECT id, pointId FROM followUps WHERE pointId IS NOT NULL;`,
 
   async rows(sql) {
     await linkTouchUpRows(sql)
+    await giveFollowUpsSpots(sql)
   },
 
   draft(draft) {
+    delete (draft.fields as Older).pointId
     if (draft.kind !== "session") return
     const { touchUp, ...fields } = draft.fields as Older
     draft.fields = { touchUpOf: null, treatmentName: "", ...fields }
@@ -65,6 +89,8 @@ export const toFormat3: Step = {
     const links = linkTouchUps(sessions as unknown as Switched[])
     for (const session of sessions) {
       session.touchUpOf = links.get(`${session.id}`) ?? null
+      for (const followUp of listed([session], "followUps"))
+        followUp.spot = spotIn(session, followUp.pointId)
     }
   },
 }

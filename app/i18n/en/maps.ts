@@ -9,7 +9,6 @@ export const maps = {
   map: {
     title: "Map",
     outlines: "Outline",
-    outlineWithCount: "%{outline} · %{count}",
     open: "Tap to mark points on the face or body",
     openFull: "Open map: %{outline}",
     hint: "Tap the outline to add a point.",

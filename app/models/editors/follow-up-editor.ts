@@ -10,16 +10,17 @@ import {
   newFollowUpDraft,
 } from "app/rules/follow-ups"
 import { type FieldProblems, Refusal, refuseIf } from "app/rules/problem"
-import type { Day, Session } from "app/rules/records"
+import type { Day, Session, Spot } from "app/rules/records"
 import type { Diary } from "app/services/diary"
 import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
 import { PhotoDraftKeeper } from "./photo-draft-keeper"
 
-/** A follow-up to edit, or the point that a new one is about. A stored draft comes first. */
+/** A follow-up to edit, or what a new one starts from. A stored draft comes first. */
 export interface FollowUpStart {
   sessionId: string
   id?: string
-  pointId?: string
+  date?: Day
+  spot?: Spot
 }
 
 export class FollowUpEditor extends PhotoDraftKeeper<FollowUpDraft> {
@@ -32,7 +33,8 @@ export class FollowUpEditor extends PhotoDraftKeeper<FollowUpDraft> {
     super(diary, draft, resumed, "after", session.photos.length)
   }
 
-  static open(diary: Diary, { sessionId, id, pointId }: FollowUpStart): Promise<FollowUpEditor> {
+  static open(diary: Diary, start: FollowUpStart): Promise<FollowUpEditor> {
+    const { sessionId, id, date = dayOf(Date.now()), spot = null } = start
     return diary.db.read(async (sql) => {
       const session = await readSession(sql, sessionId)
       const stored = session?.followUps.find((followUp) => followUp.id === id)
@@ -46,7 +48,7 @@ export class FollowUpEditor extends PhotoDraftKeeper<FollowUpDraft> {
         kept ??
         (stored
           ? draftOfFollowUp(stored, sessionId)
-          : newFollowUpDraft(newId(), session, pointId ?? null, dayOf(Date.now())))
+          : newFollowUpDraft(newId(), session, { date, spot }))
       return new FollowUpEditor(diary, draft, !!kept, session)
     })
   }

@@ -1,7 +1,13 @@
 import type { Sql } from "app/db/database"
 import { listDrafts } from "app/db/drafts"
 import { readFact } from "app/db/facts"
-import { listMonthMarks, listSessionsOn } from "app/db/session-list"
+import {
+  type DayFollowUp,
+  listFollowUpsOn,
+  listMonthMarks,
+  listSessionPage,
+  listSessionsOn,
+} from "app/db/session-list"
 import { listTreatments } from "app/db/treatments"
 import { listUnexported } from "app/db/unexported"
 import { byId } from "app/rules/collections"
@@ -17,6 +23,9 @@ export interface CalendarPage {
   due: DueItem[]
   marks: { localDate: Day; treatmentId: string }[]
   sessions: SessionSummary[]
+  followUps: DayFollowUp[]
+  /** On or before the day. */
+  latest: SessionSummary | undefined
   drafts: Draft[]
   unexported: Instant[]
   quietUntil: Day | null
@@ -24,14 +33,17 @@ export interface CalendarPage {
 
 /** All that start-up reads. None of it grows with the diary. */
 export async function readCalendarPage(sql: Sql, month: string, day: Day): Promise<CalendarPage> {
-  const [treatments, marks, sessions, drafts, unexported, quietUntil] = await Promise.all([
-    listTreatments(sql),
-    listMonthMarks(sql, month),
-    listSessionsOn(sql, day),
-    listDrafts(sql),
-    listUnexported(sql, SESSIONS_AT_RISK),
-    readFact(sql, "quietUntil"),
-  ])
+  const [treatments, marks, sessions, followUps, [latest], drafts, unexported, quietUntil] =
+    await Promise.all([
+      listTreatments(sql),
+      listMonthMarks(sql, month),
+      listSessionsOn(sql, day),
+      listFollowUpsOn(sql, day),
+      listSessionPage(sql, { upTo: day }, 1),
+      listDrafts(sql),
+      listUnexported(sql, SESSIONS_AT_RISK),
+      readFact(sql, "quietUntil"),
+    ])
   return {
     month,
     day,
@@ -39,6 +51,8 @@ export async function readCalendarPage(sql: Sql, month: string, day: Day): Promi
     due: dueItems(treatments),
     marks,
     sessions,
+    followUps,
+    latest,
     drafts,
     unexported,
     quietUntil,

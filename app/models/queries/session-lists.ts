@@ -3,9 +3,8 @@ import { listDrafts } from "app/db/drafts"
 import { countSessions, listSessionPage, listYears, readWholeSessions } from "app/db/session-list"
 import { listTreatments } from "app/db/treatments"
 import { byId } from "app/rules/collections"
-import { checkDay } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import type { Day, Session, SessionCursor, SessionFilter } from "app/rules/records"
+import type { Session, SessionCursor, SessionFilter } from "app/rules/records"
 import { readRecordScope } from "app/services/record/record-content"
 import { readCatalogue } from "./catalogue"
 
@@ -20,13 +19,11 @@ export async function readSessionsTab(sql: Sql) {
 /** Whole sessions, newest first. */
 export async function readWholeSessionPage(
   sql: Sql,
-  { upTo, ...filter }: SessionFilter & { upTo?: Day | null },
+  filter: SessionFilter,
   limit: number,
   after?: SessionCursor,
 ): Promise<Session[]> {
-  const endOfDay = { performedAt: Number.MAX_SAFE_INTEGER, createdAt: 0, id: "" }
-  const start = upTo && !checkDay(upTo) ? { localDate: upTo, ...endOfDay } : undefined
-  return readWholeSessions(sql, await listSessionPage(sql, filter, limit, after ?? start))
+  return readWholeSessions(sql, await listSessionPage(sql, filter, limit, after))
 }
 
 /** The count stops just past what a full record can hold. */
@@ -34,7 +31,7 @@ export async function readPlaceSummary(sql: Sql, place: string) {
   const most = LIMITS.sessionsInRecord + 1
   const [count, unmapped, catalogue] = await Promise.all([
     countSessions(sql, { place }, most),
-    countSessions(sql, { unmapped: true }, most),
+    countSessions(sql, { unmapped: true, notAt: place }, most),
     readCatalogue(sql),
   ])
   return { count, unmapped, ...catalogue }

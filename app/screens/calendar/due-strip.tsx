@@ -21,8 +21,9 @@ export const DueStrip = memo(function DueStrip({ due, today }: { due: DueItem[];
   const [scrolled, setScrolled] = useState(false)
   const { newSession } = useStartEditor()
   if (!due.length) return null
+  const count = due.filter((item) => isOverdue(item.day, today)).length
   const groups = groupBy(scrolled ? due : due.slice(0, CARDS_AT_FIRST), (item) =>
-    t(isOverdue(item.day, today) ? "calendar.overdue" : "calendar.upNext"),
+    t(isOverdue(item.day, today) ? "calendar.overdue" : "calendar.upNext", { count }),
   )
   return (
     <TextGrowth value={1.5}>

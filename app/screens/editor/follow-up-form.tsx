@@ -1,13 +1,12 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { AppText } from "app/components/basics/app-text"
-import type { MenuChoice } from "app/components/dialogs/choice-list"
-import { useDialogs } from "app/components/dialogs/dialogs"
 import { SelectField } from "app/components/forms/fields"
 import { FormInput, FormMoment } from "app/components/forms/form-fields"
+import { QuietButton, QuietLines } from "app/components/forms/quiet-lines"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { pointLine } from "app/i18n/map-words"
+import { spotName } from "app/i18n/map-words"
 import { dayName } from "app/i18n/photo-words"
 import { FollowUpEditor } from "app/models/editors/follow-up-editor"
 import { useOnce, useQuery } from "app/models/hooks/use-query"
@@ -15,6 +14,7 @@ import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
 import { checkDay, daysBetween } from "app/rules/days"
+import { SpotPage } from "app/screens/map/spot-page"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { DraftPage } from "./draft-page"
@@ -34,35 +34,35 @@ export function FollowUpEditorPage({ route }: StackProps<"FollowUpEditor">): Rea
 
 type FollowUpFormProps = Catalogue & { title: string; editor: FollowUpEditor }
 
-function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps): ReactElement {
+function FollowUpForm({ title, editor, treatments }: FollowUpFormProps): ReactElement {
   const navigation = useStack()
-  const dialogs = useDialogs()
+
   const { session, isNew, form } = editor
   const { control } = form
-  const [date, pointId] = useWatch({ control, name: ["date", "pointId"] })
-
-  const subjects: MenuChoice<string | null>[] = [
-    { value: null, label: t("followUp.wholeSession") },
-    ...session.maps.flatMap(({ baseOutline, points }) =>
-      points.map((point, index) => ({
-        value: point.id,
-        label: dotted(index + 1, pointLine(baseOutline, point, products)),
-      })),
-    ),
-  ]
-  async function chooseSubject() {
-    const chosen = await dialogs.choose(t("followUp.about"), subjects, pointId)
-    if (chosen !== undefined) form.setValue("pointId", chosen)
-  }
+  const [date, spot] = useWatch({ control, name: ["date", "spot"] })
+  const [mapState, setMapState] = useState<"open" | "closed">()
+  const close = () => setMapState("closed")
+  const map = (
+    <SpotPage
+      maps={session.maps}
+      spot={spot}
+      onChange={(next) => editor.setFields({ spot: next })}
+      onDone={close}
+    />
+  )
 
   return (
-    <DraftPage {...{ title, editor }} onSave={() => editor.save().then(() => navigation.goBack())}>
+    <DraftPage
+      cover={mapState === "open" ? { page: map, close } : null}
+      {...{ title, editor }}
+      onSave={() => editor.save().then(() => navigation.goBack())}
+    >
       <AppText preset="quiet">
         {dotted(treatments.get(session.treatmentId)?.name, formatDay(session.localDate))}
       </AppText>
       <FormInput
         multiline
-        autoFocus={isNew}
+        autoFocus={isNew && !mapState}
         control={control}
         name="text"
         label={t("followUp.title")}
@@ -74,12 +74,20 @@ function FollowUpForm({ title, editor, treatments, products }: FollowUpFormProps
         label={t("session.date")}
         hint={checkDay(date) ? undefined : dayName(daysBetween(session.localDate, date))}
       />
-      {subjects.length > 1 && (
+      {spot ? (
         <SelectField
-          label={t("followUp.about")}
-          value={(subjects.find(({ value }) => value === pointId) ?? subjects[0]).label}
-          onPress={chooseSubject}
+          label={t("followUp.spot")}
+          value={spotName(spot)}
+          onPress={() => setMapState("open")}
         />
+      ) : (
+        <QuietLines>
+          <QuietButton
+            icon="place"
+            label={t("followUp.chooseSpot")}
+            onPress={() => setMapState("open")}
+          />
+        </QuietLines>
       )}
       <PhotoSection editor={editor}>
         {!isNew && session.photos.length > 0 && (

@@ -21,7 +21,7 @@ import type { Photo } from "app/rules/records"
 import { PairChooser } from "app/screens/photos/pair-chooser"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { keepComparedPair } from "app/services/session-photos"
-import { $centred, $row, $stack, $wrapRow, colours, space } from "app/theme/tokens"
+import { $centred, $grow, $row, $stack, $wrapRow, colours, space } from "app/theme/tokens"
 import { usePictureHeight } from "./use-picture-height"
 
 const LAYOUTS = ["sideBySide", "slider"] as const
@@ -168,4 +168,3 @@ function UnderSlider({ pair, room }: LayoutProps): ReactElement {
 
 const $mat: ViewStyle = { ...$centred, backgroundColor: colours.text }
 const $caption: TextStyle = { flex: 1, textAlign: "center" }
-const $grow: ViewStyle = { flexGrow: 1 }

@@ -2,7 +2,7 @@ import { observer } from "mobx-react-lite"
 import { useRef } from "react"
 import { Keyboard, View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
-import { Chip, ChipGroup } from "app/components/basics/chips"
+import { Chip } from "app/components/basics/chips"
 import { IconButton } from "app/components/basics/icon-button"
 import { Measured } from "app/components/basics/measured"
 import { Callout } from "app/components/layout/feedback"
@@ -18,10 +18,11 @@ import { useQuery } from "app/models/hooks/use-query"
 import { readPreviousPoints } from "app/models/queries/editor-context"
 import { useKeyboardOpen } from "app/platform/keyboard"
 import { describePoints } from "app/rules/draft-maps"
-import { hasMidline, pointsOn } from "app/rules/map-edits"
+import { hasMidline } from "app/rules/map-edits"
 import { allPoints, productOrder } from "app/rules/map-totals"
-import { OUTLINES, type Product } from "app/rules/records"
+import type { Product } from "app/rules/records"
 import { $column, $fill, $row, colours, space, TOUCH_TARGET } from "app/theme/tokens"
+import { OutlineBar } from "./outline-bar"
 import { PointPanel } from "./point-panel"
 
 interface MapPageProps {
@@ -43,26 +44,10 @@ export const MapPage = observer(function MapPage({ editor, products, onDone }: M
   const previous = data?.outline === outline ? data : null
   const faintPoints = map.showsPrevious ? previous?.points : undefined
 
-  const outlines = OUTLINES.map((value) => {
-    const [name, count] = [t(`outline.${value}`), pointsOn(maps, value).length]
-    return { value, label: count ? t("map.outlineWithCount", { outline: name, count }) : name }
-  })
-
   return (
     <Page fixed>
       {!typing && (
-        <View style={$top}>
-          <IconButton icon="arrow-back" label={t("action.back")} onPress={onDone} />
-          <View style={$fill}>
-            <ChipGroup
-              oneLine
-              label={t("map.outlines")}
-              choices={outlines}
-              value={outline}
-              onChange={(next) => map.show(next)}
-            />
-          </View>
-        </View>
+        <OutlineBar {...{ maps, outline }} onChange={(next) => map.show(next)} onBack={onDone} />
       )}
       <View style={$fill}>
         <Measured style={$stage}>
@@ -149,7 +134,6 @@ export const MapPage = observer(function MapPage({ editor, products, onDone }: M
   )
 })
 
-const $top: ViewStyle = { ...$row, ...$column, gap: 0, padding: space.tiny, paddingRight: 0 }
 const $stage: ViewStyle = { flex: 1, minHeight: TOUCH_TARGET, backgroundColor: colours.card }
 const $floating: ViewStyle = {
   position: "absolute",

@@ -15,6 +15,7 @@ import { batchesOf, followUpLines } from "app/i18n/session-words"
 import { useQuery } from "app/models/hooks/use-query"
 import { readMapOwner } from "app/models/queries/session-record"
 import { type StackProps, useStack } from "app/navigators/routes"
+import { concernsPlace } from "app/rules/follow-ups"
 import { pointsOn } from "app/rules/map-edits"
 import { allPoints, findPoint, productOrder } from "app/rules/map-totals"
 import { placeKeyOf } from "app/rules/places"
@@ -116,7 +117,10 @@ function PickedPoint({
         {!!technique && <AppText preset="quiet">{`${t("field.technique")}: ${technique}`}</AppText>}
         {!!point.note && <AppText selectable>{point.note}</AppText>}
         {session &&
-          followUpLines(session, ({ pointId }) => pointId === point.id).map((line, index) => (
+          followUpLines(
+            session,
+            (followUp) => !!followUp.spot && !!place && concernsPlace(followUp, place),
+          ).map((line, index) => (
             <AppText key={index} preset="quiet">
               {line}
             </AppText>
@@ -135,7 +139,9 @@ function PickedPoint({
             <ActionButton
               label={t("followUp.add")}
               style={$action}
-              onPress={() => newFollowUp({ sessionId: session.id, pointId: point.id })}
+              onPress={() =>
+                newFollowUp({ sessionId: session.id, spot: { outline, x: point.x, y: point.y } })
+              }
             />
           )}
         </View>

@@ -91,7 +91,7 @@ function PlaceRow({
   const quiet = unique([
     techniquesOf(session, points),
     ...points.map(({ note }) => note),
-    ...followUpLines(session, (followUp) => concernsPlace(followUp, session, place)),
+    ...followUpLines(session, (followUp) => concernsPlace(followUp, place)),
   ]).filter(Boolean)
   return (
     <Tappable

@@ -15,7 +15,7 @@ import type { PhotoPlace } from "app/rules/drafts"
 import type { PhotoTag } from "app/rules/records"
 import { tagChoices } from "app/screens/shared/choices"
 import { SettingsLink } from "app/screens/shared/settings-link"
-import { $wrapRow } from "app/theme/tokens"
+import { $grow, $wrapRow } from "app/theme/tokens"
 
 interface PhotoButtonsProps {
   intake: PhotoIntake
@@ -105,5 +105,4 @@ export function useStoredIntake(place: PhotoPlace, tag?: PhotoTag): PhotoIntake 
   return intake
 }
 
-const $grow: ViewStyle = { flexGrow: 1 }
 const $tags: ViewStyle = { maxWidth: "100%" }

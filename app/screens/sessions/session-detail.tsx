@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
-import { AppText } from "app/components/basics/app-text"
+import { AppText, TextGrowth } from "app/components/basics/app-text"
 import { IconButton } from "app/components/basics/icon-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { RowCard } from "app/components/layout/surfaces"
@@ -23,19 +23,26 @@ import { DraftRows } from "app/screens/shared/draft-rows"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { deleteSession } from "app/services/sessions"
-import { $fill, $row, $stack, $wrapRow } from "app/theme/tokens"
+import { $buttonRow, $grow, $stack, space } from "app/theme/tokens"
 import { Timeline } from "./timeline"
 
 export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">): ReactElement {
   const { id } = route.params
   const { diary } = useAppStore()
-  const { newSession, newSketch } = useStartEditor()
+  const { newSession, newSketch, newFollowUp } = useStartEditor()
+  const { toast } = useDialogs()
   const loading = useQuery(readSessionStory, id)
   if (!loading.data) return <WaitingPage title={t("session.title")} loading={loading} />
 
   const { session, treatments, products, parent, drafts } = loading.data
   const treatment = treatments.get(session.treatmentId)!
   const { maps, usages, technique, sourceSketchId } = session
+
+  function addFollowUp() {
+    const problem = checkFollowUpCount(session.followUps.length + 1)
+    if (problem) toast(describeProblem(problem))
+    else void newFollowUp({ sessionId: id })
+  }
   return (
     <StackPage
       title={t("session.title")}
@@ -47,19 +54,22 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
         />
       }
       footer={
-        <View style={$actions}>
-          <ActionButton
-            label={t("action.edit")}
-            style={$fill}
-            onPress={() => navigation.navigate("SessionEditor", { id })}
-          />
-          <ActionButton
-            preset="primary"
-            label={t("session.again")}
-            style={$wide}
-            onPress={() => newSession({ repeatOf: id })}
-          />
-        </View>
+        <TextGrowth value={1.3}>
+          <View style={$buttonRow}>
+            <ActionButton
+              label={t("action.edit")}
+              style={$action}
+              onPress={() => navigation.push("SessionEditor", { id })}
+            />
+            <ActionButton label={t("followUp.add")} style={$action} onPress={addFollowUp} />
+            <ActionButton
+              preset="primary"
+              label={t("session.again")}
+              style={$action}
+              onPress={() => newSession({ repeatOf: id })}
+            />
+          </View>
+        </TextGrowth>
       }
     >
       <View style={$stack}>
@@ -122,17 +132,11 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
 }
 
 function Adding({ session }: { session: Session }): ReactElement {
-  const { newFollowUp } = useStartEditor()
   const dialogs = useDialogs()
   const sessionId = session.id
   const intake = useStoredIntake({ sessionId })
   const count = session.photos.length
 
-  function addFollowUp() {
-    const problem = checkFollowUpCount(session.followUps.length + 1)
-    if (problem) dialogs.toast(describeProblem(problem))
-    else void newFollowUp({ sessionId })
-  }
   const addPhotos = () =>
     dialogs.show(t("photo.add"), (close) => (
       <>
@@ -145,25 +149,10 @@ function Adding({ session }: { session: Session }): ReactElement {
 
   return (
     <View style={$stack}>
-      <View style={$wrapRow}>
-        <ActionButton
-          icon="edit-note"
-          label={t("followUp.add")}
-          style={$grow}
-          onPress={addFollowUp}
-        />
-        <ActionButton
-          icon="photo-camera"
-          label={t("photo.add")}
-          style={$grow}
-          onPress={addPhotos}
-        />
-      </View>
+      <ActionButton icon="photo-camera" label={t("photo.add")} onPress={addPhotos} />
       <IntakeStatus intake={intake} count={count} />
     </View>
   )
 }
 
-const $actions: ViewStyle = { ...$row, alignItems: "stretch" }
-const $wide: ViewStyle = { flex: 2 }
-const $grow: ViewStyle = { flexGrow: 1, minHeight: 48 }
+const $action: ViewStyle = { ...$grow, paddingHorizontal: space.xs }

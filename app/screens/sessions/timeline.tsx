@@ -7,12 +7,12 @@ import { RowCard } from "app/components/layout/surfaces"
 import { PhotoTiles } from "app/components/photos/photo-tiles"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { pointLine } from "app/i18n/map-words"
+import { pointLine, spotName } from "app/i18n/map-words"
 import { dayName } from "app/i18n/photo-words"
 import { sessionGist } from "app/i18n/session-words"
 import type { SessionStory } from "app/models/queries/session-record"
 import { useStack } from "app/navigators/routes"
-import { allPoints, findPoint } from "app/rules/map-totals"
+import { allPoints } from "app/rules/map-totals"
 import { timelineOf } from "app/rules/timeline"
 import { $row, colours, radius, space } from "app/theme/tokens"
 
@@ -29,37 +29,25 @@ export function Timeline({ session, touchUps, products }: SessionStory): ReactEl
   )
   if (!days.length) return null
 
-  const entry = (
-    key: string,
-    text: string,
-    pointId: string | null,
-    onPress: () => void,
-    testID: string,
-  ) => {
-    const found = findPoint(maps, pointId)
-    return (
-      <Tappable key={key} testID={testID} style={$entry} onPress={onPress}>
-        {found && (
-          <View style={$about}>
-            <Glyph name="place" size={16} colour={colours.indigo} />
-            <AppText preset="quiet">
-              {dotted(
-                t("map.point", { number: found.number }),
-                pointLine(found.outline, found.point, products),
-              )}
-            </AppText>
-          </View>
-        )}
-        <AppText>{text}</AppText>
-      </Tappable>
-    )
-  }
-  const openPoint = (pointId: string) => () =>
-    navigation.push("MapViewer", {
-      id: sessionId,
-      outline: findPoint(maps, pointId)!.outline,
-      pointId,
-    })
+  const pointNotes = maps.flatMap(({ baseOutline: outline, points }) =>
+    points.map(
+      (point, index) =>
+        !!point.note && (
+          <Entry
+            key={point.id}
+            testID="point-note"
+            about={dotted(
+              t("map.point", { number: index + 1 }),
+              pointLine(outline, point, products),
+            )}
+            text={point.note}
+            onPress={() =>
+              navigation.push("MapViewer", { id: sessionId, outline, pointId: point.id })
+            }
+          />
+        ),
+    ),
+  )
 
   return (
     <View>
@@ -81,17 +69,16 @@ export function Timeline({ session, touchUps, products }: SessionStory): ReactEl
             onPress={({ id }) => navigation.push("PhotoViewer", { id, filter: { sessionId } })}
           />
           {day.number === 0 && !!notes && <AppText selectable>{notes}</AppText>}
-          {day.number === 0 &&
-            noted.map(({ id, note }) => entry(id, note, id, openPoint(id), "point-note"))}
-          {day.followUps.map(({ id, text, pointId }) =>
-            entry(
-              id,
-              text,
-              pointId,
-              () => navigation.navigate("FollowUpEditor", { sessionId, id }),
-              "follow-up",
-            ),
-          )}
+          {day.number === 0 && pointNotes}
+          {day.followUps.map(({ id, text, spot }) => (
+            <Entry
+              key={id}
+              testID="follow-up"
+              about={spot && spotName(spot)}
+              text={text}
+              onPress={() => navigation.navigate("FollowUpEditor", { sessionId, id })}
+            />
+          ))}
           {day.touchUps.map((touchUp) => (
             <RowCard
               key={touchUp.id}
@@ -104,6 +91,27 @@ export function Timeline({ session, touchUps, products }: SessionStory): ReactEl
         </View>
       ))}
     </View>
+  )
+}
+
+interface EntryProps {
+  testID: string
+  about: string | null
+  text: string
+  onPress(): void
+}
+
+function Entry({ about, text, ...tap }: EntryProps): ReactElement {
+  return (
+    <Tappable style={$entry} {...tap}>
+      {about && (
+        <View style={$about}>
+          <Glyph name="place" size={16} colour={colours.indigo} />
+          <AppText preset="quiet">{about}</AppText>
+        </View>
+      )}
+      {!!text && <AppText>{text}</AppText>}
+    </Tappable>
   )
 }
 

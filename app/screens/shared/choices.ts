@@ -1,6 +1,15 @@
 import type { Choice } from "app/components/basics/chips"
+import type { MenuChoice } from "app/components/dialogs/choice-list"
+import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { PHOTO_TAGS, type PhotoTag, type Treatment, type Unit, UNITS } from "app/rules/records"
+import {
+  PHOTO_TAGS,
+  type PhotoTag,
+  type SessionSummary,
+  type Treatment,
+  type Unit,
+  UNITS,
+} from "app/rules/records"
 
 export function markedName({ name, archived }: { name: string; archived: boolean }): string {
   return archived ? t("state.archivedName", { name }) : name
@@ -24,4 +33,15 @@ export function tagChoices(): Choice<PhotoTag>[] {
 
 export function unitChoices(): Choice<Unit>[] {
   return UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))
+}
+
+export function sessionChoices(
+  sessions: SessionSummary[],
+  treatments: Map<string, Treatment>,
+): MenuChoice<string>[] {
+  return sessions.map(({ id, treatmentId, localDate, touchUpOf }) => ({
+    value: id,
+    label: treatments.get(treatmentId)?.name ?? "",
+    detail: dotted(formatDay(localDate), touchUpOf && t("session.touchUp")),
+  }))
 }

@@ -18,19 +18,21 @@ interface SessionRowProps {
   treatment: Treatment | undefined
   /** Under a heading that gives the date already. */
   inDay?: boolean
+  testID?: string
 }
 
 export const SessionRow = observer(function SessionRow({
   session,
   treatment,
   inDay,
+  testID,
 }: SessionRowProps) {
   const navigation = useStack()
   const { today } = useAppStore()
   const { id, coverFileName, coverMap, touchUpOf } = session
   return (
     <RowCard
-      testID={inDay ? "logged-row" : "session-row"}
+      testID={testID ?? (inDay ? "logged-row" : "session-row")}
       leading={
         coverFileName ? (
           <StoredPhoto tiny fileName={coverFileName} style={$thumbnail} />

@@ -92,7 +92,7 @@ const followUp = z.object({
   id,
   localDate: day,
   text: text(LIMITS.notes),
-  pointId: maybe(id),
+  spot: maybe(z.object({ outline: z.enum(OUTLINES), x: fraction, y: fraction })),
   createdAt: instant,
 })
 

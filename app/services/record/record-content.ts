@@ -17,7 +17,11 @@ import type { Product, Session, SessionFilter } from "app/rules/records"
 
 const NO_LIMIT = Number.MAX_SAFE_INTEGER
 
-const unmappedOf = ({ year }: SessionFilter): SessionFilter => ({ unmapped: true, year })
+const unmappedOf = ({ year, place }: SessionFilter): SessionFilter => ({
+  unmapped: true,
+  year,
+  notAt: place,
+})
 
 export async function readRecordScope(sql: Sql, filter: SessionFilter): Promise<RecordScope> {
   const [sessions, unmappedCount, total, treatments] = await Promise.all([

@@ -3,7 +3,7 @@ import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { placeName } from "app/i18n/map-words"
 import { scopeLines } from "app/i18n/record-words"
-import { placeLines, techniquesOf, usedLines } from "app/i18n/session-words"
+import { followUpHeading, placeLines, techniquesOf, usedLines } from "app/i18n/session-words"
 import { compareText, unique } from "app/rules/collections"
 import { allPoints } from "app/rules/map-totals"
 import { PLACES, pointsAtPlace } from "app/rules/places"
@@ -11,7 +11,7 @@ import type { Day, Session } from "app/rules/records"
 import { Markup, markup } from "./markup"
 import { type RecordContent, treatmentOf } from "./record-content"
 import { outlineDefinitions } from "./record-map"
-import { followUpHeading, sessionSection } from "./record-session"
+import { sessionSection } from "./record-session"
 import { RECORD_STYLE } from "./record-style"
 import { recordTable } from "./record-table"
 
@@ -33,7 +33,9 @@ function overviewRows(session: Session, content: RecordContent) {
     ...followUps.map((followUp) => ({
       day: followUp.localDate,
       treatment: t("record.followUpOf", { treatment, date: formatDay(session.localDate) }),
-      used: `${followUpHeading(followUp, session)}: ${isolated(followUp.text)}`,
+      used: [followUpHeading(followUp, session.localDate), isolated(followUp.text)]
+        .filter(Boolean)
+        .join(": "),
       look: "later" as const,
     })),
   ]

@@ -1,12 +1,11 @@
 import { dotted, formatAmount, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { pointPlace } from "app/i18n/map-words"
-import { dayName, photoCaption } from "app/i18n/photo-words"
-import { daysBetween } from "app/rules/days"
-import { findPoint } from "app/rules/map-totals"
+import { photoCaption } from "app/i18n/photo-words"
+import { followUpHeading } from "app/i18n/session-words"
 import { inPhotoOrder } from "app/rules/photo-order"
 import { pointsAtPlace } from "app/rules/places"
-import type { FollowUp, Session, TreatmentMap } from "app/rules/records"
+import type { Session, TreatmentMap } from "app/rules/records"
 import { sessionClockTime } from "app/rules/session-time"
 import { timelineOf } from "app/rules/timeline"
 import { type Markup, markup } from "./markup"
@@ -38,21 +37,12 @@ function mapWithTable(map: TreatmentMap, { products, withNotes, scope }: RecordC
 ${recordTable(["number", "place", "product", "amount", "technique"], rows)}</div>`
 }
 
-/** "Day 3 · Left cheek" */
-export function followUpHeading({ localDate, pointId }: FollowUp, session: Session): string {
-  const found = findPoint(session.maps, pointId)
-  return dotted(
-    dayName(daysBetween(session.localDate, localDate)),
-    found && pointPlace(found.outline, found.point),
-  )
-}
-
 function notesOf(session: Session): Markup {
   const followUps = timelineOf(session, [])
     .flatMap((day) => day.followUps)
     .map(
       (followUp) =>
-        markup`<p><b>${dotted(formatDay(followUp.localDate), followUpHeading(followUp, session))}:</b> ${own(followUp.text)}</p>`,
+        markup`<p><b>${dotted(formatDay(followUp.localDate), followUpHeading(followUp, session.localDate))}:</b> ${own(followUp.text)}</p>`,
     )
   return markup`${!!session.notes && markup`<h3>${t("field.notes")}</h3><p dir="auto">${session.notes}</p>`}
 ${followUps.length > 0 && markup`<h3>${t("followUp.plural")}</h3>${followUps}`}`
