@@ -63,3 +63,7 @@ export function listSketches(sql: Sql, withConverted: boolean): Promise<SketchSu
       sketches.id,
     )
 }
+
+export async function hasConvertedSketch(sql: Sql): Promise<boolean> {
+  return (await sql.$count(sketches, eq(sketches.status, "converted"))) > 0
+}

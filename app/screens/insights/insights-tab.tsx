@@ -49,7 +49,6 @@ function Unlocked(): ReactElement {
   return (
     <>
       <ChipGroup
-        oneLine
         label={t("tab.Insights")}
         choices={VIEW_NAMES.map((value) => ({ value, label: t(`insight.${value}`) }))}
         value={name}

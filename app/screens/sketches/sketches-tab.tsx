@@ -28,11 +28,13 @@ export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement 
         keyExtractor={({ id }) => id}
         header={
           <>
-            <SwitchRow
-              label={t("sketch.showConverted")}
-              value={withConverted}
-              onChange={setWithConverted}
-            />
+            {data?.hasConverted && (
+              <SwitchRow
+                label={t("sketch.showConverted")}
+                value={withConverted}
+                onChange={setWithConverted}
+              />
+            )}
             {data ? (
               <DraftRows drafts={data.drafts.filter(isSketchDraft)} treatments={data.treatments} />
             ) : (
