@@ -2,7 +2,6 @@ import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy"
 import type { UpgradeContext } from "app/db/upgrades/step"
 import { FORMAT_VERSION } from "app/db/upgrades/steps"
 import { upgradeDatabase } from "app/db/upgrades/upgrade"
-import { CountQuestion } from "app/rules/counts"
 import { Refusal } from "app/rules/problem"
 import { createQueue } from "app/utils/queue"
 
@@ -103,7 +102,7 @@ export class Database {
       // After some errors, a full disk among them, SQLite has already rolled back.
       await connection.execute("ROLLBACK").catch(() => undefined)
       // In a browser a full disk also leaves the connection's cache wrong. A new one reads the file.
-      if (!(error instanceof Refusal || error instanceof CountQuestion)) await this.disconnect()
+      if (!(error instanceof Refusal)) await this.disconnect()
       throw error
     }
   }

@@ -1,5 +1,5 @@
 import { desc, eq, type SQL, sql as raw } from "drizzle-orm"
-import { type Draft, draftKey, mapsOf } from "app/rules/drafts"
+import { type Draft, draftKey, mapsOf, sessionOfDraft } from "app/rules/drafts"
 import type { Sql } from "./database"
 import { draftMaps, drafts } from "./schema"
 
@@ -26,7 +26,11 @@ export async function readDraft<Kind extends Draft>(sql: Sql, key: string): Prom
 /** Given the draft as it was last stored, leaves maps that have not changed alone. */
 export async function putDraft(sql: Sql, draft: Draft, last?: Draft): Promise<void> {
   const key = draftKey(draft)
-  const set = { content: { ...draft, maps: undefined }, updatedAt: Date.now() }
+  const set = {
+    sessionId: sessionOfDraft(draft),
+    content: { ...draft, maps: undefined },
+    updatedAt: Date.now(),
+  }
   const updated = await sql
     .update(drafts)
     .set(set)
@@ -45,15 +49,13 @@ export async function deleteDraft(sql: Sql, key: string): Promise<void> {
   await sql.delete(drafts).where(eq(drafts.key, key))
 }
 
-/** The drafts of a session's edit and of its follow-ups, whose keys all hold its id. */
-const ofSession = (id: string) => raw`instr(${drafts.key} || ':', ${`:${id}:`})`
-
+/** Those of its edit and of its follow-ups. */
 export function listDraftsOfSession(sql: Sql, id: string): Promise<Draft[]> {
-  return selectDrafts(sql, ofSession(id))
+  return selectDrafts(sql, eq(drafts.sessionId, id))
 }
 
 export async function deleteDraftsOfSession(sql: Sql, id: string): Promise<void> {
-  await sql.delete(drafts).where(ofSession(id))
+  await sql.delete(drafts).where(eq(drafts.sessionId, id))
 }
 
 /** Whether any draft refers to a record. */

@@ -1,4 +1,5 @@
 import { eq } from "drizzle-orm"
+import type { CountAnswers } from "app/rules/counts"
 import type { Day, Instant } from "app/rules/records"
 import type { Sql } from "./database"
 import { facts } from "./schema"
@@ -7,6 +8,7 @@ export interface Facts {
   lastExportAt: Instant
   /** The Calendar asks for no export before this day. */
   quietUntil: Day
+  lastCountAnswers: CountAnswers
   /** The ids of the two photos in Compare. */
   comparedPair: string[]
 }

@@ -13,11 +13,9 @@ import type { Draft, DraftMap, PhotoDestination } from "app/rules/drafts"
 import type { PickedImage } from "app/rules/photos"
 import {
   CATEGORIES,
-  type CountAnswer,
   MOVE_REASONS,
   OUTLINES,
   PHOTO_TAGS,
-  type ProductUnit,
   SKETCH_STATUSES,
   type Spot,
   UNITS,
@@ -52,6 +50,7 @@ export const products = sqliteTable(
     brand: text(),
     unit: text({ enum: UNITS }).notNull(),
     quantity: integer().notNull(),
+    counted: flag().default(true),
     lowThreshold: integer(),
     pricePaid: integer(),
     purchasedQuantity: integer(),
@@ -78,13 +77,13 @@ export const sessions = sqliteTable(
     utcOffsetMinutes: integer().notNull(),
     status: text({ enum: ["logged"] }).notNull(),
     sourceSketchId: text().references((): AnySQLiteColumn => sketches.id, { onDelete: "set null" }),
-    removedLines: text({ mode: "json" }).$type<ProductUnit[]>().notNull(),
+
     createdAt: integer().notNull(),
     updatedAt: integer().notNull(),
     notes: text().notNull(),
     touchUpOf: text().references((): AnySQLiteColumn => sessions.id),
     technique: blankText(),
-    countAnswers: text({ mode: "json" }).$type<CountAnswer[]>().notNull().default([]),
+
     // Derived on every save, so that a search reads one row for each session.
     searchText: text().notNull(),
     searchProductIds: text().notNull(),
@@ -267,6 +266,8 @@ export const scheduledReminders = sqliteTable("scheduledReminders", {
 
 export const drafts = sqliteTable("drafts", {
   key: text().primaryKey(),
+  /** The saved session that it edits or follows up. */
+  sessionId: text(),
   content: text({ mode: "json" }).$type<Omit<Draft, "maps">>().notNull(),
   updatedAt: integer().notNull(),
 })

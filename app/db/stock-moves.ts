@@ -1,8 +1,9 @@
 import { desc, eq, getTableColumns, sql as raw } from "drizzle-orm"
 import type { Count } from "app/rules/counts"
-import type { Day, StockMove } from "app/rules/records"
+import type { Day, Instant, StockMove } from "app/rules/records"
 import { insertRows } from "./bulk"
 import type { Sql } from "./database"
+import { readFact } from "./facts"
 import { products, sessions, stockMoves } from "./schema"
 
 async function shiftQuantity(sql: Sql, productId: string, delta: number): Promise<void> {
@@ -44,14 +45,29 @@ export async function removeSessionMoves(sql: Sql, sessionId: string): Promise<S
   return undone
 }
 
-/** Each product's latest count. */
-export async function listCounts(sql: Sql): Promise<Count[]> {
-  const rows = await sql.values<[string, string, number, Day]>(raw`
-    SELECT move.id, productId, at, countedOn FROM products CROSS JOIN stockMoves AS move
-    WHERE move.rowid = (
-      SELECT rowid FROM stockMoves INDEXED BY counts_by_product
-      WHERE productId = products.id AND countedOn IS NOT NULL ORDER BY at DESC, rowid DESC LIMIT 1)`)
-  return rows.map(([id, productId, at, countedOn]) => ({ id, productId, at, countedOn }))
+/** Each product's latest count, as one session meets it. */
+export async function listCounts(sql: Sql, sessionId: string): Promise<Count[]> {
+  const since = raw`(own.at, own.rowid) > (count.at, count.rowid)`
+  const [rows, lastAnswers] = await Promise.all([
+    sql.values<[string, string, Instant, Day, number, number, number, number]>(raw`
+      SELECT count.id, count.productId, count.at, count.countedOn, count.reason = 'restock',
+        total(NOT ${since}),
+        total(own.delta * (own.reason = 'session' AND ${since})),
+        total(own.delta * (own.reason = 'correction' AND ${since}))
+      FROM products CROSS JOIN stockMoves AS count
+      LEFT JOIN stockMoves AS own ON own.sessionId = ${sessionId} AND +own.productId = products.id
+      WHERE count.rowid = (
+        SELECT rowid FROM stockMoves INDEXED BY counts_by_product
+        WHERE productId = products.id AND countedOn IS NOT NULL ORDER BY at DESC, rowid DESC LIMIT 1)
+      GROUP BY products.id`),
+    readFact(sql, "lastCountAnswers"),
+  ])
+  return rows.map(([id, productId, at, countedOn, isOpening, movesBefore, moved, offset]) => ({
+    ...{ id, productId, at, countedOn, moved, offset },
+    isOpening: !!isOpening,
+    movedBefore: movesBefore > 0,
+    lastAnswer: lastAnswers?.[id],
+  }))
 }
 
 /** Newest first, each with its session's day and treatment. */

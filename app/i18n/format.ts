@@ -1,6 +1,6 @@
 import { amountText } from "app/rules/amounts"
 import type { DeviceLocale } from "app/rules/locale"
-import type { ClockTime, Day, Thousandths, Unit } from "app/rules/records"
+import type { ClockTime, Day, Product, Thousandths, Unit } from "app/rules/records"
 import { type DateReader, dateReader, type DateShape } from "app/rules/search-dates"
 import { isolated } from "./bidi"
 import { t } from "./i18n"
@@ -88,6 +88,10 @@ export function formatClockTime(time: ClockTime): string {
 export function formatAmount(amount: Thousandths, unit: Unit | null): string {
   const number = amountText(amount, deviceLocale().decimalMark)
   return unit ? `${number} ${t(`unitOf.${unit}`, { count: amount / 1000 })}` : number
+}
+
+export function formatStock({ counted, quantity, unit }: Product): string {
+  return counted ? formatAmount(quantity, unit) : t("shelf.notCounted")
 }
 
 /** "+2 ml", "−2 ml" */

@@ -5,7 +5,7 @@ import { pointsAtPlace } from "app/rules/places"
 import type { Day, FollowUp, MapPoint, Product, Session, SessionSummary } from "app/rules/records"
 import { timelineOf } from "app/rules/timeline"
 import { isolated } from "./bidi"
-import { dotted, formatAmount } from "./format"
+import { dotted, formatAmount, formatDay } from "./format"
 import { t } from "./i18n"
 import { spotName } from "./map-words"
 import { dayName } from "./photo-words"
@@ -110,4 +110,9 @@ function pointLines(
 
 export function techniquesOf(session: Session, points: MapPoint[]): string {
   return dotted(...unique([session, ...points].map(({ technique }) => technique)))
+}
+
+export function freedTouchUpsText(touchUps: SessionSummary[]): string {
+  const dates = touchUps.map(({ localDate }) => formatDay(localDate)).join(", ")
+  return dates && t("session.touchUpsFreed", { count: touchUps.length, dates })
 }

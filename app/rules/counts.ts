@@ -1,56 +1,93 @@
-import type { CountAnswer, Day, Instant, Session } from "./records"
-import type { StockChange } from "./stock"
+import { unique } from "./collections"
+import { MINUTE } from "./days"
+import type { Day, Instant, Product, Session, Thousandths } from "./records"
+import { type StockChange, stockChanges, type Taking } from "./stock"
 
-/** A product's latest count. */
+/** A product's latest count, and what one session has done to the Shelf around it. */
 export interface Count {
   id: string
   productId: string
   at: Instant
   countedOn: Day
+  isOpening: boolean
+  movedBefore: boolean
+  /** The sum of the session's moves since, and of what offsets them. */
+  moved: Thousandths
+  offset: Thousandths
+  /** The answer last given for any session. */
+  lastAnswer?: boolean
 }
 
-export type CountedSession = Pick<Session, "localDate" | "createdAt" | "countAnswers">
+/** Whether each count, by its id, already includes a session. */
+export type CountAnswers = Record<string, boolean>
 
-/** Stops a save or delete, with nothing written, until the user says what the counts include. */
-export class CountQuestion extends Error {
-  constructor(readonly changes: (StockChange & Pick<Count, "countedOn">)[]) {
-    super("countQuestion")
-  }
+/** What a save or delete does to one product. */
+export interface Settlement extends StockChange {
+  /** Takes back what a count already includes. */
+  offset: Thousandths
+  /** Set where it may include the session. */
+  count?: Count
+  /** Undefined beside a count until the user has said. */
+  alreadyCounted?: boolean
 }
 
-/** Whether a count already includes a session. Undefined where only the user knows. */
-export function countIncludes(
-  count: Count | undefined,
-  session: CountedSession,
-): boolean | undefined {
-  if (!count) return false
-  const answer = session.countAnswers.find(({ countId }) => countId === count.id)
-  if (answer) return answer.alreadyCounted
-  return count.countedOn > session.localDate || count.at > session.createdAt ? undefined : false
-}
+const minuteOf = (instant: Instant) => Math.floor(instant / MINUTE)
 
-/** Which of a session's changes the Shelf already shows, and its answers from now on. */
-export function settleCounts(
-  changes: StockChange[],
+/** People add a product while they log. */
+const MINUTES_OF_LOGGING = 60
+
+/** `next` is the session as it will be. A deleted one has no usages. */
+export function settleStock(
+  stored: Session | null,
+  next: { performedAt: Instant; usages: Taking[] },
   counts: Count[],
-  session: CountedSession,
-  alreadyCounted: boolean | undefined,
-): { counted: StockChange[]; countAnswers: CountAnswer[] } {
-  const countFor = (change: StockChange) =>
-    counts.find(({ productId }) => productId === change.productId)
-  const open = changes.filter((change) => countIncludes(countFor(change), session) === undefined)
-  if (open.length && alreadyCounted === undefined) {
-    throw new CountQuestion(
-      open.map((change) => ({ ...change, countedOn: countFor(change)!.countedOn })),
-    )
-  }
-  const countAnswers = [
-    ...session.countAnswers,
-    ...open.map((change) => ({ countId: countFor(change)!.id, alreadyCounted: !!alreadyCounted })),
-  ]
-  const answered = { ...session, countAnswers }
-  return {
-    counted: changes.filter((change) => countIncludes(countFor(change), answered)),
-    countAnswers,
-  }
+  answers: CountAnswers,
+): Settlement[] {
+  const changes = stockChanges(stored?.usages ?? [], next.usages)
+  const productIds = unique(
+    [...changes, ...counts.filter(({ moved }) => moved)].map(({ productId }) => productId),
+  )
+
+  return productIds.map((productId) => {
+    const isOwn = (item: StockChange | Count) => item.productId === productId
+    const [delta, count] = [changes.find(isOwn)?.delta ?? 0, counts.find(isOwn)]
+    if (!count) return { productId, delta, offset: 0 }
+
+    const savedBefore = count.movedBefore || (!!stored && stored.createdAt < count.at)
+    const isEarlier = (at: Instant) =>
+      savedBefore ||
+      (count.offset !== 0 && at === stored?.performedAt) ||
+      minuteOf(at) < minuteOf(count.at) - (count.isOpening ? MINUTES_OF_LOGGING : 0)
+    const moved = count.moved + delta
+    if (!moved || !isEarlier(next.performedAt)) return { productId, delta, offset: -count.offset }
+
+    // The moves themselves say what was answered before.
+    const isAnswered = !!stored && count.moved !== 0 && isEarlier(stored.performedAt)
+    const standing = isAnswered ? count.offset !== 0 : savedBefore ? undefined : count.lastAnswer
+    const alreadyCounted = answers[count.id] ?? standing
+    const offset = !alreadyCounted ? -count.offset : count.offset ? -delta : -moved
+    return { productId, delta, offset, count, alreadyCounted }
+  })
+}
+
+export function openQuestions(settlements: Settlement[]): Settlement[] {
+  return settlements.filter(({ count, alreadyCounted }) => count && alreadyCounted === undefined)
+}
+
+/** One answer for them all. */
+export function answersTo(questions: Settlement[], alreadyCounted: boolean): CountAnswers {
+  return Object.fromEntries(questions.map(({ count }) => [count!.id, alreadyCounted]))
+}
+
+/** The products that are surely taken below zero, each with the quantity left. */
+export function overdrawnProducts(
+  settlements: Settlement[],
+  products: Map<string, Product>,
+): Product[] {
+  return settlements.flatMap((settlement) => {
+    const product = products.get(settlement.productId)
+    const change = settlement.delta + settlement.offset
+    if (!product?.counted || change >= 0 || openQuestions([settlement]).length) return []
+    return product.quantity + change < 0 ? { ...product, quantity: product.quantity + change } : []
+  })
 }

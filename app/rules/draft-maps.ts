@@ -5,6 +5,7 @@ import { allPoints, type MapTotal, mapTotals } from "./map-totals"
 import { type Problem, refuseIf } from "./problem"
 import type { MapPoint, Outline, TreatmentMap } from "./records"
 import { checkLength } from "./text"
+import { ofProduct } from "./usage-lines"
 
 /** What turning records into drafts and back needs from the device. */
 export interface DraftTools {
@@ -100,6 +101,10 @@ export function checkPointCount(count: number): Problem | undefined {
 }
 
 /** Such points take nothing from the Shelf, which is seldom what was meant. */
-export function countWithoutAmount(maps: DraftMap[]): number {
-  return allPoints(maps).filter((point) => point.productId && !point.amount.trim()).length
+export function countUnfinished(
+  maps: DraftMap[],
+): Record<"withoutAmount" | "withoutProduct", number> {
+  const points = allPoints(maps).filter((point) => !point.productId !== !point.amount.trim())
+  const withoutProduct = ofProduct(null, points).length
+  return { withoutProduct, withoutAmount: points.length - withoutProduct }
 }

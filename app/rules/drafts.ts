@@ -1,15 +1,5 @@
-import type {
-  ClockTime,
-  Day,
-  Instant,
-  MapPoint,
-  Outline,
-  Photo,
-  ProductUnit,
-  Spot,
-  Thousandths,
-  Unit,
-} from "./records"
+import type { CountAnswers } from "./counts"
+import type { ClockTime, Day, Instant, MapPoint, Outline, Photo, Spot, Unit } from "./records"
 
 // A draft holds what was typed, valid or not. Drafts are stored, so a change here needs an upgrade.
 
@@ -29,8 +19,6 @@ export interface DraftLine {
   amount: string
   taken: string
   batch: string
-  /** A "map" line exists for a map total. A "blank" one was added by hand and has no amount yet. */
-  source: "map" | "blank" | "typed"
 }
 
 export interface DraftPhoto extends Omit<Photo, "takenAt" | "localDate"> {
@@ -54,21 +42,20 @@ export interface SessionFields extends TreatmentChoice {
   notes: string
 }
 
-/** The map's total when "Log again" copied a line that did not follow it. */
-export interface CopiedTotal extends ProductUnit {
-  amount: Thousandths
+export interface UsageState {
+  lines: DraftLine[]
+  /** The products whose lines no longer follow the map, each with the map total last seen. */
+  typedOver: Record<string, string>
 }
 
-export interface SessionDraft {
+export interface SessionDraft extends UsageState {
   kind: "session"
   /** The session's id, chosen up front so that saving twice makes one session. */
   id: string
   isNew: boolean
   fields: SessionFields
   maps: DraftMap[]
-  lines: DraftLine[]
-  removedLines: ProductUnit[]
-  copiedTotals: CopiedTotal[]
+  countAnswers: CountAnswers
   photos: DraftPhoto[]
   /** The stored photos that this draft has seen. Any other was added in the meantime. */
   seenPhotoIds: string[]
@@ -127,3 +114,8 @@ export function draftKey(draft: {
 
 export const mapsOf = (draft: Draft): DraftMap[] => ("maps" in draft ? draft.maps : [])
 export const photosOf = (draft: Draft): DraftPhoto[] => ("photos" in draft ? draft.photos : [])
+
+export function sessionOfDraft(draft: Draft): string | null {
+  if (draft.kind === "followUp") return draft.sessionId
+  return draft.kind === "session" && !draft.isNew ? draft.id : null
+}

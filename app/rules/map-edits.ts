@@ -1,7 +1,7 @@
 import { type DecimalMark, parseAmount } from "./amounts"
 import type { DraftMap, DraftPoint } from "./drafts"
 import { storable } from "./map-geometry"
-import type { Outline, Spot } from "./records"
+import type { Outline, Product, Spot } from "./records"
 
 export type Repeated = Pick<DraftPoint, "productId" | "unit" | "amount" | "technique">
 
@@ -27,6 +27,15 @@ export function withPoints(maps: DraftMap[], outline: Outline, points: DraftPoin
     ? maps.map((map) => (map.baseOutline === outline ? edited : map))
     : [...maps, edited]
   return next.filter((map) => map.points.length)
+}
+
+export function withEachPoint(
+  maps: DraftMap[],
+  change: (point: DraftPoint) => DraftPoint | [],
+): DraftMap[] {
+  return maps
+    .map((map) => ({ ...map, points: map.points.flatMap(change) }))
+    .filter((map) => map.points.length)
 }
 
 /** The same spot on the person's other side. */
@@ -65,4 +74,17 @@ export function completed(point: DraftPoint, from: Repeated): DraftPoint {
   )
   if (!blanks.length) return point
   return { ...point, ...Object.fromEntries(blanks.map((key) => [key, from[key]])) }
+}
+
+/** A number typed for one unit was never meant for another. */
+export function productDetails(
+  { amount, unit }: Repeated,
+  product: Product | null,
+): Partial<Repeated> {
+  const isStale = amount && unit && product && product.unit !== unit
+  return {
+    productId: product?.id ?? null,
+    unit: product?.unit ?? null,
+    ...(isStale && { amount: "" }),
+  }
 }

@@ -8,9 +8,16 @@ export interface MapTotal extends ProductUnit {
 
 export type MeasuredPoint = Pick<MapPoint, "productId" | "amount" | "unit">
 
-export function productUnitKey(line: { productId: string | null; unit: string | null }): string {
-  return `${line.productId} ${line.unit}`
+type Keyed = Pick<MapPoint, "productId" | "unit">
+
+export function productUnitKey({ productId, unit }: Keyed): string {
+  return `${productId} ${unit}`
 }
+
+export const sameKey =
+  (a: Keyed) =>
+  (b: Keyed): boolean =>
+    productUnitKey(a) === productUnitKey(b)
 
 /** Adds points up for each product and unit, in order of first use. */
 export function mapTotals(points: MeasuredPoint[]): MapTotal[] {

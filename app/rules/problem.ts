@@ -12,6 +12,8 @@ export type ProblemCode =
   | "sessionInFuture"
   | "treatmentMissing"
   | "productMissing"
+  | "mapTotalChanged"
+  | "countUnanswered"
   | "recordGone"
   | "pointInvalid"
   | "tooManyPoints"

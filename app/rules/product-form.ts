@@ -12,7 +12,8 @@ export interface ProductFields {
   quantity: string
   lowThreshold: string
   pricePaid: string
-  purchasedQuantity: string
+  /** Null while it follows a new product's quantity. */
+  purchasedQuantity: string | null
   currency: string
   purchasedAt: Day | null
 }
@@ -24,13 +25,36 @@ export interface ProductContext {
   decimalMark: DecimalMark
 }
 
+export function blankProduct(currency: string): ProductFields {
+  return {
+    name: "",
+    brand: "",
+    unit: "ml",
+    quantity: "",
+    lowThreshold: "",
+    pricePaid: "",
+    purchasedQuantity: null,
+    currency,
+    purchasedAt: null,
+  }
+}
+
+/** Without a price there is no field to show it in, so it follows nothing. */
+export function shownPurchasedQuantity({
+  purchasedQuantity,
+  pricePaid,
+  quantity,
+}: ProductFields): string {
+  return purchasedQuantity ?? (pricePaid.trim() && quantity)
+}
+
 export function toProductFields(product: Product, mark: DecimalMark): ProductFields {
   const text = (value: Thousandths | null) => (value === null ? "" : amountText(value, mark))
   return {
     name: product.name,
     brand: product.brand ?? "",
     unit: product.unit,
-    quantity: text(product.quantity),
+    quantity: product.counted ? text(product.quantity) : "",
     lowThreshold: text(product.lowThreshold),
     pricePaid: text(product.pricePaid),
     purchasedQuantity: text(product.purchasedQuantity),
@@ -55,16 +79,14 @@ function readAmounts(
   { stored, decimalMark }: ProductContext,
 ): Record<AmountField, Checked<Thousandths | null>> {
   const read = (text: string) => parseOptionalAmount(text, decimalMark, { allowZero: true })
-  const untouched = stored && fields.quantity === amountText(stored.quantity, decimalMark)
+  const untouched = stored?.counted && fields.quantity === amountText(stored.quantity, decimalMark)
   const quantity = untouched ? { value: stored.quantity } : read(fields.quantity)
-  const startsAsOpening = !stored && !fields.purchasedQuantity.trim()
+
   return {
     quantity,
     lowThreshold: read(fields.lowThreshold),
     pricePaid: read(fields.pricePaid.replace(/^\s*\p{Sc}|\p{Sc}\s*$/u, "")),
-    purchasedQuantity: startsAsOpening
-      ? { value: quantity.value ?? null }
-      : read(fields.purchasedQuantity),
+    purchasedQuantity: read(shownPurchasedQuantity(fields)),
   }
 }
 
@@ -80,7 +102,7 @@ export function productProblems(
       checkName(fields.name) ??
       (stored?.archived ? undefined : checkNameFree(fields.name, stored?.id, products)),
     brand: checkLength(tidy(fields.brand), LIMITS.name),
-    quantity: stored && quantity.value === null ? { code: "required" } : quantity.problem,
+    quantity: stored?.counted && quantity.value === null ? { code: "required" } : quantity.problem,
     lowThreshold: lowThreshold.problem,
     pricePaid: pricePaid.problem,
     purchasedQuantity:
@@ -100,7 +122,8 @@ export function toProduct(id: string, fields: ProductFields, context: ProductCon
     name: tidy(fields.name),
     brand: tidy(fields.brand) || null,
     unit: fields.unit,
-    quantity: quantity.value ?? 0,
+    quantity: quantity.value ?? context.stored?.quantity ?? 0,
+    counted: quantity.value !== null,
     lowThreshold: lowThreshold.value ?? null,
     pricePaid: pricePaid.value ?? null,
     purchasedQuantity: purchasedQuantity.value || null,

@@ -50,6 +50,8 @@ export interface Product {
   unit: Unit
   /** Always the sum of the product's stock moves. */
   quantity: Thousandths
+  /** False while its quantity has been left blank. */
+  counted: boolean
   lowThreshold: Thousandths | null
   pricePaid: Thousandths | null
   purchasedQuantity: Thousandths | null
@@ -65,15 +67,8 @@ export interface StockMove {
   reason: (typeof MOVE_REASONS)[number]
   sessionId: string | null
   at: Instant
-  /** Set on a count: a correction that the user made, or a product's opening quantity. */
+  /** Set on a count: a correction that the user made, or a typed opening quantity. */
   countedOn: Day | null
-}
-
-/** What the user said when asked whether a count already included a session. */
-export interface CountAnswer {
-  /** The count's stock move. */
-  countId: string
-  alreadyCounted: boolean
 }
 
 export interface MapPoint {
@@ -153,9 +148,7 @@ export interface Session extends SessionTime {
   notes: string
   status: "logged"
   sourceSketchId: string | null
-  /** Map totals whose usage line the user removed. */
-  removedLines: ProductUnit[]
-  countAnswers: CountAnswer[]
+
   createdAt: Instant
   updatedAt: Instant
   maps: TreatmentMap[]

@@ -1,23 +1,16 @@
+import { byId } from "./collections"
 import { checkClockTime, clockTimeOf, dayOf } from "./days"
 import { copyMaps, type DraftTools, draftTotals, toDraftMaps, toStoredMaps } from "./draft-maps"
 import type { SessionDraft, SessionFields } from "./drafts"
 import { LIMITS } from "./limits"
-import { allPoints, mapTotals } from "./map-totals"
 import { checkPhotoCount, datedPhoto } from "./photos"
 import { type FieldProblems, refuseIf } from "./problem"
 import type { Day, Instant, Product, Session, Sketch } from "./records"
 import { checkSessionDay, sessionClockTime, toSessionTime } from "./session-time"
 import { checkLength } from "./text"
 import { checkTreatmentChoice } from "./treatment-form"
-import {
-  followsMap,
-  isUntouched,
-  releaseCopies,
-  sameKey,
-  shownLines,
-  toDraftLine,
-  toUsage,
-} from "./usage-lines"
+import type { Usage } from "./usage-edits"
+import { toUsages, usageStateOf } from "./usage-lines"
 
 export function blankSessionDraft(
   id: string,
@@ -39,8 +32,8 @@ export function blankSessionDraft(
     },
     maps: [],
     lines: [],
-    removedLines: [],
-    copiedTotals: [],
+    typedOver: {},
+    countAnswers: {},
     photos: [],
     seenPhotoIds: [],
     sourceSketchId: null,
@@ -48,7 +41,7 @@ export function blankSessionDraft(
 }
 
 export function draftOfSession(session: Session, { decimalMark }: DraftTools): SessionDraft {
-  const { id, localDate, removedLines, photos, sourceSketchId } = session
+  const { id, localDate, photos, sourceSketchId } = session
   const { treatmentId, touchUpOf, technique, notes } = session
   return {
     kind: "session",
@@ -64,9 +57,8 @@ export function draftOfSession(session: Session, { decimalMark }: DraftTools): S
       notes,
     },
     maps: toDraftMaps(session.maps, decimalMark),
-    lines: session.usages.map((usage) => toDraftLine(usage, decimalMark)),
-    removedLines,
-    copiedTotals: [],
+    ...usageStateOf(session, decimalMark),
+    countAnswers: {},
     // A photo that took its date from the session goes on following it.
     photos: photos.map((photo) =>
       photo.takenAt === session.performedAt && photo.localDate === localDate
@@ -78,25 +70,20 @@ export function draftOfSession(session: Session, { decimalMark }: DraftTools): S
   }
 }
 
-/** "Log again": positions, products, amounts and technique, never notes, batches or photos. */
-export function repeatOfSession(session: Session, now: Instant, tools: DraftTools): SessionDraft {
-  const { treatmentId, technique, usages, removedLines } = session
-  const blank = blankSessionDraft(tools.newId(), now, { treatmentId })
-  const totals = mapTotals(allPoints(session.maps))
-  const lines = usages.map((usage) => ({ ...toDraftLine(usage, tools.decimalMark), batch: "" }))
-  const held = usages.filter((_, index) => !followsMap(lines[index], lines))
+/** What "Log again" copies, with the technique: marks, products and amounts, never notes or batches. */
+export function copyOfUsage(session: Session, tools: DraftTools): Usage {
+  const { lines, typedOver } = usageStateOf(session, tools.decimalMark)
   return {
-    ...blank,
-    fields: { ...blank.fields, technique },
     maps: copyMaps(session.maps, tools),
-    lines,
-    removedLines,
-    copiedTotals: [...held, ...removedLines].map(({ productId, unit }) => ({
-      productId,
-      unit,
-      amount: totals.find(sameKey({ productId, unit }))?.amount ?? 0,
-    })),
+    lines: lines.map((line) => ({ ...line, batch: "" })),
+    typedOver,
   }
+}
+
+export function repeatOfSession(session: Session, now: Instant, tools: DraftTools): SessionDraft {
+  const { treatmentId, technique } = session
+  const blank = blankSessionDraft(tools.newId(), now, { treatmentId })
+  return { ...blank, ...copyOfUsage(session, tools), fields: { ...blank.fields, technique } }
 }
 
 export function conversionOfSketch(sketch: Sketch, now: Instant, tools: DraftTools): SessionDraft {
@@ -120,10 +107,20 @@ export function withLatePhotos(draft: SessionDraft, stored: Session | null): Ses
   }
 }
 
-/** The day on which a new session's first photo was taken, if that is not the session's. */
-export function dateOnOffer({ isNew, photos, fields }: SessionDraft): Day | null {
-  const day = isNew ? photos.at(0)?.localDate : null
-  return day && day !== fields.date ? day : null
+export interface DateOffer {
+  day: Day
+  source: "photo" | "plan"
+}
+
+/** The day of a new session's first photo, or its sketch's planned one once that has passed. */
+export function dateOnOffer(
+  { isNew, photos, fields }: SessionDraft,
+  plannedDate: Day | null,
+  today: Day,
+): DateOffer | null {
+  const photoDay = isNew && photos.at(0)?.localDate
+  const day = photoDay || (plannedDate && plannedDate < today && plannedDate)
+  return day && day !== fields.date ? { day, source: photoDay ? "photo" : "plan" } : null
 }
 
 export function sessionFieldProblems(
@@ -157,15 +154,10 @@ export function toSession(
   const mark = tools.decimalMark
   const maps = toStoredMaps(draft.maps, tools, stored?.maps)
   const totals = draftTotals(draft.maps, mark)
-  const usages = shownLines(draft, totals, mark)
-    .filter((line) => !isUntouched(line))
-    .map((line, index) => {
-      const product = products.find(({ id }) => id === line.productId)
-      return {
-        id: stored?.usages.at(index)?.id ?? tools.newId(),
-        ...toUsage(line, product, totals, mark),
-      }
-    })
+  const usages = toUsages(draft, totals, byId(products), mark).map((usage, index) => ({
+    id: stored?.usages.at(index)?.id ?? tools.newId(),
+    ...usage,
+  }))
   const time = toSessionTime(fields.date, fields.time, stored ?? undefined)
 
   return {
@@ -177,8 +169,6 @@ export function toSession(
     notes: fields.notes,
     status: "logged",
     sourceSketchId: stored ? stored.sourceSketchId : draft.sourceSketchId,
-    removedLines: releaseCopies(draft, totals).removedLines,
-    countAnswers: stored?.countAnswers ?? [],
     createdAt: stored?.createdAt ?? now,
     updatedAt: now,
     maps,

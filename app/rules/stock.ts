@@ -5,7 +5,7 @@ export interface StockChange {
   delta: Thousandths
 }
 
-type Taking = { productId: string; taken: Thousandths }
+export type Taking = { productId: string; taken: Thousandths }
 
 /** Added up for each product. A sum of zero is no change. */
 export function netChanges(changes: StockChange[]): StockChange[] {
@@ -24,7 +24,12 @@ export function stockChanges(before: Taking[], after: Taking[]): StockChange[] {
   ])
 }
 
-export function stockLevel({ quantity, lowThreshold }: Product): "negative" | "low" | "enough" {
+export function stockLevel({
+  counted,
+  quantity,
+  lowThreshold,
+}: Product): "negative" | "low" | "enough" {
+  if (!counted) return "enough"
   if (quantity < 0) return "negative"
   return lowThreshold !== null && quantity <= lowThreshold ? "low" : "enough"
 }

@@ -1,111 +1,96 @@
 import { amountText, type DecimalMark, parseAmount } from "./amounts"
-import type { DraftTools } from "./draft-maps"
-import type { CopiedTotal, DraftLine } from "./drafts"
+import type { DraftLine, UsageState } from "./drafts"
 import { LIMITS } from "./limits"
-import { type MapTotal, productUnitKey } from "./map-totals"
-import { accepted, type Problem, refuseIf } from "./problem"
-import type { Product, ProductUnit, ProductUsage } from "./records"
-import { stockChanges } from "./stock"
+import {
+  allPoints,
+  type MapTotal,
+  mapTotals,
+  type MeasuredPoint,
+  productOrder,
+  productUnitKey,
+  sameKey,
+} from "./map-totals"
+import { accepted, type Problem, Refusal, refuseIf } from "./problem"
+import type { Product, ProductUsage, Session } from "./records"
+import type { Taking } from "./stock"
 import { checkLength } from "./text"
-
-export interface LineState {
-  lines: DraftLine[]
-  removedLines: ProductUnit[]
-  copiedTotals: CopiedTotal[]
-}
 
 export type LineProblems = Partial<Record<"productId" | "amount" | "taken" | "batch", Problem>>
 
-export const sameKey = (a: Parameters<typeof productUnitKey>[0]) => (b: typeof a) =>
-  productUnitKey(a) === productUnitKey(b)
-
 export function blankLine(id: string): DraftLine {
-  return { id, productId: null, unit: null, amount: "", taken: "", batch: "", source: "blank" }
+  return { id, productId: null, unit: null, amount: "", taken: "", batch: "" }
 }
 
-export function totalFor(line: DraftLine, totals: MapTotal[]): MapTotal | undefined {
-  return totals.find((total) => total.amount > 0 && sameKey(line)(total))
+export function ofProduct<Item extends { productId: string | null }>(
+  productId: string | null,
+  items: Item[],
+): Item[] {
+  return items.filter((item) => item.productId === productId)
 }
 
-/** Totals that no line stands for: new ones, and those whose line the user removed. */
-export function totalsWithoutLine(lines: DraftLine[], totals: MapTotal[]): MapTotal[] {
-  return totals.filter((total) => total.amount > 0 && !lines.some(sameKey(total)))
+/** A product's sum in each unit, in a form that can be compared. */
+export function figureOf(productId: string, items: MeasuredPoint[]): string {
+  return mapTotals(ofProduct(productId, items))
+    .flatMap(({ amount, unit }) => (amount ? `${amount} ${unit}` : []))
+    .sort()
+    .join()
 }
 
 /** What was taken from the Shelf was entered for one amount, and is asked again for another. */
-function withAmount(line: DraftLine, amount: string): DraftLine {
-  return amount === line.amount ? line : { ...line, amount, taken: "" }
+export function withAmount(line: DraftLine, amount: string, unit = line.unit): DraftLine {
+  return amount === line.amount && unit === line.unit ? line : { ...line, amount, unit, taken: "" }
 }
 
-/** A copied line that was typed over or removed follows the map again once its total changes. */
-export function releaseCopies(state: LineState, totals: MapTotal[]): LineState {
-  const changed = state.copiedTotals.filter(
-    (copy) => copy.amount !== (totals.find(sameKey(copy))?.amount ?? 0),
-  )
-  const isHeld = (item: DraftLine | ProductUnit) => !changed.some(sameKey(item))
-  return {
-    lines: state.lines.flatMap((line) => {
-      if (isHeld(line)) return line
-      // Two lines that both followed one total would take it twice.
-      return state.lines.find(sameKey(line)) === line ? { ...line, source: "map" as const } : []
-    }),
-    removedLines: state.removedLines.filter(isHeld),
-    copiedTotals: state.copiedTotals.filter(isHeld),
-  }
-}
-
-/** Neither a typed line follows the map, nor two lines of one product while there are two. */
-export function followsMap(line: DraftLine, lines: DraftLine[]): boolean {
-  return line.source !== "typed" && (!line.productId || lines.filter(sameKey(line)).length < 2)
-}
-
-/** The lines on screen: the user's own, with the map's totals filled in around them. */
-export function shownLines(state: LineState, totals: MapTotal[], mark: DecimalMark): DraftLine[] {
-  const { lines, removedLines } = releaseCopies(state, totals)
-  const fromMap = totalsWithoutLine(lines, totals)
-    .filter((total) => !removedLines.some(sameKey(total)))
-    .map(({ productId, unit }): DraftLine => {
-      const id = `map ${productUnitKey({ productId, unit })}`
-      return { ...blankLine(id), productId, unit, source: "map" }
-    })
-  return [...lines, ...fromMap].flatMap((line) => {
-    if (!followsMap(line, lines)) return line
-    const total = totalFor(line, totals)
-    if (total) return withAmount(line, amountText(total.amount, mark))
-    return line.source === "blank" ? { ...line, amount: "" } : []
-  })
-}
-
-/** Changes one line, or with null removes it. */
-export function editLine(
-  state: LineState,
+/** The lines on screen. Those that follow the map have its totals. */
+export function shownLines(
+  { lines, typedOver }: UsageState,
   totals: MapTotal[],
-  id: string,
-  change: Partial<DraftLine> | null,
-  tools: DraftTools,
-): LineState {
-  const shown = shownLines(state, totals, tools.decimalMark)
-  const before = shown.find((line) => line.id === id)
-  if (!before) return state
-  const after = change && { ...withAmount(before, change.amount ?? before.amount), ...change }
-  const left = !after || !sameKey(before)(after)
-  const retyped = !!change && "amount" in change
-  // The map's line for the old product may come back, under the id that this one had.
-  if (after && left) Object.assign(after, { id: tools.newId(), taken: "" })
-  if (after && before.productId && after.productId !== before.productId) after.batch = ""
-  if (after && (retyped || (left && before.source === "map"))) after.source = "typed"
+  mark: DecimalMark,
+): DraftLine[] {
+  const followed = totals.filter(({ productId, amount }) => amount && !(productId in typedOver))
+  const unclaimed = followed.filter((total) => !lines.some(sameKey(total)))
+  const following = (line: DraftLine, { productId, amount, unit }: MapTotal) =>
+    withAmount({ ...line, productId }, amountText(amount, mark), unit)
 
-  const lines = shown.flatMap((line) => (line.id === id ? (after ?? []) : line))
-  const { removedLines, copiedTotals } = releaseCopies(state, totals)
-  const total = left && totalFor(before, totals)
-  const removed = total ? [{ productId: total.productId, unit: total.unit }] : []
-  const isOwn = (copy: CopiedTotal) =>
-    (left || retyped) && [before, after ?? before].some(sameKey(copy))
-  return {
-    lines,
-    removedLines: [...removedLines, ...removed].filter((key) => !lines.some(sameKey(key))),
-    copiedTotals: copiedTotals.filter((copy) => !isOwn(copy)),
-  }
+  const kept = lines.flatMap((line) => {
+    if (!line.productId || line.productId in typedOver) return line
+    const total = followed.find(sameKey(line)) ?? ofProduct(line.productId, unclaimed).at(0)
+    if (total && unclaimed.includes(total)) unclaimed.splice(unclaimed.indexOf(total), 1)
+    if (total) return following(line, total)
+    // A line goes with its total, unless that would drop a typed batch number.
+    return line.amount && !line.batch.trim() ? [] : withAmount(line, "")
+  })
+  // A line's id stays when its unit or product changes, so the map's own may be in use.
+  const freeId = (id: string): string =>
+    lines.some((line) => line.id === id) ? freeId(`${id}+`) : id
+  return [
+    ...kept,
+    ...unclaimed.map((total) => following(blankLine(freeId(productUnitKey(total))), total)),
+  ]
+}
+
+export function agreesWithMap(
+  productId: string,
+  lines: DraftLine[],
+  totals: MapTotal[],
+  mark: DecimalMark,
+): boolean {
+  const typed = lines.map((line) => ({
+    ...line,
+    amount: parseAmount(line.amount, mark).value ?? 0,
+  }))
+  return figureOf(productId, typed) === figureOf(productId, totals)
+}
+
+/** The products whose map total changed under lines that the user typed. Save stops at them. */
+export function changedOnMap(
+  { lines, typedOver }: UsageState,
+  totals: MapTotal[],
+  mark: DecimalMark,
+): string[] {
+  return Object.keys(typedOver).filter(
+    (id) => typedOver[id] !== figureOf(id, totals) && !agreesWithMap(id, lines, totals, mark),
+  )
 }
 
 export function asksTaken(line: DraftLine, product: Product | undefined): boolean {
@@ -117,6 +102,7 @@ export function lineProblems(
   product: Product | undefined,
   mark: DecimalMark,
 ): LineProblems {
+  if (isUntouched(line)) return {}
   return {
     productId: product ? undefined : { code: "productMissing" },
     amount: parseAmount(line.amount, mark).problem,
@@ -126,57 +112,55 @@ export function lineProblems(
 }
 
 /** A line that was added and never filled in is dropped, not refused. */
-export function isUntouched(line: DraftLine): boolean {
+function isUntouched(line: DraftLine): boolean {
   return !line.productId && !line.amount.trim() && !line.batch.trim()
 }
 
-function takenText(line: DraftLine, product: Product | undefined): string {
-  return asksTaken(line, product) ? line.taken : line.amount
-}
-
-/** The products that saving takes from and leaves below zero, each with the quantity left. */
-export function overdrawnProducts(
+/** What the lines take from the Shelf. An amount that cannot be read counts as none. */
+export function takingsOf(
   lines: DraftLine[],
-  saved: ProductUsage[],
   products: Map<string, Product>,
   mark: DecimalMark,
-): Product[] {
-  const takings = lines.flatMap((line) => {
+): Taking[] {
+  return lines.flatMap((line) => {
     const product = products.get(line.productId ?? "")
-    return product
-      ? { productId: product.id, taken: parseAmount(takenText(line, product), mark).value ?? 0 }
-      : []
-  })
-  return stockChanges(saved, takings).flatMap(({ productId, delta }) => {
-    const product = products.get(productId)!
-    const quantity = product.quantity + delta
-    return delta < 0 && quantity < 0 ? { ...product, quantity } : []
+    const text = asksTaken(line, product) ? line.taken : line.amount
+    return product ? { productId: product.id, taken: parseAmount(text, mark).value ?? 0 } : []
   })
 }
 
-export function toUsage(
-  line: DraftLine,
-  product: Product | undefined,
+/** The lines on screen, as they are stored. Refuses lines that break a rule. */
+export function toUsages(
+  state: UsageState,
   totals: MapTotal[],
+  products: Map<string, Product>,
   mark: DecimalMark,
-): Omit<ProductUsage, "id"> {
-  Object.values(lineProblems(line, product, mark)).forEach(refuseIf)
-  return {
-    productId: product!.id,
-    unit: line.unit!,
-    amount: accepted(parseAmount(line.amount, mark)),
-    taken: accepted(parseAmount(takenText(line, product), mark)),
-    batch: line.batch.trim(),
-    followsMap: line.source !== "typed" && !!totalFor(line, totals),
-  }
+): Omit<ProductUsage, "id">[] {
+  if (changedOnMap(state, totals, mark).length) throw new Refusal({ code: "mapTotalChanged" })
+  return shownLines(state, totals, mark).flatMap((line) => {
+    Object.values(lineProblems(line, products.get(line.productId ?? ""), mark)).forEach(refuseIf)
+    return takingsOf([line], products, mark).map((taking) => ({
+      ...taking,
+      unit: line.unit!,
+      amount: accepted(parseAmount(line.amount, mark)),
+      batch: line.batch.trim(),
+      followsMap: !(taking.productId in state.typedOver),
+    }))
+  })
 }
 
-export function toDraftLine(usage: ProductUsage, mark: DecimalMark): DraftLine {
-  const { followsMap, amount, taken, ...line } = usage
+export function usageStateOf({ usages, maps }: Session, mark: DecimalMark): UsageState {
+  const points = allPoints(maps)
+  const isTyped = (id: string) =>
+    ofProduct(id, usages).some(({ followsMap }) => !followsMap) ||
+    figureOf(id, usages) !== figureOf(id, points)
+  const typed = productOrder([...usages, ...points]).filter(isTyped)
   return {
-    ...line,
-    amount: amountText(amount, mark),
-    taken: amountText(taken, mark),
-    source: followsMap ? "map" : "typed",
+    lines: usages.map(({ followsMap, amount, taken, ...line }) => ({
+      ...line,
+      amount: amountText(amount, mark),
+      taken: amountText(taken, mark),
+    })),
+    typedOver: Object.fromEntries(typed.map((id) => [id, figureOf(id, points)])),
   }
 }

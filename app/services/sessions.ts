@@ -1,4 +1,6 @@
+import type { Sql } from "app/db/database"
 import { deleteDraft, deleteDraftsOfSession } from "app/db/drafts"
+import { putFact, readFact } from "app/db/facts"
 import { markLoose } from "app/db/loose-photos"
 import { listProducts } from "app/db/products"
 import { readSummary } from "app/db/session-neighbours"
@@ -6,12 +8,12 @@ import { deleteSessionRow, readSession } from "app/db/sessions"
 import { markConverted, readSketch } from "app/db/sketches"
 import { addStockMoves, listCounts, removeSessionMoves } from "app/db/stock-moves"
 import { newId } from "app/platform/ids"
-import { settleCounts } from "app/rules/counts"
+import { type CountAnswers, openQuestions, type Settlement, settleStock } from "app/rules/counts"
 import { draftKey, type SessionDraft } from "app/rules/drafts"
 import { Refusal } from "app/rules/problem"
 import type { Session, StockMove } from "app/rules/records"
 import { toSession } from "app/rules/session-drafts"
-import { netChanges, type StockChange, stockChanges } from "app/rules/stock"
+import { netChanges, type StockChange } from "app/rules/stock"
 import { canTouchUp } from "app/rules/touch-ups"
 import { reuse } from "app/utils/reuse"
 import type { Diary } from "./diary"
@@ -25,25 +27,42 @@ function movesFor(
   changes: StockChange[],
   move: Pick<StockMove, "reason" | "sessionId" | "at">,
 ): StockMove[] {
-  return changes.map((change) => ({ ...change, ...move, id: newId(), countedOn: null }))
+  return netChanges(changes).map((change) => ({ ...change, ...move, id: newId(), countedOn: null }))
 }
 
-/**
- * One transaction: the session, its stock moves, its sketch's conversion and its draft's end.
- * Where a count may include the session, it throws a CountQuestion until it is given the answer.
- */
-export async function saveSession(
-  diary: Diary,
-  draft: SessionDraft,
-  alreadyCounted?: boolean,
-): Promise<Session> {
+const offsetsOf = (settlements: Settlement[]): StockChange[] =>
+  settlements.map(({ productId, offset }) => ({ productId, delta: offset }))
+
+function answered(settlements: Settlement[]): Settlement[] {
+  if (openQuestions(settlements).length) throw new Refusal({ code: "countUnanswered" })
+  return settlements
+}
+
+/** Further sessions before the same counts start with these answers. */
+async function rememberAnswers(
+  sql: Sql,
+  settlements: Settlement[],
+  answers: CountAnswers,
+): Promise<void> {
+  const given = Object.entries(answers).filter(([id]) =>
+    settlements.some(({ count }) => count?.id === id),
+  )
+  if (!given.length) return
+  await putFact(sql, "lastCountAnswers", {
+    ...(await readFact(sql, "lastCountAnswers")),
+    ...Object.fromEntries(given),
+  })
+}
+
+/** One transaction: the session, its stock moves, its sketch's conversion and its draft's end. */
+export async function saveSession(diary: Diary, draft: SessionDraft): Promise<Session> {
   let dropsPhotos = false
   const session = await diary.db.write(async (sql) => {
     const now = Date.now()
     const [stored, products, counts] = await Promise.all([
       readSession(sql, draft.id),
       listProducts(sql),
-      listCounts(sql),
+      listCounts(sql, draft.id),
     ])
     if (!stored && !draft.isNew) throw new Refusal({ code: "recordGone" })
     const converts = !stored && draft.sourceSketchId
@@ -58,19 +77,18 @@ export async function saveSession(
       { stored, products, now },
       draftTools(),
     )
-    const changes = stockChanges(stored?.usages ?? [], described.usages)
-    const { counted, countAnswers } = settleCounts(changes, counts, described, alreadyCounted)
+    const settlements = answered(settleStock(stored, described, counts, draft.countAnswers))
     // An edit writes again only the lists that it changed.
-    const saved = reuse(stored, { ...described, countAnswers })
+    const saved = reuse(stored, described)
 
     await storeSession(sql, saved, stored)
     if (stored) await releaseTouchUps(sql, saved.id, saved)
     dropsPhotos = fileNamesOf(stored).some((name) => !fileNamesOf(saved).includes(name))
-    const offsets = counted.map((change) => ({ ...change, delta: -change.delta }))
     await addStockMoves(sql, [
-      ...movesFor(changes, { reason: "session", sessionId: saved.id, at: now }),
-      ...movesFor(offsets, { reason: "correction", sessionId: saved.id, at: now }),
+      ...movesFor(settlements, { reason: "session", sessionId: saved.id, at: now }),
+      ...movesFor(offsetsOf(settlements), { reason: "correction", sessionId: saved.id, at: now }),
     ])
+    await rememberAnswers(sql, settlements, draft.countAnswers)
     if (sketch) {
       await markConverted(sql, sketch.id, saved.id)
       await deleteDraft(sql, draftKey({ kind: "sketch", id: sketch.id }))
@@ -83,18 +101,18 @@ export async function saveSession(
   return session
 }
 
-/** Asks about counts as a save does. */
 export async function deleteSession(
   diary: Diary,
   id: string,
-  alreadyCounted?: boolean,
+  answers: CountAnswers = {},
 ): Promise<void> {
   await diary.db.write(async (sql) => {
     const stored = await readSession(sql, id)
     if (!stored) return
-    const changes = stockChanges(stored.usages, [])
-    const { counted } = settleCounts(changes, await listCounts(sql), stored, alreadyCounted)
-    const returned = changes.filter((change) => !counted.includes(change))
+    const settlements = answered(
+      settleStock(stored, { ...stored, usages: [] }, await listCounts(sql, id), answers),
+    )
+    const returned = [...settlements, ...offsetsOf(settlements)]
     // Where removing its moves returns more or less than that, a correction makes up the rest.
     const remainder = netChanges([...(await removeSessionMoves(sql, id)), ...returned])
     await addStockMoves(

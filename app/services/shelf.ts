@@ -38,7 +38,7 @@ function withProduct<T>(
 }
 
 /** The opening quantity is a restock. A changed quantity is a correction. */
-export function saveProduct({ db }: Diary, id: string, fields: ProductFields): Promise<void> {
+export function saveProduct({ db }: Diary, id: string, fields: ProductFields): Promise<Product> {
   return db.write(async (sql) => {
     const products = await listProducts(sql)
     const stored = products.find((candidate) => candidate.id === id) ?? null
@@ -49,8 +49,9 @@ export function saveProduct({ db }: Diary, id: string, fields: ProductFields): P
     }
     await putProduct(sql, product)
     const delta = product.quantity - (stored?.quantity ?? 0)
-    if (!stored) await move(sql, { productId: id, delta }, "restock", true)
-    else if (delta) await move(sql, { productId: id, delta }, "correction")
+    const isCount = product.counted && (delta !== 0 || !stored?.counted)
+    if (isCount) await move(sql, { productId: id, delta }, stored ? "correction" : "restock", true)
+    return product
   })
 }
 
@@ -61,9 +62,11 @@ export function adjustStock(
   reason: Adjustment,
   amount: Thousandths,
 ): Promise<void> {
-  return withProduct(diary, id, (sql, { quantity }) =>
-    move(sql, { productId: id, delta: reason === "restock" ? amount : amount - quantity }, reason),
-  )
+  return withProduct(diary, id, async (sql, product) => {
+    if (reason === "restock") return move(sql, { productId: id, delta: amount }, reason)
+    await putProduct(sql, { ...product, counted: true })
+    await move(sql, { productId: id, delta: amount - product.quantity }, reason)
+  })
 }
 
 /** A product that a record refers to is archived instead. */

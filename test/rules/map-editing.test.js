@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { MapEditor } from "app/models/editors/map-editor"
-import { countWithoutAmount } from "app/rules/draft-maps"
-import { frameFor, framedPlacement, viewBoxOf } from "app/rules/map-framing"
+import { countUnfinished } from "app/rules/draft-maps"
+import { framedPlacement, frameFor, viewBoxOf } from "app/rules/map-framing"
 import { OUTLINE_BOX, place, toScreen } from "app/rules/map-geometry"
 import { overlaps, placeLabels, startOfTechnique } from "app/rules/map-labels"
 import { beginPinch, beginTouch, carried, endTouch, moveTouch } from "app/rules/touches"
@@ -36,7 +36,7 @@ describe("repeating and filling", () => {
       point({ productId: "B", unit: "ml" }),
       point({ ...A, amount: "2" }),
     )
-    expect([map.fillable.length, countWithoutAmount(map.now.maps)]).toEqual([2, 2])
+    expect([map.fillable.length, countUnfinished(map.now.maps).withoutAmount]).toEqual([2, 2])
     map.fill()
     expect(map.points.map(({ productId, amount }) => productId + amount)).toEqual([
       "A2",
@@ -45,7 +45,7 @@ describe("repeating and filling", () => {
       "B",
       "A2",
     ])
-    expect([map.fillable.length, countWithoutAmount(map.now.maps)]).toEqual([0, 1])
+    expect([map.fillable.length, countUnfinished(map.now.maps).withoutAmount]).toEqual([0, 1])
   })
 
   test("a delete selects nothing, so that a second one has nothing to take", () => {

@@ -28,8 +28,8 @@ test("no string suggests a dose, advises or judges", () => {
 })
 
 test("a name that looks like a placeholder stays text", () => {
-  expect(t("usage.leftOut", { name: "%{amount} $& _#$#_", amount: "1 ml" })).toBe(
-    "%{amount} $& _#$#_ is left out. Map total: 1 ml",
+  expect(t("problem.imageTooLarge", { name: "%{limit} $& _#$#_", limit: 1 })).toBe(
+    "“%{limit} $& _#$#_” is larger than 1 MB.",
   )
 })
 

@@ -128,8 +128,7 @@ function makeSession(random, { day, today, kind, treatmentId, products, touchUpO
     notes: touchUp ? "" : random.pick(NOTES),
     status: "logged",
     sourceSketchId: null,
-    removedLines: [],
-    countAnswers: [],
+
     createdAt: time.performedAt,
     updatedAt: time.performedAt,
     maps: [map],
@@ -152,6 +151,7 @@ export function sampleRecords({ sessions: count, seed, today = dayOf(Date.now())
     brand: null,
     unit,
     quantity: 0,
+    counted: true,
     lowThreshold: 10_000,
     pricePaid,
     purchasedQuantity: 100_000,

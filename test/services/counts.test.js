@@ -1,134 +1,135 @@
-import fc from "fast-check"
 import { readUsageTotals } from "app/db/insights"
+import { listProducts } from "app/db/products"
+import { formatStock } from "app/i18n/format"
+import { SessionEditor } from "app/models/editors/session-editor"
 import { readBatchOffer } from "app/models/queries/editor-context"
-import { CountQuestion } from "app/rules/counts"
+import { answersTo } from "app/rules/counts"
 import { checkIntegrity } from "app/rules/integrity"
+import { stockLevel } from "app/rules/stock"
 import { openDiary } from "app/services/diary"
 import { keepDraft } from "app/services/drafts"
-import { deleteSession, saveSession } from "app/services/sessions"
+import { saveSession } from "app/services/sessions"
 import { adjustStock } from "app/services/shelf"
 import { setClock } from "test/support/clock"
 import {
   addProduct,
   addTreatment,
   allRecords,
-  editedDraft,
+  deleteAnswering,
   line,
   logSession,
   newDraft,
   quantities,
   refusal,
+  saveAnswering,
 } from "test/support/diary"
 
 let diary, treatmentId, productId
 beforeEach(async () => {
-  setClock("2027-01-06T12:00")
+  setClock("2027-01-06T20:00")
   diary = await openDiary()
   treatmentId = await addTreatment(diary)
   productId = await addProduct(diary, { name: "A", quantity: "100" })
 })
 
 const using = (amount) => ({ lines: [line(productId, amount)] })
-const log = (change) => (answer) => saveSession(diary, newDraft({ treatmentId, ...change }), answer)
-const edit = (id, change) => async (answer) =>
-  saveSession(diary, await editedDraft(diary, id, change), answer)
-const remove = (id) => (answer) => deleteSession(diary, id, answer)
-
-/** Whether it asked, the Shelf afterwards, and its result. */
-async function act(write, alreadyCounted) {
-  let asked = false
-  const result = await write().catch((error) => {
-    if (!(error instanceof CountQuestion)) throw error
-    asked = true
-    return write(alreadyCounted)
-  })
-  return [asked, (await quantities(diary)).A, result]
+/** Opens a form and fills it in. */
+async function form(start, { amount, ...fields }) {
+  const editor = await SessionEditor.open(diary, start)
+  const { usage } = editor
+  editor.setFields(fields)
+  if (!usage.lines.length) {
+    usage.add()
+    usage.changeProduct(usage.lines[0], editor.context.products.get(productId))
+  }
+  if (amount) usage.change(usage.lines[0], { amount })
+  return editor
 }
-const outcome = async (...args) => (await act(...args)).slice(0, 2)
+
+const shelf = async () => (await quantities(diary)).A
+
+/** The line's switch before Save, whether Save asked, and the Shelf afterwards. */
+async function saved(editor, answer) {
+  const shown = editor.usage.settlements[0]?.alreadyCounted
+  return [shown, await saveAnswering(editor, answer), await shelf()]
+}
 
 test.each([
-  [true, 80, 50],
-  [false, 44, 70],
+  [true, 50],
+  [false, 70],
 ])(
-  "with Already counted %p, last year's session leaves %d, and a delete after a count %d",
-  async (answer, afterOld, afterDelete) => {
-    const [asked, shelf, today] = await act(log({ time: "00:05", ...using("20") }))
-    expect([asked, shelf]).toEqual([false, 80])
-    const [askedOld, shelfOld, old] = await act(log({ date: "2026-03-01", ...using("36") }), answer)
-    expect([askedOld, shelfOld]).toEqual([true, afterOld])
-    expect(await outcome(edit(old.id, using("40")))).toEqual([false, answer ? 80 : 40])
-    expect((await diary.db.read(readUsageTotals)).taken).toEqual([{ productId, taken: 60_000 }])
-    expect(await outcome(remove(old.id))).toEqual([false, 80])
+  "sessions around a count of 100 at 20:00, ending in a delete with Already counted %p",
+  async (answer, left) => {
+    const first = await form({}, { time: "19:30", amount: "20" })
+    expect(await saved(first)).toEqual([undefined, false, 80])
+    expect(await saved(await form({}, { time: "09:00", amount: "5" }), true)).toEqual([
+      undefined,
+      true,
+      80,
+    ])
+    const old = await form({}, { date: "2026-03-01", amount: "36" })
+    expect(await saved(old)).toEqual([true, false, 80])
+    expect(await saved(await form({ id: old.id }, { date: "2027-01-07", amount: "40" }))).toEqual([
+      undefined,
+      false,
+      40,
+    ])
+    expect(await saved(await form({ id: old.id }, { date: "2026-03-01" }))).toEqual([
+      true,
+      false,
+      80,
+    ])
+    expect((await diary.db.read(readUsageTotals)).taken).toEqual([{ productId, taken: 65_000 }])
 
     setClock("2027-01-10T12:00")
     await adjustStock(diary, productId, "correction", 50_000)
-    expect(await outcome(edit(today.id, { notes: "x" }))).toEqual([false, 50])
-    expect(await outcome(remove(today.id), answer)).toEqual([true, afterDelete])
+    expect(await saved(await form({ id: first.id }, { notes: "x" }))).toEqual([
+      undefined,
+      false,
+      50,
+    ])
+    expect([await deleteAnswering(diary, first.id, answer), await shelf()]).toEqual([true, left])
+    expect(checkIntegrity(await allRecords(diary))).toBeUndefined()
   },
 )
 
-test("a count later on the session's own day asks, even one that changed nothing, and a restock never does", async () => {
-  const { id } = await logSession(diary, { treatmentId, ...using("20") })
-  setClock("2027-01-06T13:00")
-  await adjustStock(diary, productId, "restock", 10_000)
-  expect(await outcome(edit(id, using("25")))).toEqual([false, 85])
-  await adjustStock(diary, productId, "correction", 85_000)
-  expect(await outcome(edit(id, using("30")), true)).toEqual([true, 85])
-  expect(await outcome(edit(id, using("35")))).toEqual([false, 85])
+test("an answer stays in sight as a switch, which can be changed", async () => {
+  const first = await form({}, { time: "09:00", amount: "5" })
+  expect(await saved(first, false)).toEqual([undefined, true, 95])
+  const edit = await form({ id: first.id }, {})
+  expect(edit.usage.settlements).toMatchObject([{ alreadyCounted: false }])
+  edit.usage.answer(answersTo(edit.usage.settlements, true))
+  expect(await saved(edit)).toEqual([true, false, 100])
+  expect([await deleteAnswering(diary, first.id), await shelf()]).toEqual([false, 100])
 })
 
-test.each([
-  [true, [100, 50]],
-  [false, [100, 50, 86]],
-])(
-  "a count keeps its total when an earlier session goes, with Already counted %p",
-  async (answer, totals) => {
-    setClock("2027-01-06T13:00")
-    const { id } = await logSession(diary, { treatmentId, ...using("36") })
-    setClock("2027-01-07T12:00")
-    await adjustStock(diary, productId, "correction", 50_000)
-    setClock("2027-01-08T12:00")
-    await deleteSession(diary, id, answer)
-    let left = 0
-    expect((await allRecords(diary)).stockMoves.map(({ delta }) => (left += delta / 1000))).toEqual(
-      totals,
-    )
-  },
-)
+test("a session that was saved before a count is earlier whatever its time, and a restock is no count", async () => {
+  const { id } = await logSession(diary, { treatmentId, time: "23:00", ...using("20") })
+  await adjustStock(diary, productId, "restock", 10_000)
+  expect(await saved(await form({ id }, { amount: "25" }))).toEqual([undefined, false, 85])
+  await adjustStock(diary, productId, "correction", 85_000)
+  expect(await saved(await form({ id }, { amount: "30" }), true)).toEqual([undefined, true, 85])
+  expect(await saved(await form({ id }, { amount: "35" }))).toEqual([true, false, 85])
+})
 
-test("one question names every product, and writes nothing", async () => {
-  const other = await addProduct(diary, { name: "B" })
+test("a save with an open question writes nothing", async () => {
   const before = await allRecords(diary)
-  const lines = [line(productId, "1"), line(other, "2")]
-  await expect(log({ date: "2026-03-01", lines })()).rejects.toMatchObject({
-    changes: [
-      { productId, delta: -1000, countedOn: "2027-01-06" },
-      { productId: other, delta: -2000 },
-    ],
-  })
+  const draft = newDraft({ treatmentId, date: "2026-03-01", ...using("1") })
+  await expect(saveSession(diary, draft)).rejects.toMatchObject(refusal("countUnanswered"))
   expect(await allRecords(diary)).toEqual(before)
 })
 
-test("whatever is done to past sessions, Already counted leaves the Shelf as it was counted", async () => {
-  const step = fc.tuple(
-    fc.constantFrom("log", "edit", "delete", "count"),
-    fc.nat(),
-    fc.integer({ min: 1, max: 99 }),
-  )
-  const ids = []
-  let [counted, minute] = [100, 0]
-  for (const [kind, pick, amount] of fc.sample(step, { seed: 12, numRuns: 80 })) {
-    jest.setSystemTime(Date.parse("2027-01-06T12:00Z") + 60_000 * ++minute)
-    const id = ids[pick % ids.length]
-    if (kind === "log")
-      ids.push((await act(log({ date: "2026-03-01", ...using(`${amount}`) }), true))[2].id)
-    if (kind === "edit" && id) await act(edit(id, using(`${amount}`)), true)
-    if (kind === "delete" && id) await act(remove(ids.splice(ids.indexOf(id), 1)[0]), true)
-    if (kind === "count")
-      await adjustStock(diary, productId, "correction", (counted = amount) * 1000)
-    expect(await quantities(diary)).toEqual({ A: counted })
-  }
-  expect(checkIntegrity(await allRecords(diary))).toBeUndefined()
+test("a product whose quantity was left blank asks nothing and is never red, until it is counted", async () => {
+  productId = await addProduct(diary, { name: "B", quantity: "", lowThreshold: "1" })
+  const editor = await form({}, { date: "2026-03-01", amount: "2" })
+  expect([editor.usage.overdrawn, await saveAnswering(editor)]).toEqual([[], false])
+  const shown = async () =>
+    (await diary.db.read(listProducts))
+      .slice(1)
+      .flatMap((one) => [formatStock(one), stockLevel(one)])
+  expect(await shown()).toEqual(["Not counted", "enough"])
+  await adjustStock(diary, productId, "correction", 1000)
+  expect(await shown()).toEqual(["1 ml", "low"])
 })
 
 test("the batch on offer is that of the latest other session, by its date", async () => {

@@ -264,7 +264,7 @@ test("a new session offers the day of its first photo, until it has that date", 
   phone.pickerAssets.push(await pickerAsset({ exif: { DateTimeOriginal: "2026:05:14 10:00:00" } }))
   await editor.intake.add("library")
   await editor.settle()
-  expect(editor.dateOnOffer).toBe("2026-05-14")
+  expect(editor.dateOnOffer.day).toBe("2026-05-14")
   editor.setFields({ date: "2026-05-14" })
   expect(editor.dateOnOffer).toBeNull()
 })
@@ -320,7 +320,11 @@ describe("copies", () => {
     const { id } = sketching.draft
     const sketch = () => diary.db.read((sql) => readSketch(sql, id))
 
-    await (await SessionEditor.open(diary, { sketchId: id })).discard()
+    setClock("2027-04-02T08:00")
+    const late = await SessionEditor.open(diary, { sketchId: id })
+    expect(late.dateOnOffer).toEqual({ day: "2027-04-01", source: "plan" })
+    await late.discard()
+    setClock("2027-03-03T08:00")
     expect((await sketch()).status).toBe("proposed")
 
     const session = await (await SessionEditor.open(diary, { sketchId: id })).save()

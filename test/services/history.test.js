@@ -5,11 +5,13 @@ import { listProducts } from "app/db/products"
 import { listSessionPage } from "app/db/session-list"
 import { replaceAllRecords } from "app/db/whole-diary"
 import { readCalendarPage } from "app/models/queries/calendar-page"
-import { readEarlierSessions, readEditorCatalogue } from "app/models/queries/editor-context"
-import { Pages } from "app/models/stores/pages"
+import { readSessionContext } from "app/models/queries/editor-context"
 import { readSessionStory } from "app/models/queries/session-record"
+import { Pages } from "app/models/stores/pages"
 import { estimateSpend, roundMoney } from "app/rules/insights"
+import { draftOfSession } from "app/rules/session-drafts"
 import { openDiary } from "app/services/diary"
+import { draftTools } from "app/services/draft-tools"
 import { deleteSession } from "app/services/sessions"
 import { sampleRecords } from "test/sample/records"
 import { setClock } from "test/support/clock"
@@ -109,8 +111,7 @@ test("start, list, grid, open, save and a month's summary never scan a table tha
     await listSessionPage(sql, {}, 30, session)
     await listSessionPage(sql, { treatmentId: session.treatmentId }, 30, session)
     await readSessionStory(sql, session.id)
-    await readEarlierSessions(sql, session)
-    await readEditorCatalogue(sql)
+    await readSessionContext(sql, draftOfSession(session, draftTools()))
     await listPhotoPage(
       sql,
       { view: "Front" },

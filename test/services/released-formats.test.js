@@ -3,20 +3,30 @@ import { join } from "node:path"
 import { listDrafts } from "app/db/drafts"
 import scripts from "app/db/migrations/scripts.json"
 import { listSessionPage } from "app/db/session-list"
+import { listTreatments } from "app/db/treatments"
 import { FORMAT_VERSION, STEPS } from "app/db/upgrades/steps"
+import { spotName } from "app/i18n/map-words"
 import { FollowUpEditor } from "app/models/editors/follow-up-editor"
 import { SessionEditor } from "app/models/editors/session-editor"
 import { SketchEditor } from "app/models/editors/sketch-editor"
 import { readCalendarPage } from "app/models/queries/calendar-page"
 import { readLastExport } from "app/models/queries/totals"
 import { writePreference } from "app/platform/preferences"
-import { CountQuestion } from "app/rules/counts"
+import { nextDueDate } from "app/rules/due-dates"
 import { openDiary } from "app/services/diary"
 import { sweepPhotos } from "app/services/photo-sweep"
 import { deleteSession } from "app/services/sessions"
 import { contents, restoreBytes } from "test/support/backups"
 import { setClock } from "test/support/clock"
-import { addTreatment, allRecords, photoBytes, quantities } from "test/support/diary"
+import {
+  addTreatment,
+  allRecords,
+  loadSession,
+  photoBytes,
+  quantities,
+  refusal,
+  saveAnswering,
+} from "test/support/diary"
 import { inspectImage } from "test/support/images"
 import { phone } from "test/support/phone"
 
@@ -60,11 +70,7 @@ describe.each(readdirSync("test/fixtures"))("%s", (format) => {
     const opened = comparable(await contents(diary))
     expect(opened).toMatchObject(expected)
     await restoreBytes(diary, readFileSync(fixture(format, "backup.zip")))
-    const answersSorted = (key, value) =>
-      key === "countAnswers" ? value.map(JSON.stringify).sort() : value
-    expect(JSON.stringify(comparable(await contents(diary)), answersSorted, 1)).toBe(
-      JSON.stringify(opened, answersSorted, 1),
-    )
+    expect(comparable(await contents(diary))).toEqual(opened)
   })
 })
 
@@ -73,7 +79,9 @@ test("format 1 keeps its search and its draft's photo", async () => {
   const diary = await openDiary()
   await sweepPhotos(diary)
   expect(await search(diary, "ROTUNG lot-7 creme")).toHaveLength(1)
-  const drafted = await (await SessionEditor.open(diary, {})).save(false)
+  const editor = await SessionEditor.open(diary, {})
+  await saveAnswering(editor)
+  const drafted = await loadSession(diary, editor.id)
   expect(drafted).toMatchObject({ notes: "Unfinished", usages: [{ amount: 250 }] })
   expect(await inspectImage(photoBytes(drafted.photos[0].fileName))).toMatchObject({
     width: 12,
@@ -135,7 +143,18 @@ describe("a format-1 diary with every kind of draft", () => {
     const [lastYear, thisYear] = (await allRecords(diary)).sessions
     await deleteSession(diary, lastYear.id)
     expect(await quantities(diary)).toEqual({ A: 105, B: 7 })
-    await expect(deleteSession(diary, thisYear.id)).rejects.toBeInstanceOf(CountQuestion)
+    await expect(deleteSession(diary, thisYear.id)).rejects.toMatchObject(
+      refusal("countUnanswered"),
+    )
+  })
+
+  test("takes no restock for a count where a session came before it", async () => {
+    const sqlite = new Sqlite(databasePath())
+    sqlite.exec("UPDATE stockMoves SET at = 0 WHERE reason = 'session'").close()
+    const { stockMoves } = await allRecords(await openDiary())
+    expect(stockMoves.filter(({ countedOn }) => countedOn).map(({ reason }) => reason)).toEqual([
+      "correction",
+    ])
   })
 
   test.each([
@@ -245,5 +264,45 @@ describe("a format-2 diary", () => {
     const [alreadyCounted] = (await allRecords(diary)).sessions
     await deleteSession(diary, alreadyCounted.id)
     expect(await quantities(diary)).toEqual({ Crème: 109.75, Vial: 45 })
+  })
+})
+
+describe("a format-2 diary with the cases that format 3 stores differently", () => {
+  let diary, sessions
+  beforeEach(async () => {
+    install("format-2-edges")
+    diary = await openDiary()
+    sessions = (await allRecords(diary)).sessions
+  })
+
+  test("shows the quantities, due dates, touch-ups and places that its release showed", async () => {
+    for (const { id } of sessions) {
+      const editor = await SessionEditor.open(diary, { id })
+      for (const productId of editor.usage.changedOnMap) editor.usage.keepAsTyped(productId)
+      expect(await saveAnswering(editor)).toBe(false)
+    }
+    const saved = (await allRecords(diary)).sessions
+    expect(await quantities(diary)).toEqual({ A: 100, B: 0, C: 6 })
+    expect((await diary.db.read(listTreatments)).map(nextDueDate)).toEqual([
+      "2026-08-30",
+      "2027-01-18",
+    ])
+    expect(saved.map(({ touchUpOf }) => saved.findIndex(({ id }) => id === touchUpOf))).toEqual([
+      -1, 0, -1, 2, -1, -1,
+    ])
+    expect(spotName(saved[2].followUps[0].spot)).toBe("Left cheek")
+    // Its draft changed one photo, removed one and added one, and one more came meanwhile.
+    expect(saved[2].photos.map(({ tag, view }) => `${tag} ${view}`).sort()).toEqual([
+      "after Neck",
+      "after null",
+      "before Left",
+    ])
+  })
+
+  test("keeps a draft's touch-up, typed total and spot", async () => {
+    const repeat = await SessionEditor.open(diary, {})
+    expect([repeat.isTouchUp, repeat.usage.lines]).toMatchObject([true, [{ amount: "1" }]])
+    const followUp = await FollowUpEditor.open(diary, { sessionId: sessions[2].id })
+    expect(spotName(followUp.fields.spot)).toBe("Right cheek")
   })
 })

@@ -10,6 +10,7 @@ import {
   addProduct,
   addTreatment,
   allRecords,
+  deleteAnswering,
   editSession,
   faceMap,
   line,
@@ -83,7 +84,7 @@ test("a row is flagged at or below its threshold, or below zero", () => {
     [0, 0],
     [0, null],
     [-1, null],
-  ].map(([quantity, lowThreshold]) => stockLevel({ quantity, lowThreshold }))
+  ].map(([quantity, lowThreshold]) => stockLevel({ counted: true, quantity, lowThreshold }))
   expect(levels).toEqual(["enough", "low", "low", "enough", "negative"])
 })
 
@@ -112,6 +113,13 @@ test("the purchased quantity starts as the opening one, and restocks leave it al
     purchasedQuantity: 10_000,
     quantity: 15_000,
   })
+})
+
+test("without a price no purchased quantity is stored, so none can go stale", async () => {
+  await addProduct(diary, { quantity: "100" })
+  await expect(editProduct({ quantity: "10", pricePaid: "50" })).rejects.toMatchObject(
+    refusal("purchasedQuantityNeeded"),
+  )
 })
 
 test.each(["crème  STRASSE", " Cre\u0300me Straße ", "Ｃrème\u00a0straße"])(
@@ -161,8 +169,7 @@ test("after any run of saves, edits, deletes and restocks, each quantity equals 
         const id = [...sessions.keys()][target % sessions.size]
         if (act === "save") sessions.set((await logSession(diary, { treatmentId, lines })).id, uses)
         if (act === "edit" && id) sessions.set((await editSession(diary, id, { lines })).id, uses)
-        if (act === "delete" && id)
-          await deleteSession(diary, id, false).then(() => sessions.delete(id))
+        if (act === "delete" && id) await deleteAnswering(diary, id).then(() => sessions.delete(id))
         if (act === "restock" || act === "correct") {
           await adjustStock(
             diary,

@@ -62,6 +62,7 @@ export function arbitraryDiary(seed) {
     brand: maybe(text()),
     unit: pick(UNITS),
     quantity: 0,
+    counted: chance(0.8),
     lowThreshold: maybe(pick([0, amount()])),
     pricePaid: maybe(pick([0, amount()])),
     purchasedQuantity: maybe(amount()),
@@ -94,11 +95,11 @@ export function arbitraryDiary(seed) {
     utcOffsetMinutes: pick([0, -720, 345, 840]),
 
     technique: text(),
-    countAnswers: some(2, () => ({ countId: id(), alreadyCounted: chance(0.5) })),
+
     notes: text(),
     status: "logged",
     sourceSketchId: null,
-    removedLines: some(2, productUnit),
+
     createdAt: instant(),
     updatedAt: instant(),
     maps: maps(),

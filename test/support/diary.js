@@ -5,14 +5,18 @@ import { listProducts } from "app/db/products"
 import { readSession } from "app/db/sessions"
 import { listTreatments } from "app/db/treatments"
 import { readAllRecords } from "app/db/whole-diary"
+import { readDeletion } from "app/models/queries/editor-context"
 import { discardImage, pickImages } from "app/platform/photo-picker"
+import { answersTo, openQuestions } from "app/rules/counts"
 import { dayOf } from "app/rules/days"
 import { nextDueDate } from "app/rules/due-dates"
 import { newFollowUpDraft } from "app/rules/follow-ups"
+import { blankProduct } from "app/rules/product-form"
 import { blankSessionDraft, draftOfSession } from "app/rules/session-drafts"
+import { keptAsTyped } from "app/rules/usage-edits"
 import { draftTools } from "app/services/draft-tools"
 import { importPhoto } from "app/services/photo-import"
-import { saveSession } from "app/services/sessions"
+import { deleteSession, saveSession } from "app/services/sessions"
 import { saveProduct } from "app/services/shelf"
 import { saveTreatment } from "app/services/treatments"
 import { makeImage } from "./images"
@@ -28,17 +32,7 @@ export const TREATMENT = {
   reminderTime: "09:00",
   colour: "#A54F31",
 }
-export const PRODUCT = {
-  name: "Serum",
-  brand: "",
-  unit: "ml",
-  quantity: "10",
-  lowThreshold: "",
-  pricePaid: "",
-  purchasedQuantity: "",
-  currency: "USD",
-  purchasedAt: null,
-}
+export const PRODUCT = { ...blankProduct("USD"), name: "Serum", quantity: "10" }
 
 export async function addTreatment(diary, fields, id = randomUUID()) {
   await saveTreatment(diary, id, { ...TREATMENT, ...fields })
@@ -57,7 +51,7 @@ export const line = (productId, amount, more) => ({
   unit: "ml",
   taken: "",
   batch: "",
-  source: "typed",
+
   ...more,
 })
 export const point = (more) => ({
@@ -77,12 +71,33 @@ function changed(draft, change = {}) {
   const given = Object.entries(change).filter(([, value]) => value !== undefined)
   const fields = given.filter(([name]) => name in draft.fields)
   const rest = Object.fromEntries(given.filter(([name]) => !(name in draft.fields)))
-  return { ...draft, ...rest, fields: { ...draft.fields, ...Object.fromEntries(fields) } }
+  const next = { ...draft, ...rest, fields: { ...draft.fields, ...Object.fromEntries(fields) } }
+  // Lines that a test gives are typed ones.
+  return (rest.lines ?? []).reduce(
+    (usage, { productId }) => keptAsTyped(usage, productId, "."),
+    next,
+  )
 }
 
 export const newDraft = (change) => changed(blankSessionDraft(randomUUID(), Date.now()), change)
 /** Where a count is in question, this and editSession take from the Shelf. */
-export const logSession = (diary, change) => saveSession(diary, newDraft(change), false)
+const TAKE_FROM_SHELF = new Proxy({}, { get: () => false })
+export const logSession = (diary, change) =>
+  saveSession(diary, newDraft({ countAnswers: TAKE_FROM_SHELF, ...change }))
+
+/** Saves as the form does, with this answer to its question. Gives whether it asked. */
+export async function saveAnswering(editor, alreadyCounted = false) {
+  const questions = openQuestions(editor.usage.settlements)
+  editor.usage.answer(answersTo(questions, alreadyCounted))
+  await editor.save()
+  return questions.length > 0
+}
+
+export async function deleteAnswering(diary, id, alreadyCounted = false) {
+  const { questions } = await diary.db.read((sql) => readDeletion(sql, id))
+  await deleteSession(diary, id, answersTo(questions, alreadyCounted))
+  return questions.length > 0
+}
 export function followUpDraft(session, fields, photos = []) {
   const draft = newFollowUpDraft(randomUUID(), session, { date: dayOf(Date.now()), spot: null })
   return { ...draft, fields: { ...draft.fields, ...fields }, photos }
@@ -94,7 +109,10 @@ export async function editedDraft(diary, id, change) {
 }
 
 export async function editSession(diary, id, change) {
-  return saveSession(diary, await editedDraft(diary, id, change), false)
+  return saveSession(
+    diary,
+    await editedDraft(diary, id, { countAnswers: TAKE_FROM_SHELF, ...change }),
+  )
 }
 
 export async function quantities(diary) {

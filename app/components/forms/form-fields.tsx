@@ -23,13 +23,27 @@ function useBinding<Fields extends FieldValues>(control: Control<Fields>, name: 
   return { value, onChange, attach, error: fieldState.error?.message }
 }
 
+interface FormInputProps extends InputFieldProps {
+  /** What it shows while its value is null. */
+  unset?: string
+}
+
 export function FormInput<Fields extends FieldValues>({
   control,
   name,
+  unset,
   ...rest
-}: Bound<Fields, InputFieldProps>): ReactElement {
+}: Bound<Fields, FormInputProps>): ReactElement {
   const { value, onChange, attach, error } = useBinding(control, name)
-  return <InputField {...rest} ref={attach} value={value} onChangeText={onChange} error={error} />
+  return (
+    <InputField
+      {...rest}
+      ref={attach}
+      value={value ?? unset}
+      onChangeText={onChange}
+      error={error}
+    />
+  )
 }
 
 export function FormQuietInput<Fields extends FieldValues>({

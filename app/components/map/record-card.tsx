@@ -12,9 +12,9 @@ import {
   mapTotals,
   productOrder,
   productUnitKey,
+  sameKey,
 } from "app/rules/map-totals"
 import type { Outline, Product, ProductUnit, ProductUsage, TreatmentMap } from "app/rules/records"
-import { sameKey } from "app/rules/usage-lines"
 import { $fill, $row, colours, space } from "app/theme/tokens"
 import { MapDrawing } from "./map-drawing"
 import { LabelSwitch } from "./map-legend"

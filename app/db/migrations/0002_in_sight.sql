@@ -18,9 +18,13 @@ INSERT INTO `__new_treatments`("id", "name", "category", "frequencyDays", "ancho
 DROP TABLE `treatments`;--> statement-breakpoint
 ALTER TABLE `__new_treatments` RENAME TO `treatments`;--> statement-breakpoint
 PRAGMA foreign_keys=ON;--> statement-breakpoint
+ALTER TABLE `drafts` ADD `sessionId` text;--> statement-breakpoint
 ALTER TABLE `followUps` ADD `spot` text;--> statement-breakpoint
 CREATE INDEX `followUps_by_date` ON `followUps` (`localDate`);--> statement-breakpoint
 ALTER TABLE `followUps` DROP COLUMN `pointId`;--> statement-breakpoint
+ALTER TABLE `products` ADD `counted` integer DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE `sessions` ADD `touchUpOf` text REFERENCES sessions(id);--> statement-breakpoint
 CREATE INDEX `touchUps_by_session` ON `sessions` (`touchUpOf`) WHERE touchUpOf IS NOT NULL;--> statement-breakpoint
-ALTER TABLE `sessions` DROP COLUMN `touchUp`;
+ALTER TABLE `sessions` DROP COLUMN `removedLines`;--> statement-breakpoint
+ALTER TABLE `sessions` DROP COLUMN `touchUp`;--> statement-breakpoint
+ALTER TABLE `sessions` DROP COLUMN `countAnswers`;

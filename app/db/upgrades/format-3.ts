@@ -1,6 +1,10 @@
 import { sql as raw } from "drizzle-orm"
 import type { Sql } from "app/db/database"
 import { compareText } from "app/rules/collections"
+import { draftTotals } from "app/rules/draft-maps"
+import type { DraftMap } from "app/rules/drafts"
+import type { MeasuredPoint } from "app/rules/map-totals"
+import { figureOf } from "app/rules/usage-lines"
 import { listed, type Older, type Step } from "./step"
 
 interface Switched {
@@ -59,6 +63,18 @@ function spotIn(session: Older, pointId: unknown): Older | null {
   return null
 }
 
+function typedProducts(draft: Older): unknown[] {
+  const lines = listed([draft], "lines")
+  const isDoubled = (line: Older) =>
+    lines.some(
+      (other) => other !== line && other.productId === line.productId && other.unit === line.unit,
+    )
+  return [
+    ...lines.filter((line) => line.source === "typed" || isDoubled(line)),
+    ...listed([draft], "removedLines"),
+  ].flatMap(({ productId }) => productId ?? [])
+}
+
 const instantOf = (text: unknown) => Date.parse(`${text}`)
 
 const byDiaryOrder = (a: Older, b: Older) =>
@@ -75,6 +91,11 @@ export const toFormat3: Step = {
   async rows(sql) {
     await linkTouchUpRows(sql)
     await giveFollowUpsSpots(sql)
+    // Format 1 wrote no move for an opening of zero. A restock after another move is no opening.
+    await sql.run(raw`UPDATE stockMoves SET countedOn = NULL
+      WHERE countedOn IS NOT NULL AND reason = 'restock' AND EXISTS (
+        SELECT 1 FROM stockMoves AS other
+        WHERE other.productId = stockMoves.productId AND other.at < stockMoves.at)`)
   },
 
   draft(draft) {
@@ -82,9 +103,28 @@ export const toFormat3: Step = {
     if (draft.kind !== "session") return
     const { touchUp, ...fields } = draft.fields as Older
     draft.fields = { touchUpOf: null, treatmentName: "", ...fields }
+    const totals = draftTotals(draft.maps as DraftMap[], ".")
+    const copied = draft.copiedTotals as MeasuredPoint[]
+    draft.typedOver = Object.fromEntries(
+      typedProducts(draft).map((id) => [
+        id,
+        figureOf(`${id}`, copied) || figureOf(`${id}`, totals),
+      ]),
+    )
+    draft.countAnswers = {}
+    for (const line of listed([draft], "lines")) delete line.source
+    delete draft.removedLines
+    delete draft.copiedTotals
   },
 
   backup(diary) {
+    for (const product of listed([diary], "products")) product.counted = true
+    const moves = listed([diary], "stockMoves")
+    for (const move of moves.filter(({ countedOn, reason }) => countedOn && reason === "restock")) {
+      const precedes = (other: Older) =>
+        other.productId === move.productId && instantOf(other.at) < instantOf(move.at)
+      if (moves.some(precedes)) move.countedOn = null
+    }
     const sessions = listed([diary], "sessions").sort(byDiaryOrder)
     const links = linkTouchUps(sessions as unknown as Switched[])
     for (const session of sessions) {

@@ -37,6 +37,10 @@ export const maps = {
       one: "1 point has a product but no amount.",
       other: "%{count} points have a product but no amount.",
     },
+    withoutProduct: {
+      one: "1 point has an amount but no product, so it takes nothing from the Shelf.",
+      other: "%{count} points have an amount but no product, so they take nothing from the Shelf.",
+    },
     mirror: "Mirror",
     previous: "Previous",
     previousOf: "Previous session · %{date}",

@@ -14,6 +14,8 @@ export const problem = {
   sessionInFuture: "A session can be dated at most one day ahead. Plans belong in sketches.",
   treatmentMissing: "Choose or name a treatment.",
   productMissing: "Choose a product.",
+  mapTotalChanged: "A map total has changed. Choose it, or keep what you typed.",
+  countUnanswered: "The Shelf was counted meanwhile. Try again.",
   recordGone: "This record has been deleted.",
   pointInvalid: "Point %{number} has an amount, technique or note that cannot be saved.",
   tooManyPoints: "A map holds at most %{limit} points.",

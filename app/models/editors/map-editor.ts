@@ -12,6 +12,7 @@ import {
   pointsOn,
   type Repeated,
   repeatedFrom,
+  withEachPoint,
   withPoints,
 } from "app/rules/map-edits"
 import type { Position } from "app/rules/map-geometry"
@@ -34,12 +35,6 @@ interface Change {
 
 type PointDetails = Partial<Repeated & Pick<DraftPoint, "note">>
 type Switch = "mirror" | "numbered" | "showsPrevious" | "showsPreviousAmounts"
-
-function changed(maps: DraftMap[], change: (point: DraftPoint) => DraftPoint | []): DraftMap[] {
-  return maps
-    .map((map) => ({ ...map, points: map.points.flatMap(change) }))
-    .filter((map) => map.points.length)
-}
 
 /** The maps of one session or sketch, with undo. */
 export class MapEditor {
@@ -132,7 +127,7 @@ export class MapEditor {
     const { outline, ...twinAt } = mirrored({ outline: this.now.outline, x, y })
     const moved = (point: DraftPoint) =>
       point.id === id ? { ...point, x, y } : point === twin ? { ...point, ...twinAt } : point
-    this.commit(changed(this.now.maps, moved), id)
+    this.commit(withEachPoint(this.now.maps, moved), id)
   }
 
   edit(id: string, details: PointDetails): void {
@@ -162,6 +157,12 @@ export class MapEditor {
     this.commit(maps, this.now.selectedId)
   }
 
+  /** For a change that the form makes. */
+  replace(maps: DraftMap[]): void {
+    this.commit(maps, null)
+    this.show(this.points.length ? this.now.outline : (maps[0]?.baseOutline ?? this.now.outline))
+  }
+
   undo(): void {
     const change = this.past.at(-1)
     if (change) this.travel(this.past.slice(0, -1), change.before, [...this.future, change])
@@ -179,7 +180,7 @@ export class MapEditor {
 
   private withTwins(ids: string[], change: (point: DraftPoint) => DraftPoint | []): DraftMap[] {
     const affected = new Set(ids.flatMap((id) => [id, this.twinOf(id)?.id]))
-    return changed(this.now.maps, (point) => (affected.has(point.id) ? change(point) : point))
+    return withEachPoint(this.now.maps, (point) => (affected.has(point.id) ? change(point) : point))
   }
 
   private commit(

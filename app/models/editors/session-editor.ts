@@ -1,55 +1,48 @@
-import { computed, computedStruct, makeObservable } from "mobx"
+import {
+  computed,
+  computedStruct,
+  makeObservable,
+  observableRef,
+  reaction,
+  runInAction,
+} from "mobx"
 import type { Sql } from "app/db/database"
 import { readDraft } from "app/db/drafts"
 import type { Standing } from "app/db/session-neighbours"
 import { readSession } from "app/db/sessions"
 import { readSketch } from "app/db/sketches"
 import { listTreatments } from "app/db/treatments"
-import { deviceLocale } from "app/i18n/format"
 import {
-  type EarlierSessions,
-  type EditorCatalogue,
-  readEarlierSessions,
+  readSessionContext,
+  type SessionContext,
   standingOf,
 } from "app/models/queries/editor-context"
 import { newId } from "app/platform/ids"
-import { countIncludes } from "app/rules/counts"
-import { dayOf } from "app/rules/days"
-import { draftTotals } from "app/rules/draft-maps"
-import {
-  draftKey,
-  type DraftLine,
-  type DraftMap,
-  type SessionDraft,
-  type SessionFields,
-} from "app/rules/drafts"
-import type { MapTotal } from "app/rules/map-totals"
+import type { CountAnswers } from "app/rules/counts"
+import { checkClockTime, checkDay, dayOf } from "app/rules/days"
+import { draftKey, type SessionDraft, type SessionFields } from "app/rules/drafts"
 import { type FieldProblems, Refusal } from "app/rules/problem"
-import type { Day, Product, ProductUnit, Session } from "app/rules/records"
+import type { Day, Session, SessionSummary, SessionTime } from "app/rules/records"
 import {
   blankSessionDraft,
   conversionOfSketch,
+  type DateOffer,
   dateOnOffer,
   draftOfSession,
   repeatOfSession,
   sessionFieldProblems,
   withLatePhotos,
 } from "app/rules/session-drafts"
-import {
-  blankLine,
-  editLine,
-  isUntouched,
-  lineProblems,
-  overdrawnProducts,
-  releaseCopies,
-  sameKey,
-  shownLines,
-} from "app/rules/usage-lines"
+import { toSessionTime } from "app/rules/session-time"
+import { canTouchUp } from "app/rules/touch-ups"
 import type { Diary } from "app/services/diary"
 import { draftTools } from "app/services/draft-tools"
 import { deleteSession, saveSession } from "app/services/sessions"
+import { coalesce } from "app/utils/coalesce"
+import { reuse } from "app/utils/reuse"
 import { MapEditor } from "./map-editor"
 import { PhotoDraftKeeper } from "./photo-draft-keeper"
+import { UsageEditor } from "./usage-editor"
 
 /** A session to edit, or what a new one starts from. A stored draft comes before any of it. */
 export interface SessionStart {
@@ -74,26 +67,26 @@ async function firstDraft(sql: Sql, start: SessionStart): Promise<SessionDraft> 
 }
 
 export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
-  readonly map: MapEditor
+  readonly map = new MapEditor(this.draft.maps, (maps) => this.update({ maps }))
+  readonly usage = new UsageEditor(this)
 
   private constructor(
     diary: Diary,
     draft: SessionDraft,
     resumed: boolean,
-    readonly stored: Session | null,
-    /** Read with the draft, so that nothing appears under a thumb just after the form has. */
-    readonly earlierAtFirst: EarlierSessions,
+    public context: SessionContext,
   ) {
     super(diary, draft, resumed, draft.isNew ? "before" : "after")
-    this.map = new MapEditor(draft.maps, (maps) => this.update({ maps }))
-    // Each stays the same while only the notes change, so that typing redraws none of them.
-    makeObservable<SessionEditor, "maps">(this, {
-      maps: computed,
-      totals: computed,
-      lines: computedStruct,
+    makeObservable(this, {
+      context: observableRef,
+      time: computedStruct,
       standing: computedStruct,
-      dateOnOffer: computed,
+      isTouchUp: computed,
+      endsLink: computed,
+      freedTouchUps: computedStruct,
+      dateOnOffer: computedStruct,
     })
+    reaction(() => this.standing, this.refresh)
   }
 
   static open(diary: Diary, start: SessionStart): Promise<SessionEditor> {
@@ -103,82 +96,81 @@ export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
       const kept = await readDraft<SessionDraft>(sql, draftKey({ kind: "session", id: start.id }))
       const draft =
         kept ?? (stored ? draftOfSession(stored, draftTools()) : await firstDraft(sql, start))
-      const earlier = await readEarlierSessions(sql, standingOf(draft, stored))
-      return new SessionEditor(diary, withLatePhotos(draft, stored), !!kept, stored, earlier)
+      // Read with the draft, so that nothing appears under a thumb just after the form has.
+      return new SessionEditor(
+        diary,
+        withLatePhotos(draft, stored),
+        !!kept,
+        await readSessionContext(sql, draft),
+      )
     })
   }
 
-  private get maps(): DraftMap[] {
-    return this.draft.maps
-  }
+  /** Reads the context again. If that fails the last one stays, and Save checks everything afresh. */
+  readonly refresh = coalesce(async () => {
+    const fresh = await this.diary.db
+      .read((sql) => readSessionContext(sql, this.draft))
+      .catch(() => this.context)
+    runInAction(() => (this.context = reuse(this.context, fresh)))
+  })
 
-  get totals(): MapTotal[] {
-    return draftTotals(this.maps, deviceLocale().decimalMark)
-  }
-
-  get lines(): DraftLine[] {
-    return shownLines(this.draft, this.totals, deviceLocale().decimalMark)
+  /** Null while the date or time is half typed. */
+  get time(): SessionTime | null {
+    const { date, time } = this.fields
+    return checkDay(date) || checkClockTime(time)
+      ? null
+      : toSessionTime(date, time, this.context.stored ?? undefined)
   }
 
   get standing(): Standing | null {
-    return standingOf(this.draft, this.stored)
+    return standingOf(this.draft, this.context.stored)
   }
 
-  get dateOnOffer(): Day | null {
-    return dateOnOffer(this.draft)
+  get isTouchUp(): boolean {
+    return this.fields.touchUpOf === this.context.lastTime?.session.id
   }
 
-  /** What saving would surely take below zero. Until it is answered, a count may spare a product. */
-  overdrawn({ products, counts }: EditorCatalogue, alreadyCounted = true): Product[] {
-    const { createdAt = Infinity, countAnswers = [], usages = [] } = this.stored ?? {}
-    const session = { localDate: this.date, createdAt, countAnswers }
-    return overdrawnProducts(this.lines, usages, products, deviceLocale().decimalMark).filter(
-      ({ id }) =>
-        !(
-          countIncludes(
-            counts.find(({ productId }) => productId === id),
-            session,
-          ) ?? alreadyCounted
-        ),
-    )
+  /** Whether a change of treatment or date has made a touch-up a full session. */
+  get endsLink(): boolean {
+    return !!this.fields.touchUpOf && !!this.time && !this.isTouchUp
+  }
+
+  /** Its own touch-ups that saving would make full sessions. */
+  get freedTouchUps(): SessionSummary[] {
+    const { treatmentId, date: localDate, touchUpOf } = this.fields
+    const self = {
+      id: this.id,
+      treatmentId,
+      localDate,
+      touchUpOf: this.isTouchUp ? touchUpOf : null,
+    }
+    return this.context.touchUps.filter((touchUp) => !canTouchUp(self, touchUp))
+  }
+
+  get dateOnOffer(): DateOffer | null {
+    return dateOnOffer(this.draft, this.context.plannedDate, dayOf(Date.now()))
+  }
+
+  async repeat(sessionId: string): Promise<void> {
+    const session = await this.diary.db.read((sql) => readSession(sql, sessionId))
+    if (!session) return
+    this.setFields({ treatmentId: session.treatmentId, treatmentName: "" })
+    this.usage.startFrom(session)
+  }
+
+  setTouchUp(on: boolean): void {
+    this.setFields({ touchUpOf: (on && this.context.lastTime?.session.id) || null })
   }
 
   problemsOf(fields: SessionFields): FieldProblems<SessionFields> {
-    return sessionFieldProblems(fields, dayOf(Date.now()), this.stored)
+    return sessionFieldProblems(fields, dayOf(Date.now()), this.context.stored)
   }
 
-  linesAreValid(products: Map<string, Product>): boolean {
-    return this.lines.every((line) => {
-      const problems = lineProblems(
-        line,
-        products.get(line.productId ?? ""),
-        deviceLocale().decimalMark,
-      )
-      return isUntouched(line) || !Object.values(problems).some(Boolean)
-    })
+  save(): Promise<Session> {
+    return this.endWithPhotos(() => saveSession(this.diary, this.draft))
   }
 
-  addLine(): void {
-    const released = releaseCopies(this.draft, this.totals)
-    this.update({ ...released, lines: [...this.lines, blankLine(newId())] })
-  }
-
-  /** With null, removes the line. */
-  changeLine(id: string, change: Partial<DraftLine> | null): void {
-    this.update(editLine(this.draft, this.totals, id, change, draftTools()))
-  }
-
-  bringBackLine(total: ProductUnit): void {
-    this.update({
-      removedLines: this.draft.removedLines.filter((removed) => !sameKey(total)(removed)),
-    })
-  }
-
-  save(alreadyCounted?: boolean): Promise<Session> {
-    return this.endWithPhotos(() => saveSession(this.diary, this.draft, alreadyCounted))
-  }
-
-  delete(alreadyCounted?: boolean): Promise<void> {
-    return this.end(() => deleteSession(this.diary, this.draft.id, alreadyCounted))
+  delete(answers?: CountAnswers): Promise<void> {
+    return this.end(() => deleteSession(this.diary, this.id, answers))
   }
 }

@@ -31,6 +31,20 @@ export function useRevisions(onRevision: (revision: number) => void): void {
   }, [store, navigation, onRevision])
 }
 
+/** Calls back once the diary has changed since the screen was first drawn, and on each change after. */
+export function useLaterRevisions(onChange: () => unknown): void {
+  const seen = useRef<number>(null)
+  useRevisions(
+    useCallback(
+      (revision) => {
+        if (seen.current !== null && seen.current !== revision) onChange()
+        seen.current = revision
+      },
+      [onChange],
+    ),
+  )
+}
+
 /** Keeps a query's result current while its screen is in front. Arguments must be plain JSON. */
 export function useQuery<Data, Args extends unknown[]>(
   query: (sql: Sql, ...args: Args) => Promise<Data>,

@@ -4,19 +4,22 @@ import { readMaps } from "app/db/maps"
 import { listPhotoPage } from "app/db/photos"
 import { readLastBatch } from "app/db/products"
 import { HAS_PHOTOS, hasOutline } from "app/db/session-filter"
-import { findEarlier, listTouchUps, type Standing } from "app/db/session-neighbours"
+import { findEarlier, listTouchUps, readSummary, type Standing } from "app/db/session-neighbours"
 import { IS_FULL } from "app/db/session-order"
+import { readSession } from "app/db/sessions"
+import { readSketch } from "app/db/sketches"
 import { listCounts } from "app/db/stock-moves"
 import { listTreatments } from "app/db/treatments"
 import { byId } from "app/rules/collections"
-import type { Count } from "app/rules/counts"
+import { type Count, openQuestions, settleStock } from "app/rules/counts"
 import { checkClockTime, checkDay, dayOf } from "app/rules/days"
-import type { MapDraft } from "app/rules/drafts"
+import type { MapDraft, SessionDraft } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
 import { pointsOn } from "app/rules/map-edits"
 import { photosToMatch } from "app/rules/photo-order"
 import type { Day, MapPoint, Outline, Photo, Session, SessionSummary } from "app/rules/records"
 import { toSessionTime } from "app/rules/session-time"
+import { canTouchUp } from "app/rules/touch-ups"
 import { type Catalogue, readCatalogue } from "./catalogue"
 
 /** Where a draft stands among its treatment's sessions. A sketch stands after all that are past. */
@@ -52,35 +55,76 @@ export async function readPreviousPoints(
   return { outline, date: previous.localDate, points }
 }
 
-export interface EarlierSessions {
-  /** The session that it can be a touch-up of. */
-  full?: SessionSummary
-  /** Last time's photos, one for each view. */
-  photos: Photo[]
+/** What a session's editor shows around its draft. */
+export interface SessionContext extends Catalogue {
+  stored: Session | null
+  touchUps: SessionSummary[]
+  /** The full session that it touches up, or else the treatment's latest earlier one. */
+  lastTime: { session: Session; touchUps: SessionSummary[] } | null
+  counts: Count[]
+  /** Earlier photos, one for each view. */
+  toMatch: Photo[]
+  /** Of the sketch that it converts. */
+  plannedDate: Day | null
 }
 
-export async function readEarlierSessions(
+async function readLastTime(
   sql: Sql,
-  standing: Standing | null,
-): Promise<EarlierSessions> {
-  if (!standing) return { photos: [] }
+  standing: Standing,
+  linkedId: string | null,
+): Promise<SessionContext["lastTime"]> {
+  const linked = await readSummary(sql, linkedId)
+  const full =
+    linked && canTouchUp(linked, standing) ? linked : await findEarlier(sql, standing, IS_FULL)
+  if (!full) return null
+  const [session, touchUps] = await Promise.all([
+    readSession(sql, full.id),
+    listTouchUps(sql, full.id, standing),
+  ])
+  return { session: session!, touchUps }
+}
+
+async function readPhotosToMatch(sql: Sql, standing: Standing): Promise<Photo[]> {
   const last = await findEarlier(sql, standing, HAS_PHOTOS)
-  const photos = last
-    ? await listPhotoPage(sql, { sessionId: last.id }, LIMITS.photosInSession)
+  return last
+    ? photosToMatch(
+        (await listPhotoPage(sql, { sessionId: last.id }, LIMITS.photosInSession)).reverse(),
+      )
     : []
+}
+
+export async function readSessionContext(sql: Sql, draft: SessionDraft): Promise<SessionContext> {
+  const { id, isNew, sourceSketchId, fields } = draft
+  const stored = isNew ? null : await readSession(sql, id)
+  const standing = standingOf(draft, stored)
+  const [catalogue, counts, touchUps, lastTime, toMatch, sketch] = await Promise.all([
+    readCatalogue(sql),
+    listCounts(sql, id),
+    isNew ? [] : listTouchUps(sql, id),
+    standing && readLastTime(sql, standing, fields.touchUpOf ?? stored?.touchUpOf ?? null),
+    standing ? readPhotosToMatch(sql, standing) : [],
+    isNew && sourceSketchId ? readSketch(sql, sourceSketchId) : null,
+  ])
   return {
-    full: await findEarlier(sql, standing, IS_FULL),
-    photos: photosToMatch(photos.reverse()),
+    ...catalogue,
+    stored,
+    counts,
+    touchUps,
+    lastTime,
+    toMatch,
+    plannedDate: sketch?.plannedDate ?? null,
   }
 }
 
-export interface EditorCatalogue extends Catalogue {
-  counts: Count[]
-}
-
-export async function readEditorCatalogue(sql: Sql): Promise<EditorCatalogue> {
-  const [catalogue, counts] = await Promise.all([readCatalogue(sql), listCounts(sql)])
-  return { ...catalogue, counts }
+/** What deleting a session would do, for the questions that come first. */
+export async function readDeletion(sql: Sql, id: string) {
+  const [stored, counts, touchUps] = await Promise.all([
+    readSession(sql, id),
+    listCounts(sql, id),
+    listTouchUps(sql, id),
+  ])
+  const settlements = stored ? settleStock(stored, { ...stored, usages: [] }, counts, {}) : []
+  return { touchUps, questions: openQuestions(settlements) }
 }
 
 export async function readBatchOffer(sql: Sql, productId: string | null, sessionId: string) {

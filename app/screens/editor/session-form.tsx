@@ -1,22 +1,18 @@
 import { observer } from "mobx-react-lite"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { SwitchRow } from "app/components/forms/fields"
-import { FormInput, FormMoment } from "app/components/forms/form-fields"
-import { Callout } from "app/components/layout/feedback"
+import { FormInput, FormMoment, FormQuietInput } from "app/components/forms/form-fields"
+import { QuietButton, QuietLines } from "app/components/forms/quiet-lines"
+import { describeError } from "app/i18n/describe"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { SessionEditor } from "app/models/editors/session-editor"
-import { useOnce, useQuery, useSeededQuery } from "app/models/hooks/use-query"
-import {
-  type EditorCatalogue,
-  readEarlierSessions,
-  readEditorCatalogue,
-} from "app/models/queries/editor-context"
+import { SessionEditor, type SessionStart } from "app/models/editors/session-editor"
+import { useLaterRevisions, useOnce } from "app/models/hooks/use-query"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
+import { openQuestions } from "app/rules/counts"
 import type { Photo } from "app/rules/records"
 import { MatchCamera } from "app/screens/photos/match-camera"
 import { DeleteButton } from "app/screens/shared/delete-button"
@@ -24,6 +20,7 @@ import { WaitingPage } from "app/screens/shared/pages"
 import { useCountQuestion } from "app/screens/shared/use-count-question"
 import { space } from "app/theme/tokens"
 import { DraftPage } from "./draft-page"
+import { LastTime } from "./last-time"
 import { PhotoSection } from "./photo-section"
 import { SessionTreatment } from "./treatment-field"
 import { UsageSection } from "./usage-section"
@@ -36,50 +33,49 @@ export function SessionEditorPage({ route }: StackProps<"SessionEditor">): React
   const editor = useOnce(() =>
     store.tidied().then(() => SessionEditor.open(store.diary, route.params)),
   )
-  const catalogue = useQuery(readEditorCatalogue)
   if (!editor.data) return <WaitingPage title={title} loading={editor} />
-  if (!catalogue.data) return <WaitingPage title={title} loading={catalogue} />
-  return <SessionForm title={title} editor={editor.data} catalogue={catalogue.data} />
+  return <SessionForm title={title} editor={editor.data} start={route.params} />
 }
 
 interface SessionFormProps {
   title: string
   editor: SessionEditor
-  catalogue: EditorCatalogue
+  start: SessionStart
 }
 
-const SessionForm = observer(function SessionForm({ title, editor, catalogue }: SessionFormProps) {
+const SessionForm = observer(function SessionForm({ title, editor, start }: SessionFormProps) {
   const navigation = useStack()
   const store = useAppStore()
   const { toast } = useDialogs()
-  const withCounts = useCountQuestion()
+  const askAboutCounts = useCountQuestion()
   const [triedSaving, setTriedSaving] = useState(false)
   const [toMatch, setToMatch] = useState<Photo[] | null>(null)
+  const { id, isNew, usage, context, dateOnOffer } = editor
+  const { control } = editor.form
+  const map = useMapCover(editor, context.products)
+  useLaterRevisions(editor.refresh)
 
-  const { stored, dateOnOffer } = editor
-  const { products } = catalogue
-  const { standing, earlierAtFirst } = editor
-  const seed = { args: [standing] as [typeof standing], data: earlierAtFirst }
-  const { data: earlier = earlierAtFirst } = useSeededQuery(seed, readEarlierSessions, standing)
-  const map = useMapCover(editor, products)
-  const { form } = editor
-  const { control } = form
+  // "Log again", on a session that was opened from here, comes back as new params.
+  const [firstStart] = useState(start)
+  useEffect(() => {
+    if (start !== firstStart && start.repeatOf)
+      editor.repeat(start.repeatOf).catch((error) => toast(describeError(error)))
+  }, [editor, start, firstStart, toast])
 
   function checkRest() {
-    const linesAreValid = editor.linesAreValid(products)
-    if (!linesAreValid) setTriedSaving(true)
-    return map.checkPoints() && linesAreValid
+    if (!usage.isValid) setTriedSaving(true)
+    return map.checkPoints() && usage.isValid
   }
 
-  async function save(alreadyCounted?: boolean) {
-    const names = editor
-      .overdrawn(catalogue, alreadyCounted)
-      .map(({ name }) => name)
-      .join(", ")
-    const { id } = await editor.save(alreadyCounted)
+  async function save() {
+    const answers = await askAboutCounts(openQuestions(usage.settlements))
+    if (!answers) return
+    usage.answer(answers)
+    const names = usage.overdrawn.map(({ name }) => name).join(", ")
+    await editor.save()
     store.noteSaved(id)
-    if (stored) navigation.goBack()
-    else navigation.popToTop()
+    if (isNew) navigation.popToTop()
+    else navigation.goBack()
     toast(names ? t("session.savedBelowZero", { names }) : t("session.saved"))
   }
 
@@ -104,14 +100,11 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
   }
 
   return (
-    <DraftPage
-      {...{ title, editor, checkRest }}
-      cover={camera ?? map.cover}
-      onSave={() => withCounts(save)}
-    >
-      <SessionTreatment editor={editor} treatments={catalogue.treatments} />
+    <DraftPage {...{ title, editor, checkRest }} cover={camera ?? map.cover} onSave={save}>
+      <SessionTreatment editor={editor} treatments={context.treatments} />
       <View style={$when}>
         <FormMoment
+          compact
           control={control}
           name="date"
           mode="date"
@@ -119,6 +112,7 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
           style={$date}
         />
         <FormMoment
+          compact
           control={control}
           name="time"
           mode="time"
@@ -126,37 +120,37 @@ const SessionForm = observer(function SessionForm({ title, editor, catalogue }: 
           style={$time}
         />
       </View>
-      {earlier.full && (
-        <SwitchRow
-          label={t("session.touchUp")}
-          hint={t("session.touchUpOf", { date: formatDay(earlier.full.localDate) })}
-          value={!!editor.fields.touchUpOf}
-          onChange={(on) => editor.setFields({ touchUpOf: on ? earlier.full!.id : null })}
+      {dateOnOffer && (
+        <ActionButton
+          icon="event"
+          label={t(`session.dateOf.${dateOnOffer.source}`, { date: formatDay(dateOnOffer.day) })}
+          onPress={() => editor.setFields({ date: dateOnOffer.day })}
         />
       )}
+      <LastTime editor={editor} />
       {map.button}
       <PhotoSection editor={editor}>
-        {earlier.photos.length > 0 && (
+        {context.toMatch.length > 0 && (
           <ActionButton
             icon="filter-center-focus"
             label={t("match.open")}
-            onPress={() => match(earlier.photos)}
+            onPress={() => match(context.toMatch)}
           />
         )}
-        {dateOnOffer && (
-          <Callout tone="info" text={t("session.photoDay", { date: formatDay(dateOnOffer) })}>
-            <ActionButton
-              label={t("session.usePhotoDay", { date: formatDay(dateOnOffer) })}
-              onPress={() => form.setValue("date", dateOnOffer, { shouldValidate: true })}
-            />
-          </Callout>
-        )}
       </PhotoSection>
-      <UsageSection editor={editor} catalogue={catalogue} showProblems={triedSaving} />
-      <FormInput control={control} name="technique" label={t("field.technique")} />
       <FormInput control={control} name="notes" label={t("field.notes")} multiline />
-      {stored && (
-        <DeleteButton kind="session" id={editor.id} remove={(answer) => editor.delete(answer)} />
+      <UsageSection editor={editor} showProblems={triedSaving} />
+      <QuietLines>
+        <QuietButton icon="science" label={t("usage.add")} onPress={() => usage.add()} />
+        <FormQuietInput
+          control={control}
+          name="technique"
+          icon="tune"
+          label={t("field.technique")}
+        />
+      </QuietLines>
+      {!isNew && (
+        <DeleteButton kind="session" id={id} remove={(answers) => editor.delete(answers)} />
       )}
     </DraftPage>
   )

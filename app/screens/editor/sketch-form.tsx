@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useEffect, useState } from "react"
 import { useWatch } from "react-hook-form"
 import { FieldFrame } from "app/components/forms/fields"
 import { FormInput, FormMoment } from "app/components/forms/form-fields"
@@ -8,10 +8,10 @@ import { useOnce, useQuery } from "app/models/hooks/use-query"
 import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
+import { newId } from "app/platform/ids"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { TreatmentChips } from "app/screens/shared/treatment-chips"
-import { useNewRecord } from "app/screens/shared/use-new-record"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { DraftPage } from "./draft-page"
 import { useMapCover } from "./use-map-cover"
@@ -39,8 +39,18 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
   const { control } = form
   const treatmentId = useWatch({ control, name: "treatmentId" })
   const setTreatment = (chosenId: string | null) => editor.setFields({ treatmentId: chosenId })
-  const newTreatment = useNewRecord("TreatmentEditor", catalogue.treatments)
+  // One that is added from here is chosen, once it comes back saved.
+  const [addedId, setAddedId] = useState("")
+  const isAdded = catalogue.treatments.has(addedId)
+  useEffect(() => {
+    if (isAdded) editor.setFields({ treatmentId: addedId })
+  }, [editor, isAdded, addedId])
   const map = useMapCover(editor, catalogue.products)
+
+  function addTreatment(freshId: string) {
+    setAddedId(freshId)
+    navigation.navigate("TreatmentEditor", { id: freshId })
+  }
 
   async function save() {
     await editor.save()
@@ -62,7 +72,7 @@ function SketchForm({ title, editor, catalogue }: SketchFormProps): ReactElement
           treatments={catalogue.treatments}
           value={treatmentId}
           onChange={setTreatment}
-          onAdd={() => newTreatment((added) => setTreatment(added.id))}
+          onAdd={() => addTreatment(newId())}
         />
       </FieldFrame>
       <FormMoment

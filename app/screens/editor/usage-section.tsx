@@ -4,92 +4,122 @@ import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Chip } from "app/components/basics/chips"
 import { IconButton } from "app/components/basics/icon-button"
-import { InputField } from "app/components/forms/fields"
-import { Callout } from "app/components/layout/feedback"
-import { Panel, Section } from "app/components/layout/surfaces"
+import { useFault } from "app/components/forms/faults"
+import { InputField, SwitchRow } from "app/components/forms/fields"
+import { QuietInput } from "app/components/forms/quiet-lines"
+import { Callout, UndoNote } from "app/components/layout/feedback"
+import { Panel } from "app/components/layout/surfaces"
 import { describeProblem } from "app/i18n/describe"
-import { deviceLocale, formatAmount } from "app/i18n/format"
+import { formatAmount, formatDay, formatStock } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { SessionEditor } from "app/models/editors/session-editor"
 import { useQuery } from "app/models/hooks/use-query"
-import { type EditorCatalogue, readBatchOffer } from "app/models/queries/editor-context"
+import { readBatchOffer } from "app/models/queries/editor-context"
 import type { DraftLine } from "app/rules/drafts"
-import { productUnitKey } from "app/rules/map-totals"
-import {
-  asksTaken,
-  followsMap,
-  isUntouched,
-  lineProblems,
-  totalFor,
-  totalsWithoutLine,
-} from "app/rules/usage-lines"
+import { productOrder } from "app/rules/map-totals"
+import type { Product } from "app/rules/records"
+import type { LineChange } from "app/rules/usage-edits"
+import { asksTaken, ofProduct } from "app/rules/usage-lines"
 import { ProductAmountFields } from "app/screens/shared/product-amount-fields"
-import { $fill, $row, space } from "app/theme/tokens"
+import { $buttonRow, $fill, $grow, $row, $stack, $wrapRow, space } from "app/theme/tokens"
 
 interface UsageProps {
   editor: SessionEditor
-  catalogue: EditorCatalogue
   /** A line is not called wrong before the user has tried to save. */
   showProblems: boolean
 }
 
 export const UsageSection = observer(function UsageSection(props: UsageProps) {
-  const { editor, catalogue } = props
-  const { products } = catalogue
+  const { usage, context } = props.editor
+  const { lines, undoStep } = usage
+  const leftOut = productOrder(usage.totals).filter((id) => !ofProduct(id, lines).length)
+  const done = undoStep?.kind !== "copied" && undoStep?.kind
+  if (!lines.length && !leftOut.length && !done) return null
+
   return (
-    <Section title={t("usage.title")}>
-      {editor.lines.map((line, index) => (
+    <View style={$stack}>
+      <AppText preset="label" role="heading">
+        {t("usage.title")}
+      </AppText>
+      {lines.map((line, index) => (
         <UsageCard key={line.id} line={line} number={index + 1} {...props} />
       ))}
-      {totalsWithoutLine(editor.lines, editor.totals).map((total) => (
-        <Callout
-          key={productUnitKey(total)}
-          tone="info"
-          text={t("usage.leftOut", {
-            name: products.get(total.productId)?.name ?? "",
-            amount: formatAmount(total.amount, total.unit),
-          })}
-        >
-          <ActionButton label={t("usage.useTotal")} onPress={() => editor.bringBackLine(total)} />
-        </Callout>
+      {leftOut.map((id) => (
+        <Panel key={id} style={$card}>
+          <AppText>{t("usage.leftOut", { name: context.products.get(id)?.name ?? "" })}</AppText>
+          <MapTotalNote productId={id} {...props} />
+        </Panel>
       ))}
-      <ActionButton icon="add" label={t("usage.add")} onPress={() => editor.addLine()} />
-    </Section>
+      {done && <UndoNote text={t(`usage.done.${done}`)} onUndo={() => usage.undo()} />}
+    </View>
   )
 })
 
-const UsageCard = observer(function UsageCard(
-  props: UsageProps & { line: DraftLine; number: number },
-) {
-  const { editor, catalogue, showProblems, line, number } = props
-  const { products } = catalogue
-  const { decimalMark } = deviceLocale()
+/** The map's figure for a product, beside the typed one, and the choice between them. */
+const MapTotalNote = observer(function MapTotalNote({
+  editor: { usage },
+  productId,
+  showProblems,
+}: UsageProps & { productId: string }) {
+  const asks = usage.changedOnMap.includes(productId)
+  const view = useFault(t("usage.mapTotalName"), asks && showProblems)
+  const amount = ofProduct(productId, usage.totals)
+    .map((total) => formatAmount(total.amount, total.unit))
+    .join(", ")
+  if (!asks && !amount) return null
+  if (usage.followsMap(productId)) return <AppText preset="quiet">{t("usage.fromMap")}</AppText>
+
+  const takeTotal = { label: t("usage.useTotal"), onPress: () => usage.takeMapTotal(productId) }
+  return asks ? (
+    <View ref={view} collapsable={false}>
+      <Callout
+        tone="warning"
+        text={amount ? t("usage.totalChanged", { amount }) : t("usage.totalGone")}
+      >
+        <View style={$buttonRow}>
+          <ActionButton style={$grow} {...takeTotal} />
+          <ActionButton
+            style={$grow}
+            label={t("usage.keepTyped")}
+            onPress={() => usage.keepAsTyped(productId)}
+          />
+        </View>
+      </Callout>
+    </View>
+  ) : (
+    <View style={$wrapRow}>
+      <AppText preset="quiet" style={$grow}>
+        {t("usage.mapTotal", { amount })}
+      </AppText>
+      <ActionButton preset="plain" {...takeTotal} />
+    </View>
+  )
+})
+
+const UsageCard = observer(function UsageCard({
+  line,
+  number,
+  ...props
+}: UsageProps & { line: DraftLine; number: number }) {
+  const { editor, showProblems } = props
+  const { usage } = editor
+  const { products } = editor.context
   const product = products.get(line.productId ?? "")
-  const problems =
-    showProblems && !isUntouched(line) ? lineProblems(line, product, decimalMark) : {}
-  const total = totalFor(line, editor.totals)
-  const short = editor.overdrawn(catalogue).find(({ id }) => id === line.productId)
-  const change = (edit: Partial<DraftLine> | null) => editor.changeLine(line.id, edit)
+  const problems = showProblems ? usage.problemsOf(line) : {}
+  const change = (edit: LineChange) => usage.change(line, edit)
   const nameOf = (label: string) => t("usage.fieldOfLine", { label, number })
   const { data: offer } = useQuery(readBatchOffer, line.productId, editor.id)
   const lastBatch = !line.batch && offer?.productId === line.productId && offer.batch
+  const isLastOfProduct = ofProduct(line.productId, usage.lines).at(-1)?.id === line.id
 
   return (
     <Panel testID="usage-line" style={$card}>
       <ProductAmountFields
+        {...{ products, problems, nameOf }}
         value={line}
-        products={products}
-        problems={problems}
-        nameOf={nameOf}
         onChange={change}
+        onProduct={(chosen) => usage.changeProduct(line, chosen!)}
       />
-      {total && (
-        <AppText preset="quiet">
-          {!followsMap(line, editor.lines)
-            ? t("usage.mapTotal", { amount: formatAmount(total.amount, total.unit) })
-            : t("usage.fromMap")}
-        </AppText>
-      )}
       {product && asksTaken(line, product) && (
         <InputField
           compact
@@ -103,10 +133,9 @@ const UsageCard = observer(function UsageCard(
         />
       )}
       <View style={$last}>
-        <InputField
-          compact
+        <QuietInput
+          icon="tag"
           label={t("usage.batch")}
-          longName={nameOf(t("usage.batch"))}
           autoCapitalize="characters"
           autoCorrect={false}
           value={line.batch}
@@ -114,7 +143,11 @@ const UsageCard = observer(function UsageCard(
           onChangeText={(batch) => change({ batch })}
           style={$fill}
         />
-        <IconButton icon="delete-outline" label={t("usage.remove")} onPress={() => change(null)} />
+        <IconButton
+          icon="delete-outline"
+          label={t("usage.remove")}
+          onPress={() => usage.remove(line)}
+        />
       </View>
       {lastBatch && (
         <Chip
@@ -124,14 +157,43 @@ const UsageCard = observer(function UsageCard(
           onPress={() => change({ batch: lastBatch })}
         />
       )}
-      <Callout tone="warning" text={product?.archived && editor.isNew && t("usage.archived")} />
-      {short && (
-        <Callout
-          tone="warning"
-          text={t("usage.belowZero", { amount: formatAmount(short.quantity, short.unit) })}
-        />
+      {product && isLastOfProduct && (
+        <>
+          <MapTotalNote productId={product.id} {...props} />
+          <ShelfNotes {...{ editor, product }} />
+        </>
       )}
     </Panel>
+  )
+})
+
+/** What saving does to a product on the Shelf, where that is not plain. */
+const ShelfNotes = observer(function ShelfNotes({
+  editor,
+  product,
+}: {
+  editor: SessionEditor
+  product: Product
+}) {
+  const { usage } = editor
+  const { count, alreadyCounted } = ofProduct(product.id, usage.settlements).at(0) ?? {}
+  const short = usage.overdrawn.find(({ id }) => id === product.id)
+  return (
+    <>
+      {count && alreadyCounted !== undefined && (
+        <SwitchRow
+          label={t("stock.alreadyCounted")}
+          hint={t("stock.alreadyCountedHint", { date: formatDay(count.countedOn) })}
+          value={alreadyCounted}
+          onChange={(answer) => usage.answer({ [count.id]: answer })}
+        />
+      )}
+      <Callout tone="warning" text={product.archived && editor.isNew && t("usage.archived")} />
+      <Callout
+        tone="warning"
+        text={short && t("usage.belowZero", { amount: formatStock(short) })}
+      />
+    </>
   )
 })
 

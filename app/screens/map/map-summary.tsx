@@ -8,7 +8,7 @@ import { MiniMap } from "app/components/map/mini-map"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { MapEditor } from "app/models/editors/map-editor"
-import { countWithoutAmount } from "app/rules/draft-maps"
+import { countUnfinished } from "app/rules/draft-maps"
 import { allPoints, productOrder } from "app/rules/map-totals"
 import { $fill, $row, $stack, colours, radius, space } from "app/theme/tokens"
 
@@ -21,7 +21,7 @@ export const MapSummary = observer(function MapSummary({
   onPress(): void
 }) {
   const { maps } = map.now
-  const count = countWithoutAmount(maps)
+  const { withoutAmount, withoutProduct } = countUnfinished(maps)
   const lines = maps.map(({ baseOutline, points }) =>
     dotted(t(`outline.${baseOutline}`), t("count.points", { count: points.length })),
   )
@@ -38,17 +38,22 @@ export const MapSummary = observer(function MapSummary({
           outline={maps[0]?.baseOutline ?? "face-front"}
           points={maps[0]?.points ?? []}
           order={productOrder(allPoints(maps))}
-          width={60}
+          width={42}
         />
         <View style={$fill}>
-          <AppText preset="section" role={undefined}>
-            {t("map.title")}
-          </AppText>
+          <AppText preset="label">{t("map.title")}</AppText>
           <AppText preset="quiet">{detail}</AppText>
         </View>
         <Glyph name="chevron-right" colour={colours.quietText} />
       </Tappable>
-      <Callout tone="warning" text={count > 0 && t("map.withoutAmount", { count })} />
+      <Callout
+        tone="warning"
+        text={withoutAmount > 0 && t("map.withoutAmount", { count: withoutAmount })}
+      />
+      <Callout
+        tone="warning"
+        text={withoutProduct > 0 && t("map.withoutProduct", { count: withoutProduct })}
+      />
     </View>
   )
 })

@@ -11,6 +11,7 @@ import { t } from "app/i18n/i18n"
 import { pointPlace } from "app/i18n/map-words"
 import { MapEditor } from "app/models/editors/map-editor"
 import { pointProblems } from "app/rules/draft-maps"
+import { productDetails } from "app/rules/map-edits"
 import type { Product } from "app/rules/records"
 import { ProductAmountFields } from "app/screens/shared/product-amount-fields"
 import { $fill, $invisible, $overlay, $row, space, TOUCH_TARGET } from "app/theme/tokens"
@@ -92,6 +93,7 @@ export const PointPanel = observer(function PointPanel({ map, products }: PointP
             products={products}
             problems={unfinished ? {} : problems}
             onChange={(change) => map.edit(point.id, change)}
+            onProduct={(product) => map.edit(point.id, productDetails(point, product))}
           />
           <View style={$row}>
             {textField("technique")}

@@ -4,21 +4,26 @@ import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { Callout } from "app/components/layout/feedback"
 import { t } from "app/i18n/i18n"
+import { freedTouchUpsText } from "app/i18n/session-words"
+import { useReader } from "app/models/hooks/use-query"
 import { useTask } from "app/models/hooks/use-task"
+import { readDeletion } from "app/models/queries/editor-context"
 import { useStack } from "app/navigators/routes"
+import type { CountAnswers } from "app/rules/counts"
 import { useCountQuestion } from "./use-count-question"
 
 interface DeleteButtonProps {
   kind: "session" | "sketch" | "followUp"
   id: string
-  remove(alreadyCounted?: boolean): Promise<void>
+  remove(answers: CountAnswers): Promise<void>
 }
 
 /** Asks first, then leaves every screen that showed the record. */
 export function DeleteButton({ kind, id, remove }: DeleteButtonProps): ReactElement {
   const navigation = useStack()
   const dialogs = useDialogs()
-  const withCounts = useCountQuestion()
+  const askAboutCounts = useCountQuestion()
+  const read = useReader()
   const task = useTask()
   const verb = t("action.delete")
   const leave = () =>
@@ -30,15 +35,18 @@ export function DeleteButton({ kind, id, remove }: DeleteButtonProps): ReactElem
     })
 
   async function ask() {
-    const question = { title: t(`${kind}.deleteTitle`), body: t(`${kind}.deleteBody`), verb }
-    if (await dialogs.confirm(question))
-      await task.run(() => withCounts((answer) => remove(answer).then(leave)))
+    const { touchUps, questions } = await read((sql) => readDeletion(sql, id))
+    const body = `${t(`${kind}.deleteBody`)} ${freedTouchUpsText(touchUps)}`.trim()
+    const answers =
+      (await dialogs.confirm({ title: t(`${kind}.deleteTitle`), body, verb })) &&
+      (await askAboutCounts(questions))
+    if (answers) await remove(answers).then(leave)
   }
 
   return (
     <>
       <Callout text={task.error} />
-      <ActionButton preset="danger" label={verb} busy={task.busy} onPress={ask} />
+      <ActionButton preset="danger" label={verb} onPress={() => task.run(ask)} />
     </>
   )
 }

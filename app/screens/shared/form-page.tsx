@@ -20,7 +20,7 @@ export interface Ending {
 interface FormPageProps<Fields extends FieldValues> {
   title: string
   form: UseFormReturn<Fields>
-  onSave(fields: Fields): Promise<void>
+  onSave(fields: Fields): Promise<unknown>
   /** Other ways out, such as Delete. */
   endings?: Ending[]
   children: ReactNode

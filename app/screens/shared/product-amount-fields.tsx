@@ -5,14 +5,14 @@ import { useDialogs } from "app/components/dialogs/dialogs"
 import { useFault } from "app/components/forms/faults"
 import { FieldError, InputField, SelectField } from "app/components/forms/fields"
 import { describeProblem } from "app/i18n/describe"
-import { dotted, formatAmount } from "app/i18n/format"
+import { dotted, formatStock } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { choosable } from "app/models/queries/catalogue"
 import type { Problem } from "app/rules/problem"
 import type { Product, Unit } from "app/rules/records"
+import { QuickProduct } from "app/screens/shelf/quick-product"
 import { $stack, space } from "app/theme/tokens"
 import { markedName, unitChoices } from "./choices"
-import { useNewRecord } from "./use-new-record"
 
 interface Measure {
   productId: string | null
@@ -28,38 +28,45 @@ interface ProductAmountFieldsProps {
   forPoint?: boolean
   /** What a refused save calls a field of this line. */
   nameOf?(label: string): string
-  onChange(change: Partial<Measure>): void
+  onChange(change: Partial<Omit<Measure, "productId">>): void
+  onProduct(product: Product | null): void
 }
 
 /** The product, amount and unit of a point or a usage line. */
 export function ProductAmountFields(props: ProductAmountFieldsProps): ReactElement {
-  const { value, products, problems, forPoint, nameOf = (label) => label, onChange } = props
+  const {
+    value,
+    products,
+    problems,
+    forPoint,
+    nameOf = (label) => label,
+    onChange,
+    onProduct,
+  } = props
   const dialogs = useDialogs()
-  const newProduct = useNewRecord("ProductEditor", products)
+
   const current = products.get(value.productId ?? "")
-  function take(product: Product | null) {
-    // A number typed for one unit was never meant for another.
-    const stale = value.amount && value.unit && product && product.unit !== value.unit
-    onChange({
-      productId: product?.id ?? null,
-      unit: product?.unit ?? null,
-      ...(stale && { amount: "" }),
-    })
+  async function addProduct() {
+    const added = await dialogs.show<Product>(t("shelf.add"), (close) => (
+      <QuickProduct products={[...products.values()]} onAdded={close} />
+    ))
+    if (added) onProduct(added)
   }
 
   async function chooseProduct() {
+    if (!choosable(products, value.productId).length) return addProduct()
     const choices: MenuChoice<Product | "new" | null>[] = [
       ...choosable(products, value.productId).map((product) => ({
         value: product,
         label: markedName(product),
-        detail: dotted(product.brand, formatAmount(product.quantity, product.unit)),
+        detail: dotted(product.brand, formatStock(product)),
       })),
       ...(forPoint ? [{ value: null, label: t("map.noProduct") }] : []),
       { value: "new", label: t("shelf.add"), icon: "add" },
     ]
     const choice = await dialogs.choose(t("field.product"), choices, current)
-    if (choice === "new") newProduct(take)
-    else if (choice !== undefined && choice !== current) take(choice)
+    if (choice === "new") await addProduct()
+    else if (choice !== undefined && choice !== current) onProduct(choice)
   }
 
   async function chooseUnit() {

@@ -7,29 +7,28 @@ import { formatAmount, formatChange, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useReader } from "app/models/hooks/use-query"
 import { readCatalogue } from "app/models/queries/catalogue"
-import { CountQuestion } from "app/rules/counts"
+import { answersTo, type CountAnswers, type Settlement } from "app/rules/counts"
 
-type Write = (alreadyCounted?: boolean) => Promise<unknown>
-
-/** Runs a save or delete. If a count is in question it asks, and runs it again with the answer. */
-export function useCountQuestion(): (write: Write) => Promise<unknown> {
+/** Asks, in one sheet, whether counts already include a session. Null if the user backs out. */
+export function useCountQuestion(): (questions: Settlement[]) => Promise<CountAnswers | null> {
   const dialogs = useDialogs()
   const read = useReader()
 
-  async function ask({ changes }: CountQuestion) {
+  return async (questions) => {
+    if (!questions.length) return {}
     const { products } = await read(readCatalogue)
-    const verb = changes.every(({ delta }) => delta > 0) ? "return" : "take"
-    return dialogs.show<boolean>(t("stock.questionTitle"), (close) => (
+    const verb = questions.every(({ delta }) => delta > 0) ? "return" : "take"
+    const answer = await dialogs.show<boolean>(t("stock.questionTitle"), (close) => (
       <>
         <AppText>{t(`stock.${verb}Body`)}</AppText>
-        {changes.map(({ productId, delta, countedOn }) => {
+        {questions.map(({ productId, delta, count }) => {
           const { name, quantity, unit } = products.get(productId)!
           return (
             <View key={productId}>
-              <ValueLine label={name} value={formatChange(delta, unit)} />
+              <ValueLine label={name} value={formatChange(count!.moved + delta, unit)} />
               <AppText preset="quiet">
                 {t("stock.countedOn", {
-                  date: formatDay(countedOn),
+                  date: formatDay(count!.countedOn),
                   amount: formatAmount(quantity, unit),
                 })}
               </AppText>
@@ -40,12 +39,6 @@ export function useCountQuestion(): (write: Write) => Promise<unknown> {
         <ActionButton label={t("stock.alreadyCounted")} onPress={() => close(true)} />
       </>
     ))
+    return answer === undefined ? null : answersTo(questions, answer)
   }
-
-  return (write) =>
-    write().catch(async (error) => {
-      if (!(error instanceof CountQuestion)) throw error
-      const answer = await ask(error)
-      return answer === undefined ? undefined : write(answer)
-    })
 }

@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
@@ -58,13 +59,27 @@ export function useStartEditor(): EditorStarters {
     }
   }
 
+  /** A draft has one editor. Where it lies beneath this screen, the user goes back to it. */
+  function returnToEditor(params: SessionStart): boolean {
+    const { routes } = navigation.getState()
+    const index = routes.findIndex(
+      (route) => route.name === "SessionEditor" && !(route.params as SessionStart).id,
+    )
+    if (index < 0) return false
+    navigation.dispatch({ ...CommonActions.setParams(params), source: routes[index].key })
+    navigation.pop(routes.length - 1 - index)
+    return true
+  }
+
   return {
-    newSession: (params = {}) =>
-      start(
-        draftKey({ kind: "session" }),
-        () => navigation.navigate("SessionEditor", params),
-        params.sketchId,
-      ),
+    newSession: async (params = {}) =>
+      returnToEditor(params)
+        ? undefined
+        : start(
+            draftKey({ kind: "session" }),
+            () => navigation.navigate("SessionEditor", params),
+            params.sketchId,
+          ),
     newSketch: (params = {}) =>
       start(draftKey({ kind: "sketch" }), () => navigation.navigate("SketchEditor", params)),
     newFollowUp: (params) =>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { FormChips, FormInput } from "app/components/forms/form-fields"
 import { Panel, ValueLine } from "app/components/layout/surfaces"
-import { deviceLocale, formatAmount } from "app/i18n/format"
+import { deviceLocale, formatStock } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { ruleResolver } from "app/models/editors/rule-resolver"
 import { useQueryOnce } from "app/models/hooks/use-query"
@@ -35,7 +35,7 @@ export function AdjustStock({ route }: StackProps<"AdjustStock">): ReactElement 
 function AdjustmentForm({ product, moves, treatments }: StockHistory): ReactElement {
   const { diary } = useAppStore()
   const form = useForm<AdjustmentFields>({
-    defaultValues: { reason: "restock", amount: "" },
+    defaultValues: { reason: product.counted ? "restock" : "correction", amount: "" },
     resolver: ruleResolver((fields) => ({ amount: readAmount(fields).problem })),
   })
   const { control } = form
@@ -51,15 +51,17 @@ function AdjustmentForm({ product, moves, treatments }: StockHistory): ReactElem
       <Panel>
         <ValueLine
           label={product.name}
-          value={t("shelf.onHand", { amount: formatAmount(product.quantity, product.unit) })}
+          value={t("shelf.onHand", { amount: formatStock(product) })}
         />
       </Panel>
-      <FormChips
-        control={control}
-        name="reason"
-        label={t("shelf.adjustKind")}
-        choices={REASONS.map((value) => ({ value, label: t(`shelf.${value}`) }))}
-      />
+      {product.counted && (
+        <FormChips
+          control={control}
+          name="reason"
+          label={t("shelf.adjustKind")}
+          choices={REASONS.map((value) => ({ value, label: t(`shelf.${value}`) }))}
+        />
+      )}
       <FormInput
         required
         control={control}

@@ -37,10 +37,11 @@ export function LatestMoves({ product, moves, treatments }: StockHistory): React
               value={formatChange(move.delta, product.unit)}
             />
             <AppText preset="quiet">
-              {t("stock.left", {
-                date: formatDay(dayOf(move.at)),
-                amount: formatAmount(leftAfter(index), product.unit),
-              })}
+              {dotted(
+                t("stock.entered", { date: formatDay(dayOf(move.at)) }),
+                product.counted &&
+                  t("stock.left", { amount: formatAmount(leftAfter(index), product.unit) }),
+              )}
             </AppText>
           </View>
         ))}

@@ -2,8 +2,10 @@ import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
+import { ChipGroup } from "app/components/basics/chips"
 import { FieldFrame } from "app/components/forms/fields"
-import { FormChips, FormInput, FormMoment } from "app/components/forms/form-fields"
+import { FormInput, FormMoment, FormQuietInput } from "app/components/forms/form-fields"
+import { QuietButton, QuietLines } from "app/components/forms/quiet-lines"
 import { deviceLocale } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { ruleResolver } from "app/models/editors/rule-resolver"
@@ -11,8 +13,14 @@ import { useQueryOnce } from "app/models/hooks/use-query"
 import { readProductForm } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
-import { type ProductFields, productProblems, toProductFields } from "app/rules/product-form"
-import type { Product } from "app/rules/records"
+import {
+  blankProduct,
+  type ProductFields,
+  productProblems,
+  shownPurchasedQuantity,
+  toProductFields,
+} from "app/rules/product-form"
+import type { Product, Unit } from "app/rules/records"
 import { unitChoices } from "app/screens/shared/choices"
 import { FormPage } from "app/screens/shared/form-page"
 import { WaitingPage } from "app/screens/shared/pages"
@@ -33,29 +41,26 @@ interface ProductFormProps {
   currency: string
 }
 
-const BLANK: Omit<ProductFields, "currency"> = {
-  name: "",
-  brand: "",
-  unit: "ml",
-  quantity: "",
-  lowThreshold: "",
-  pricePaid: "",
-  purchasedQuantity: "",
-  purchasedAt: null,
-}
-
 function ProductForm({ id, products, use, currency }: ProductFormProps): ReactElement {
-  const { diary } = useAppStore()
+  const { diary, today } = useAppStore()
   const { decimalMark } = deviceLocale()
   const stored = products.find((product) => product.id === id) ?? null
   const form = useForm<ProductFields>({
-    defaultValues: stored ? toProductFields(stored, decimalMark) : { ...BLANK, currency },
+    defaultValues: stored ? toProductFields(stored, decimalMark) : blankProduct(currency),
     resolver: ruleResolver((fields) => productProblems(fields, { stored, products, decimalMark })),
   })
   const { control } = form
-  const unit = t(`unit.${useWatch({ control, name: "unit" })}`)
+  const shown = useWatch({ control }) as ProductFields
+  const unit = t(`unit.${shown.unit}`)
   const decimal = { control, inputMode: "decimal" } as const
   const used = use.saved || use.drafted
+  function changeUnit(next: Unit) {
+    if (next === shown.unit) return
+    form.setValue("unit", next, { shouldDirty: true })
+    // It was typed for the other unit.
+    if (shown.purchasedQuantity) form.setValue("purchasedQuantity", "")
+  }
+
   const remove = {
     label: t("action.delete"),
     question: {
@@ -74,48 +79,81 @@ function ProductForm({ id, products, use, currency }: ProductFormProps): ReactEl
       endings={stored && !(stored.archived && used) ? [remove] : []}
     >
       <FormInput required control={control} name="name" label={t("field.name")} />
-      <FormInput control={control} name="brand" label={t("shelf.brand")} />
+
       {use.saved ? (
         <FieldFrame label={t("field.unit")} hint={t("problem.unitFixed")}>
           <AppText>{unit}</AppText>
         </FieldFrame>
       ) : (
-        <FormChips control={control} name="unit" label={t("field.unit")} choices={unitChoices()} />
+        <FieldFrame label={t("field.unit")}>
+          <ChipGroup
+            label={t("field.unit")}
+            choices={unitChoices()}
+            value={shown.unit}
+            onChange={changeUnit}
+          />
+        </FieldFrame>
       )}
       <FormInput {...decimal} name="quantity" label={t("shelf.quantity")} />
-      <FormInput {...decimal} name="lowThreshold" label={t("shelf.threshold")} />
-      <View style={$price}>
-        <FormInput
+      <QuietLines>
+        <FormQuietInput
           {...decimal}
           name="pricePaid"
+          icon="payments"
           label={t("shelf.price")}
           hint={use.saved ? t("shelf.priceHint") : undefined}
-          style={$fill}
         />
-        <FormInput
-          control={control}
-          name="currency"
-          label={t("shelf.currency")}
-          autoCapitalize="characters"
-          autoCorrect={false}
-          style={$fill}
+        {(!!shown.pricePaid ||
+          !!shown.purchasedQuantity ||
+          shown.currency !== (stored?.currency ?? currency)) && (
+          <View style={$price}>
+            <FormInput
+              {...decimal}
+              compact
+              name="purchasedQuantity"
+              label={t("shelf.purchasedQuantity")}
+              unset={shownPurchasedQuantity(shown)}
+              hint={t("shelf.purchasedHint", { unit })}
+              style={$purchased}
+            />
+            <FormInput
+              compact
+              control={control}
+              name="currency"
+              label={t("shelf.currency")}
+              autoCapitalize="characters"
+              autoCorrect={false}
+              style={$fill}
+            />
+          </View>
+        )}
+        <FormQuietInput control={control} name="brand" icon="sell" label={t("shelf.brand")} />
+        <FormQuietInput
+          {...decimal}
+          name="lowThreshold"
+          icon="warning-amber"
+          label={t("shelf.threshold")}
         />
-      </View>
-      <FormInput
-        {...decimal}
-        name="purchasedQuantity"
-        label={t("shelf.purchasedQuantity")}
-        hint={t(stored ? "shelf.purchasedHint" : "shelf.purchasedHintNew", { unit })}
-      />
-      <FormMoment
-        optional
-        control={control}
-        name="purchasedAt"
-        mode="date"
-        label={t("shelf.purchasedAt")}
-      />
+        {shown.purchasedAt === null ? (
+          <QuietButton
+            icon="event"
+            label={t("shelf.purchasedAt")}
+            onPress={() => form.setValue("purchasedAt", today, { shouldDirty: true })}
+          />
+        ) : (
+          <FormMoment
+            compact
+            optional
+            control={control}
+            name="purchasedAt"
+            mode="date"
+            label={t("shelf.purchasedAt")}
+          />
+        )}
+      </QuietLines>
     </FormPage>
   )
 }
 
 const $price: ViewStyle = { flexDirection: "row", gap: space.xs }
+const $purchased: ViewStyle = { flex: 2 }

@@ -5,7 +5,7 @@ import { useDialogs } from "app/components/dialogs/dialogs"
 import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Badge, RowCard } from "app/components/layout/surfaces"
 import { describeError } from "app/i18n/describe"
-import { dotted, formatAmount } from "app/i18n/format"
+import { dotted, formatStock } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
 import { readCatalogue } from "app/models/queries/catalogue"
@@ -56,11 +56,7 @@ function ProductRow({ product }: { product: Product }): ReactElement {
       testID="product-row"
       leading={<Badge icon={archived ? "archive" : "science"} colour={colours.indigo} />}
       title={name}
-      detail={dotted(
-        archived && t("state.archived"),
-        product.brand,
-        formatAmount(product.quantity, product.unit),
-      )}
+      detail={dotted(archived && t("state.archived"), product.brand, formatStock(product))}
       alert={level === "enough" ? undefined : t(`shelf.${level}`)}
       onPress={() => navigation.navigate("ProductEditor", { id })}
       trailing={

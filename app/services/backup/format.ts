@@ -117,6 +117,7 @@ export const RECORD_SCHEMAS = {
     brand: maybe(text(LIMITS.name)),
     unit,
     quantity: signed,
+    counted: z.boolean(),
     lowThreshold: maybe(zeroOrMore),
     pricePaid: maybe(zeroOrMore),
     purchasedQuantity: maybe(aboveZero),
@@ -138,8 +139,7 @@ export const RECORD_SCHEMAS = {
     createdAt: instant,
     updatedAt: instant,
     usages: z.array(usage),
-    removedLines: z.array(z.object({ productId: id, unit })),
-    countAnswers: z.array(z.object({ countId: id, alreadyCounted: z.boolean() })),
+
     followUps: z.array(followUp).check(z.maxLength(LIMITS.followUpsInSession)),
     photos: z.array(photo).check(z.maxLength(LIMITS.photosInSession)),
     maps,
