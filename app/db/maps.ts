@@ -1,5 +1,5 @@
-import { eq, getTableColumns, inArray } from "drizzle-orm"
-import type { TreatmentMap } from "app/rules/records"
+import { eq, getTableColumns, inArray, sql as raw, type SQL } from "drizzle-orm"
+import type { MarkCounts, TreatmentMap } from "app/rules/records"
 import { insertRows } from "./bulk"
 import type { Sql } from "./database"
 import { mapPoints, maps } from "./schema"
@@ -49,4 +49,14 @@ export async function insertMaps(
 
 export async function deleteMaps(sql: Sql, owner: OwnerColumn, ownerId: string): Promise<void> {
   await sql.delete(maps).where(eq(maps[owner], ownerId))
+}
+
+/** For a row of the owner's table. */
+export function markCountsOf(owner: OwnerColumn): SQL<MarkCounts> {
+  const ownerId = raw.raw(owner === "sessionId" ? "sessions.id" : "sketches.id")
+  return raw`(
+    SELECT json_object('points', count(*) - count(area), 'areas', count(area))
+    FROM maps JOIN mapPoints ON mapId = maps.id WHERE ${raw.raw(owner)} = ${ownerId})`.mapWith(
+    JSON.parse,
+  )
 }

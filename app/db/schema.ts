@@ -10,11 +10,11 @@ import {
   uniqueIndex,
 } from "drizzle-orm/sqlite-core"
 import type { Draft, DraftMap, PhotoDestination } from "app/rules/drafts"
+import { OUTLINES } from "app/rules/outlines"
 import type { PickedImage } from "app/rules/photos"
 import {
   CATEGORIES,
   MOVE_REASONS,
-  OUTLINES,
   PHOTO_TAGS,
   SKETCH_STATUSES,
   type Spot,
@@ -150,6 +150,7 @@ export const mapPoints = sqliteTable(
     position: integer().notNull(),
     x: real().notNull(),
     y: real().notNull(),
+    area: text(),
     productId: product(),
     amount: integer(),
     unit: text({ enum: UNITS }),

@@ -1,7 +1,8 @@
 import { and, between, eq, inArray, like, lte, not, or, type SQL, sql as raw } from "drizzle-orm"
 import { localDateReader } from "app/i18n/format"
 import { checkDay } from "app/rules/days"
-import type { Outline, SessionFilter } from "app/rules/records"
+import type { Outline } from "app/rules/outlines"
+import type { SessionFilter } from "app/rules/records"
 import { bareBatch, parseSearch, placeToken, searchable } from "app/rules/search"
 import type { Sql } from "./database"
 import { listProducts } from "./products"
@@ -53,7 +54,7 @@ function inStoryOf(id: string): SQL {
   return raw`(sessions.id = ${full} OR sessions.touchUpOf = ${full})`
 }
 
-const UNMAPPED = raw`NOT EXISTS (SELECT 1 FROM maps WHERE sessionId = sessions.id)`
+export const HAS_MAP = raw`EXISTS (SELECT 1 FROM maps WHERE sessionId = sessions.id)`
 
 export async function matchFilter(sql: Sql, filter: SessionFilter): Promise<SQL | undefined> {
   const { id, storyOf, treatmentId, search, place, unmapped, withOutline, year, upTo } = filter
@@ -63,7 +64,7 @@ export async function matchFilter(sql: Sql, filter: SessionFilter): Promise<SQL 
     year ? between(sessions.localDate, `${year}-01-01`, `${year}-12-31`) : undefined,
     upTo && !checkDay(upTo) ? lte(sessions.localDate, upTo) : undefined,
     storyOf ? inStoryOf(storyOf) : undefined,
-    or(place ? hasPlace(place) : undefined, unmapped ? UNMAPPED : undefined),
+    or(place ? hasPlace(place) : undefined, unmapped ? not(HAS_MAP) : undefined),
     filter.notAt ? not(hasPlace(filter.notAt)) : undefined,
     withOutline && hasOutline(withOutline),
     search?.trim() ? await matchSearch(sql, search) : undefined,

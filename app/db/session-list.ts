@@ -11,6 +11,7 @@ import type {
 } from "app/rules/records"
 import { BATCH_SIZE } from "./bulk"
 import type { Sql } from "./database"
+import { markCountsOf } from "./maps"
 import { followUps, sessions } from "./schema"
 import { matchFilter } from "./session-filter"
 import { NEWEST_FIRST, olderThan } from "./session-order"
@@ -34,13 +35,13 @@ export function selectSummaries(sql: Sql, condition: SQL | undefined) {
           SELECT name, amount, line.unit FROM productUsages AS line
           JOIN products ON products.id = productId WHERE sessionId = sessions.id ORDER BY position))`),
       photoCount: raw<number>`(SELECT count(*) FROM photos WHERE sessionId = sessions.id)`,
-      pointCount: raw<number>`(
-        SELECT count(*) FROM maps JOIN mapPoints ON mapId = maps.id WHERE sessionId = sessions.id)`,
+      markCounts: markCountsOf("sessionId"),
       coverFileName: raw<string | null>`(
         SELECT fileName FROM photos WHERE sessionId = sessions.id ORDER BY +localDate, position LIMIT 1)`,
       coverMap: parsed<SessionSummary["coverMap"]>(raw`(
         SELECT json_object('baseOutline', baseOutline, 'points', json((
-          SELECT json_group_array(json_object('x', x, 'y', y, 'productId', productId)) FROM (
+          SELECT json_group_array(json_object(
+            'x', x, 'y', y, 'area', area, 'productId', productId, 'technique', technique)) FROM (
             SELECT * FROM mapPoints WHERE mapId = maps.id ORDER BY position LIMIT ${COVER_POINTS}))))
         FROM maps WHERE sessionId = sessions.id AND position = 0
           AND NOT EXISTS (SELECT 1 FROM photos WHERE sessionId = sessions.id))`),

@@ -1,8 +1,8 @@
 import { desc, eq, getTableColumns, inArray, sql as raw } from "drizzle-orm"
-import type { Sketch } from "app/rules/records"
+import type { MarkCounts, Sketch } from "app/rules/records"
 import { insertRows } from "./bulk"
 import type { Sql } from "./database"
-import { deleteMaps, insertMaps, readMaps } from "./maps"
+import { deleteMaps, insertMaps, markCountsOf, readMaps } from "./maps"
 import { sketches } from "./schema"
 
 /** Whole sketches, oldest first. Takes up to BATCH_SIZE ids. */
@@ -45,15 +45,13 @@ export async function deleteSketchRow(sql: Sql, id: string): Promise<void> {
 }
 
 export interface SketchSummary extends Omit<Sketch, "maps"> {
-  pointCount: number
+  markCounts: MarkCounts
 }
 
 /** By planned date, with the undated ones and then the converted ones last. */
 export function listSketches(sql: Sql, withConverted: boolean): Promise<SketchSummary[]> {
-  const pointCount = raw<number>`(
-    SELECT count(*) FROM maps JOIN mapPoints ON mapId = maps.id WHERE sketchId = sketches.id)`
   return sql
-    .select({ ...getTableColumns(sketches), pointCount })
+    .select({ ...getTableColumns(sketches), markCounts: markCountsOf("sketchId") })
     .from(sketches)
     .where(withConverted ? undefined : eq(sketches.status, "proposed"))
     .orderBy(

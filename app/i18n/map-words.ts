@@ -1,7 +1,11 @@
-import type { Position } from "app/rules/map-geometry"
-import { startOfTechnique } from "app/rules/map-labels"
-import { type Place, placeOf } from "app/rules/places"
-import type { MapPoint, Outline, Product, Spot } from "app/rules/records"
+import type { Place } from "app/rules/areas"
+import { groupBy } from "app/rules/collections"
+import type { DrawnMark } from "app/rules/map-layout"
+import { countMarks, productUnitKey } from "app/rules/map-totals"
+import { type Outline, outlineName } from "app/rules/outlines"
+import { placeOf } from "app/rules/places"
+import type { MapPoint, MarkCounts, Product, Spot } from "app/rules/records"
+import { isolated } from "./bidi"
 import { dotted, formatAmount } from "./format"
 import { t } from "./i18n"
 
@@ -10,45 +14,77 @@ export function placeName({ label, side }: Place): string {
   return t(side === "left" ? "map.leftPlace" : "map.rightPlace", { place: label.toLowerCase() })
 }
 
-export function pointPlace(outline: Outline, point: Position): string | null {
+export function pointPlace(...[outline, point]: Parameters<typeof placeOf>): string | null {
   const place = placeOf(outline, point)
   return place && placeName(place)
 }
 
 export function spotName(spot: Spot): string {
-  return pointPlace(spot.outline, spot) ?? t(`outline.${spot.outline}`)
+  return pointPlace(spot.outline, spot) ?? outlineName(spot.outline)
 }
 
 /** "Point 3, Left cheek" */
-export function pointName(outline: Outline, point: Position, number: number): string {
-  return [t("map.point", { number }), pointPlace(outline, point)].filter(Boolean).join(", ")
+export function pointName(outline: Outline, point: DrawnMark, number: number): string {
+  return [markNumber(point, number), pointPlace(outline, point)].filter(Boolean).join(", ")
 }
 
-export type DescribedPoint = Omit<MapPoint, "note">
+export function markNumber({ area }: Pick<MapPoint, "area">, number: number): string {
+  return t(area ? "map.area" : "map.point", { number })
+}
+
+/** "3 points · 2 areas" */
+export function markCountText({ points, areas }: MarkCounts): string {
+  return dotted(
+    points > 0 && t("count.points", { count: points }),
+    areas > 0 && t("count.areas", { count: areas }),
+  )
+}
 
 /** "Left cheek · product · amount · technique" */
 export function pointLine(
   outline: Outline,
-  point: DescribedPoint,
+  point: DrawnMark,
   products: Map<string, Product>,
 ): string {
   return dotted(
-    pointPlace(outline, point) ?? t(`outline.${outline}`),
+    pointPlace(outline, point) ?? outlineName(outline),
     products.get(point.productId ?? "")?.name,
     point.amount !== null && formatAmount(point.amount, point.unit),
     point.technique,
   )
 }
 
-/** What a marker shows: its amount, or else the start of its technique. */
-export function markerText({ amount, technique }: DescribedPoint): string {
-  return amount === null ? startOfTechnique(technique) : formatAmount(amount, null)
+/** "Amounts", "Technique", both, or "Order". */
+export function markersShown(points: DrawnMark[], numbered?: boolean): string {
+  if (numbered) return t("map.numbersShown")
+  if (!points.some(({ technique, amount, area }) => technique && (area || amount === null)))
+    return t("map.amountsShown")
+  return t(points.some(({ amount }) => amount !== null) ? "map.bothShown" : "field.technique")
 }
 
-/** "Amounts", "Technique" or "Order". */
-export function markersShown(points: DescribedPoint[], numbered: boolean): string {
-  if (numbered) return t("map.numbersShown")
-  const isTechnique =
-    points.every(({ amount }) => amount === null) && points.some(({ technique }) => technique)
-  return t(isTechnique ? "field.technique" : "map.amountsShown")
+/** "Left cheek · 12 points · product 0.6 ml", for a map that is too dense for labels. */
+export function placeTotals(
+  outline: Outline,
+  points: DrawnMark[],
+  products: Map<string, Product>,
+): string[] {
+  return [...groupBy(points, (point) => pointPlace(outline, point) ?? outlineName(outline))].map(
+    ([name, own]) =>
+      dotted(
+        name,
+        markCountText(countMarks(own)),
+        ...[
+          ...groupBy(
+            own.filter(({ amount }) => amount),
+            productUnitKey,
+          ).values(),
+        ].map((same) => {
+          const total = formatAmount(
+            same.reduce((sum, { amount }) => sum + amount!, 0),
+            same[0].unit,
+          )
+          return `${isolated(products.get(same[0].productId ?? "")?.name ?? "")} ${total}`.trim()
+        }),
+      ),
+  )
 }

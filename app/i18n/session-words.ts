@@ -1,13 +1,13 @@
 import { groupBy, unique } from "app/rules/collections"
 import { daysBetween } from "app/rules/days"
-import { allPoints, productUnitKey } from "app/rules/map-totals"
+import { allPoints, countMarks, productUnitKey } from "app/rules/map-totals"
 import { pointsAtPlace } from "app/rules/places"
 import type { Day, FollowUp, MapPoint, Product, Session, SessionSummary } from "app/rules/records"
 import { timelineOf } from "app/rules/timeline"
 import { isolated } from "./bidi"
 import { dotted, formatAmount, formatDay } from "./format"
 import { t } from "./i18n"
-import { spotName } from "./map-words"
+import { markCountText, spotName } from "./map-words"
 import { dayName } from "./photo-words"
 
 /** "Batch K41", for each batch of a product that a session used. */
@@ -39,7 +39,7 @@ export function followUpLines(
 }
 
 /** What tells a session apart in a list: its products, or else its technique, or else its size. */
-export function sessionGist({ used, technique, pointCount, photoCount }: SessionSummary): string {
+export function sessionGist({ used, technique, markCounts, photoCount }: SessionSummary): string {
   return (
     dotted(
       ...used.map(
@@ -48,10 +48,7 @@ export function sessionGist({ used, technique, pointCount, photoCount }: Session
       ),
     ) ||
     technique ||
-    dotted(
-      pointCount > 0 && t("count.points", { count: pointCount }),
-      photoCount > 0 && t("count.photos", { count: photoCount }),
-    )
+    dotted(markCountText(markCounts), photoCount > 0 && t("count.photos", { count: photoCount }))
   )
 }
 
@@ -98,11 +95,17 @@ function pointLines(
   return [...groupBy(points, productUnitKey).values()].map((own) => {
     const [{ productId, unit }] = own
     const total = own.reduce((sum, { amount }) => sum + (amount ?? 0), 0)
-    const count = t("count.points", { count: own.length })
+    const count = markCountText(countMarks(own))
     const amount = total > 0 && formatAmount(total, unit)
     return dotted(
       products.get(productId ?? "")?.name,
-      !amount ? count : own.length > 1 ? t("place.amountIn", { amount, count }) : amount,
+      !amount
+        ? count
+        : own.length > 1
+          ? t("place.amountIn", { amount, count })
+          : own[0].area
+            ? t("place.overArea", { amount, area: own[0].area })
+            : amount,
       batchesOf(session, productId),
     )
   })

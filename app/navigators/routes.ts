@@ -11,7 +11,8 @@ import type {
 import type { FollowUpStart } from "app/models/editors/follow-up-editor"
 import type { SessionStart } from "app/models/editors/session-editor"
 import type { SketchStart } from "app/models/editors/sketch-editor"
-import type { Day, Outline, PhotoFilter, SessionFilter } from "app/rules/records"
+import type { Outline } from "app/rules/outlines"
+import type { Day, PhotoFilter, SessionFilter } from "app/rules/records"
 
 export type TabRoutes = {
   Calendar: { day: Day } | undefined

@@ -2,8 +2,9 @@ import { amountText, type DecimalMark, parseOptionalAmount } from "./amounts"
 import type { DraftMap, DraftPoint } from "./drafts"
 import { LIMITS } from "./limits"
 import { allPoints, type MapTotal, mapTotals } from "./map-totals"
+import type { Outline } from "./outlines"
 import { type Problem, refuseIf } from "./problem"
-import type { MapPoint, Outline, TreatmentMap } from "./records"
+import type { MapPoint, TreatmentMap } from "./records"
 import { checkLength } from "./text"
 import { ofProduct } from "./usage-lines"
 
@@ -39,14 +40,17 @@ export function copyMaps(
   }))
 }
 
-/** As they would be stored. An amount that cannot be read counts as none. */
+const described = new WeakMap<DraftPoint, MapPoint>()
+
+/** As they would be stored, each read once. An amount that cannot be read counts as none. */
 export function describePoints(points: DraftPoint[], mark: DecimalMark): MapPoint[] {
-  // A run of points repeats one amount, so each text is read once.
-  const read = new Map<string, number | null>()
   return points.map((point) => {
-    const { amount } = point
-    if (!read.has(amount)) read.set(amount, parseOptionalAmount(amount, mark).value ?? null)
-    return { ...point, amount: read.get(amount) ?? null }
+    if (!described.has(point))
+      described.set(point, {
+        ...point,
+        amount: parseOptionalAmount(point.amount, mark).value ?? null,
+      })
+    return described.get(point)!
   })
 }
 

@@ -1,5 +1,6 @@
 import type { CountAnswers } from "./counts"
-import type { ClockTime, Day, Instant, MapPoint, Outline, Photo, Spot, Unit } from "./records"
+import type { Outline } from "./outlines"
+import type { ClockTime, Day, Instant, MapPoint, Photo, Spot, Unit } from "./records"
 
 // A draft holds what was typed, valid or not. Drafts are stored, so a change here needs an upgrade.
 
@@ -55,6 +56,7 @@ export interface SessionDraft extends UsageState {
   isNew: boolean
   fields: SessionFields
   maps: DraftMap[]
+  mirror: boolean
   countAnswers: CountAnswers
   photos: DraftPhoto[]
   /** The stored photos that this draft has seen. Any other was added in the meantime. */
@@ -74,6 +76,7 @@ export interface SketchDraft {
   isNew: boolean
   fields: SketchFields
   maps: DraftMap[]
+  mirror: boolean
 }
 
 export interface FollowUpFields {

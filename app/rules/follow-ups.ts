@@ -2,7 +2,7 @@ import { checkDay, dayOf, instantOf } from "./days"
 import type { FollowUpDraft, FollowUpFields } from "./drafts"
 import { LIMITS } from "./limits"
 import { checkPhotoCount, datedPhoto } from "./photos"
-import { placeKeyOf } from "./places"
+import { placesOf } from "./places"
 import { type FieldProblems, type Problem, refuseIf } from "./problem"
 import type { Day, FollowUp, Instant, Session } from "./records"
 import { canLogOn } from "./session-time"
@@ -67,5 +67,5 @@ export function withFollowUp(session: Session, draft: FollowUpDraft, now: Instan
 
 /** One about the whole session is in the history of each of its places. */
 export function concernsPlace({ spot }: FollowUp, place: string): boolean {
-  return !spot || placeKeyOf(spot.outline, spot) === place
+  return !spot || placesOf(spot.outline, spot).includes(place)
 }

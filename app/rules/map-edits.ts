@@ -1,15 +1,12 @@
 import { type DecimalMark, parseAmount } from "./amounts"
+import { findArea } from "./areas"
 import type { DraftMap, DraftPoint } from "./drafts"
 import { storable } from "./map-geometry"
-import type { Outline, Product, Spot } from "./records"
+import { oppositeOf, type Outline } from "./outlines"
+import type { MapPoint, Product, Spot } from "./records"
 
 export type Repeated = Pick<DraftPoint, "productId" | "unit" | "amount" | "technique">
 
-const OTHER_SIDE: Partial<Record<Outline, Outline>> = {
-  "face-left": "face-right",
-  "face-right": "face-left",
-}
-const MIDLINE = 0.02
 /** Wider than the rounding of a stored position, and far under a pixel. */
 const SAME_SPOT = 1e-4
 
@@ -40,23 +37,42 @@ export function withEachPoint(
 
 /** The same spot on the person's other side. */
 export function mirrored({ outline, x, y }: Spot): Spot {
-  return { outline: OTHER_SIDE[outline] ?? outline, ...storable({ x: 1 - x, y }) }
+  return { outline: oppositeOf(outline), ...storable({ x: 1 - x, y }) }
 }
 
-/** A front or back view shows both of the person's sides. */
 export function hasMidline(outline: Outline): boolean {
-  return !OTHER_SIDE[outline]
+  return oppositeOf(outline) === outline
 }
 
-export function isOnMidline({ outline, x }: Spot): boolean {
-  return hasMidline(outline) && Math.abs(x - 0.5) < MIDLINE + SAME_SPOT / 100
+/** A tap this near the midline is on it, and a dragged pair stops this short of it. */
+export const MIDLINE_PIXELS = 7
+
+/** Where a mark goes, or lies. */
+export type MarkSpot = Spot & Pick<MapPoint, "area">
+
+export function twinSpot(spot: MarkSpot): MarkSpot {
+  const area =
+    spot.area?.replace(/^(left|right) /, (side) => (side === "left " ? "right " : "left ")) ?? null
+  const twin = mirrored(spot)
+  const { x, y } = findArea(twin.outline, area) ?? twin
+  return { outline: twin.outline, x, y, area }
+}
+
+export function marksAt(maps: DraftMap[], { outline, x, y, area }: MarkSpot): DraftPoint[] {
+  return pointsOn(maps, outline).filter(
+    (point) => point.area === area && (!!area || Math.hypot(point.x - x, point.y - y) < SAME_SPOT),
+  )
 }
 
 /** Pairing is derived from position, so it needs no storing and survives a copy. */
-export function findTwin(maps: DraftMap[], spot: Spot): DraftPoint | undefined {
-  if (isOnMidline(spot)) return undefined
-  const { outline, x, y } = mirrored(spot)
-  return pointsOn(maps, outline).find((point) => Math.hypot(point.x - x, point.y - y) < SAME_SPOT)
+export function findTwin(
+  maps: DraftMap[],
+  outline: Outline,
+  point: DraftPoint,
+): DraftPoint | undefined {
+  const spot = { ...point, outline }
+  const twin = marksAt(maps, twinSpot(spot))[marksAt(maps, spot).indexOf(point)]
+  return twin === point ? undefined : twin
 }
 
 /** What a point passes on. An amount that could not be saved, such as 0, stays behind. */

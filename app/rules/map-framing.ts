@@ -1,70 +1,113 @@
+import { findArea } from "./areas"
 import {
   centreOf,
+  clamp,
   fittedSize,
+  fromBoxUnits,
+  inBoxUnits,
   OUTLINE_BOX,
   place,
   type Placement,
   type Position,
 } from "./map-geometry"
+import { factsOf, type Outline } from "./outlines"
 import type { Size } from "./photos"
-import type { Outline } from "./records"
+import type { MapPoint } from "./records"
+import { polygonsOf } from "./shapes"
 
-// In the box's units: enough of the outline around any points to tell where they are.
+// In the box's units: enough of the outline around any marks to tell where they are.
 const MARGIN = 70
-const SMALLEST = { width: 220, height: 180 }
-/** The nose, or the hips. A cheek or a thigh alone is a blank field with a line in it. */
-const LANDMARKS: Record<Outline, Position> = {
-  "face-front": { x: 0.5, y: 0.53 },
-  "face-left": { x: 0.18, y: 0.53 },
-  "face-right": { x: 0.82, y: 0.53 },
-  "body-front": { x: 0.5, y: 0.47 },
-  "body-back": { x: 0.5, y: 0.47 },
-}
+const LABEL_MARGIN = 24
+/** In pixels. Dots that are any closer run together. */
+const READABLE_GAP = 12
+const WORTH_CROPPING = 1.25
 
 export interface Framed {
   outline: Outline
-  points: Position[]
+  points: Pick<MapPoint, "x" | "y" | "area">[]
 }
 
-function boundsOf(framed: Framed): Size & { middle: Position } {
-  const points = [...framed.points, LANDMARKS[framed.outline]]
-  const span = (values: number[], side: number, least: number) => {
+type Bounds = Size & { middle: Position }
+
+function boundsOf({ outline, points }: Framed, margin: number, others: Position[]): Bounds {
+  const corners = points
+    .flatMap((point) =>
+      point.area ? polygonsOf(findArea(outline, point.area)!.path).flat() : inBoxUnits(point),
+    )
+    .flatMap(({ x, y }) => [-margin, margin].map((by) => ({ x: x + by, y: y + by })))
+  const span = (axis: "x" | "y", side: number) => {
+    const values = [...corners, ...others].map((corner) => clamp(corner[axis], 0, side))
     const [low, high] = [Math.min(...values), Math.max(...values)]
-    return [(low + high) / 2, Math.min(side, Math.max(least, (high - low) * side + 2 * MARGIN))]
+    return [(low + high) / 2 / side, high - low]
   }
-  const [x, width] = span(
-    points.map((point) => point.x),
-    OUTLINE_BOX.width,
-    SMALLEST.width,
-  )
-  const [y, height] = span(
-    points.map((point) => point.y),
-    OUTLINE_BOX.height,
-    SMALLEST.height,
-  )
+  const [[x, width], [y, height]] = [span("x", OUTLINE_BOX.width), span("y", OUTLINE_BOX.height)]
   return { width, height, middle: { x, y } }
 }
 
-/** Where the outline lies in a frame that shows all the points as large as it can. */
-export function framedPlacement(framed: Framed, frame: Size): Placement {
+function wholeBounds(framed: Framed): Bounds {
+  const [left, top, right, bottom] = factsOf(framed.outline).whole
+  return boundsOf(framed, LABEL_MARGIN, [
+    { x: left, y: top },
+    { x: right, y: bottom },
+  ])
+}
+
+function closeBounds({ outline, points }: Framed): Bounds {
+  const landmark = { ...fromBoxUnits(factsOf(outline).landmark), area: null }
+  return boundsOf({ outline, points: [...points, landmark] }, MARGIN, [])
+}
+
+const scaleOf = (bounds: Size, frame: Size) =>
+  Math.min(frame.width / bounds.width, frame.height / bounds.height)
+
+function placementOf(bounds: Bounds, frame: Size): Placement {
   const stage = { picture: OUTLINE_BOX, frame }
-  if (!framed.points.length) return place(stage, 1, { x: 0.5, y: 0.5 }, centreOf(frame))
-  const bounds = boundsOf(framed)
-  const scale = Math.min(frame.width / bounds.width, frame.height / bounds.height)
-  const zoom = (OUTLINE_BOX.width * scale) / fittedSize(stage).width
+  const zoom = (OUTLINE_BOX.width * scaleOf(bounds, frame)) / fittedSize(stage).width
   return place(stage, zoom, bounds.middle, centreOf(frame))
 }
 
-/** A frame as tall as the points need, and as their labels need where they are many. */
-export function frameFor(framed: Framed, width: number, tallest = (width * 4) / 3): Size {
-  const { points } = framed
-  const bounds = points.length ? boundsOf(framed) : OUTLINE_BOX
-  const aspect = Math.max(points.length > 20 ? 1.2 : 0.75, bounds.height / bounds.width)
-  return { width, height: Math.round(Math.min(tallest, width * aspect)) }
+function isCrowded({ points }: Framed, scale: number): boolean {
+  const dots = points.filter(({ area }) => !area).map(inBoxUnits)
+  return dots.some((a, index) =>
+    dots.some(
+      (b, other) => other > index && Math.hypot(a.x - b.x, a.y - b.y) * scale < READABLE_GAP,
+    ),
+  )
 }
 
-/** The part of the outline's box that a frame shows, as SVG spells it. */
-export function viewBoxOf({ left, top, width }: Placement, frame: Size): string {
-  const unit = OUTLINE_BOX.width / width
-  return [-left, -top, frame.width, frame.height].map((pixels) => pixels * unit).join(" ")
+/** Where the outline lies in a frame. */
+export interface MapView {
+  frame: Size
+  placement: Placement
+  isCropped: boolean
+}
+
+export function wholeView(framed: Framed, frame: Size): MapView {
+  return { frame, placement: placementOf(wholeBounds(framed), frame), isCropped: false }
+}
+
+/** The whole head or body where the marks stay readable. Otherwise a crop, no taller than it needs. */
+export function readableView(framed: Framed, room: Size, { fillsRoom = false } = {}): MapView {
+  const [whole, close] = [wholeBounds(framed), closeBounds(framed)]
+  const isCropped =
+    scaleOf(close, room) > scaleOf(whole, room) * WORTH_CROPPING &&
+    isCrowded(framed, scaleOf(whole, room))
+  const bounds = isCropped ? close : whole
+  // Many labels need room of their own.
+  const aspect = Math.max(framed.points.length > 20 ? 1.2 : 0.75, bounds.height / bounds.width)
+  const frame = fillsRoom
+    ? room
+    : { ...room, height: Math.round(Math.min(room.height, room.width * aspect)) }
+  return { frame, placement: placementOf(bounds, frame), isCropped }
+}
+
+/** The part of the outline's box that a frame shows: left, top, width and height. */
+export function visiblePart({ left, top, width }: Placement, frame: Size): number[] {
+  return [-left, -top, frame.width, frame.height].map(
+    (pixels) => (pixels * OUTLINE_BOX.width) / width,
+  )
+}
+
+export function rectanglePath([left, top, width, height]: number[]): string {
+  return `M${left} ${top}h${width}v${height}h${-width}z`
 }

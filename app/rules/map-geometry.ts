@@ -18,7 +18,7 @@ export interface Placement extends Size {
   zoom: number
 }
 
-function clamp(value: number, low: number, high: number): number {
+export function clamp(value: number, low: number, high: number): number {
   return Math.min(high, Math.max(low, value))
 }
 
@@ -72,14 +72,18 @@ export function toScreen(fraction: Position, placement: Placement): Position {
   }
 }
 
-export function isInBox({ x, y }: Position): boolean {
-  return x >= 0 && x <= 1 && y >= 0 && y <= 1
+export function inBoxUnits({ x, y }: Position): Position {
+  return { x: x * OUTLINE_BOX.width, y: y * OUTLINE_BOX.height }
 }
 
 /** Inside the box, and rounded to far less than a pixel at full zoom. */
 export function storable({ x, y }: Position): Position {
   const round = (value: number) => Math.round(clamp(value, 0, 1) * 1e5) / 1e5
   return { x: round(x), y: round(y) }
+}
+
+export function fromBoxUnits([x, y]: number[]): Position {
+  return storable({ x: x / OUTLINE_BOX.width, y: y / OUTLINE_BOX.height })
 }
 
 export function dragged(point: Position, by: Position, placement: Placement): Position {

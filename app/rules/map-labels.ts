@@ -6,6 +6,8 @@ export interface LabelWish extends Position {
   text: string
   /** Never drawn on its point, as for another session's amounts. */
   aside?: boolean
+  /** An area's letter, with no marker around it. */
+  bare?: boolean
 }
 
 /** x and y are its middle. One that is not on its point gets a dot there, and a line to it. */
@@ -19,18 +21,9 @@ const BLANK_SIZE = 16
 const GAP = 2
 /** Past this many crowded points a screen shows dots, and zooming in brings their labels. */
 const MOST_ASIDE = 60
-const TECHNIQUE_LETTERS = 6
-
-/** "1.5 mm, 3 passes" is "1.5 mm". */
-export function startOfTechnique(technique: string): string {
-  const letters = [...technique.trim()]
-  if (letters.length <= TECHNIQUE_LETTERS) return letters.join("")
-  const endsWord = /[\s,;]/.test(letters[TECHNIQUE_LETTERS])
-  return letters.slice(0, TECHNIQUE_LETTERS - Number(!endsWord)).join("") + (endsWord ? "" : "…")
-}
-
 /** Generous for 12-point bold type, which cannot be measured before it is drawn. */
-function labelSize(text: string): Size {
+function labelSize({ text, bare }: LabelWish): Size {
+  if (bare) return { width: 12 * (text.length || 1), height: BLANK_SIZE }
   if (!text) return { width: BLANK_SIZE, height: BLANK_SIZE }
   const widthOf = (letter: string) =>
     /[.,\s]/.test(letter) ? 4 : /[\da-ln-vx-z]/.test(letter) ? 8 : 12
@@ -100,7 +93,7 @@ function lineCells(from: Position, to: Position, skip: number): Box[] {
 }
 
 /** Spots around a point, nearest first, and on each ring first toward `angle`. */
-function* spotsAround(at: Position, angle: number, farthest: number): Generator<Position> {
+export function* spotsAround(at: Position, angle: number, farthest: number): Generator<Position> {
   for (let radius = LABEL_HEIGHT; radius < farthest; radius += 6) {
     const step = Math.min(Math.PI / 12, 6 / radius)
     for (let turn = 0; turn * step < 2 * Math.PI; turn++) {
@@ -123,7 +116,7 @@ function wayOut(wish: LabelWish, wishes: LabelWish[]): number {
 
 /** The nearest free spot, by a line that crosses no marker if there is any such. */
 function placeAside(wish: LabelWish, angle: number, paper: Paper, area: Size): Label | null {
-  const size = labelSize(wish.text)
+  const size = labelSize(wish)
   const skip = wish.aside ? LABEL_HEIGHT : DOT_SIZE
   for (const clean of [true, false]) {
     const farthest = clean ? LONGEST_CLEAN_LINE : Math.hypot(area.width, area.height)
@@ -140,21 +133,42 @@ function placeAside(wish: LabelWish, angle: number, paper: Paper, area: Size): L
   return null
 }
 
+const BAND = 32
+
+/** Boxes by their height on the page, so that one is compared only with its neighbours. */
+class Bands {
+  private readonly rows: [Box, owner: number][][] = []
+
+  add(box: Box, owner: number): void {
+    const row = Math.round(box.y / BAND)
+    this.rows[row] ??= []
+    this.rows[row].push([box, owner])
+  }
+
+  meets(box: Box, owner: number): boolean {
+    const row = Math.round(box.y / BAND)
+    return [row, row - 1, row + 1].some((near) =>
+      this.rows[near]?.some((other) => other[1] !== owner && overlaps(box, other[0], GAP)),
+    )
+  }
+}
+
 /** No label covers another, or another's point. Null leaves a point as a bare dot. */
 export function placeLabels(
   wishes: LabelWish[],
   area: Size,
   mostAside = MOST_ASIDE,
 ): (Label | null)[] {
-  const dots = wishes.map((wish) => (wish.aside ? null : dotAt(wish)))
-  const labels: (Label | null)[] = []
-  for (const [index, wish] of wishes.entries()) {
-    const label = { x: wish.x, y: wish.y, ...labelSize(wish.text), onPoint: true }
-    const covers = (box: Box | null, other: number) =>
-      !!box && other !== index && overlaps(label, box, GAP)
-    const fits = !wish.aside && isWithin(label, area) && !dots.some(covers) && !labels.some(covers)
-    labels.push(fits ? label : null)
-  }
+  const taken = new Bands()
+  wishes.forEach(
+    (wish, index) => wish.aside || (wish.bare && !wish.text) || taken.add(dotAt(wish), index),
+  )
+  const labels = wishes.map((wish, index) => {
+    const label = { x: wish.x, y: wish.y, ...labelSize(wish), onPoint: true }
+    if (wish.aside || !isWithin(label, area) || taken.meets(label, index)) return null
+    taken.add(label, index)
+    return label
+  })
 
   const crowded = wishes.filter((wish, index) => wish.text && !labels[index])
   if (!crowded.length || crowded.length > mostAside) return labels
@@ -162,7 +176,7 @@ export function placeLabels(
   wishes.forEach((wish, index) => paper.mark(labels[index] ?? dotAt(wish), SOLID))
   let narrowestRefused = Infinity
   return wishes.map((wish, index) => {
-    const { width } = labelSize(wish.text)
+    const { width } = labelSize(wish)
     if (labels[index] || !wish.text || width >= narrowestRefused) return labels[index]
     const label = placeAside(wish, wayOut(wish, wishes), paper, area)
     if (!label) narrowestRefused = width

@@ -1,4 +1,5 @@
-import type { MapPoint, Outline, ProductUnit, Thousandths, TreatmentMap } from "./records"
+import type { Outline } from "./outlines"
+import type { MapPoint, MarkCounts, ProductUnit, Thousandths, TreatmentMap } from "./records"
 
 export interface MapTotal extends ProductUnit {
   amount: Thousandths
@@ -37,7 +38,12 @@ export function allPoints<Point>(maps: { points: Point[] }[]): Point[] {
   return maps.flatMap((map) => map.points)
 }
 
-/** The products on a record's maps, in order of first use. A product's place gives its colour. */
+export function countMarks(marks: Pick<MapPoint, "area">[]): MarkCounts {
+  const areas = marks.filter(({ area }) => area).length
+  return { points: marks.length - areas, areas }
+}
+
+/** In order of first use. */
 export function productOrder(points: Pick<MapPoint, "productId">[]): string[] {
   return [...new Set(points.flatMap((point) => point.productId ?? []))]
 }

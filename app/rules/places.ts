@@ -1,37 +1,31 @@
 import regions from "assets/outlines/regions.json"
-import { OUTLINE_BOX, type Position, storable } from "./map-geometry"
-import type { MapPoint, Outline, TreatmentMap } from "./records"
-
-export interface Place {
-  label: string
-  /** The person's own: "left", "right" or "centre". */
-  side: string
-}
-
-/** The same on every outline that shows the place: "left cheek". */
-function placeKey({ side, label }: Place): string {
-  return (side === "centre" ? label : `${side} ${label}`).toLowerCase()
-}
+import { findArea, type Place, placeKey } from "./areas"
+import { fromBoxUnits, inBoxUnits, type Position } from "./map-geometry"
+import { factsOf, type Outline } from "./outlines"
+import type { MapPoint, TreatmentMap } from "./records"
 
 /** Every place of every outline, by its key. */
 export const PLACES = new Map<string, Place>(
   Object.values(regions).flatMap((list) => list.map((place) => [placeKey(place), place] as const)),
 )
 
-// No part of a figure is this far from an anchor, in the box's units.
-const FARTHEST_NAMED: Record<Outline, number> = {
-  "face-front": 70,
-  "face-left": 105,
-  "face-right": 105,
-  "body-front": 45,
-  "body-back": 45,
+/** Each mark is named many times over, and naming it visits every anchor. */
+const named = new WeakMap<Position, [Outline, Place | null]>()
+
+/** A mark's area, or the nearest anchor's place. Null far outside the figure. */
+export function placeOf(
+  outline: Outline,
+  point: Position & { area?: string | null },
+): Place | null {
+  if (named.get(point)?.[0] !== outline)
+    named.set(point, [outline, findArea(outline, point.area) ?? nearestPlace(outline, point)])
+  return named.get(point)![1]
 }
 
-/** The nearest anchor's place, or null far outside the figure. */
-export function placeOf(outline: Outline, point: Position): Place | null {
-  const [x, y] = [point.x * OUTLINE_BOX.width, point.y * OUTLINE_BOX.height]
+function nearestPlace(outline: Outline, point: Position): Place | null {
+  const { x, y } = inBoxUnits(point)
   let nearest: Place | null = null
-  let least = FARTHEST_NAMED[outline] ** 2
+  let least = factsOf(outline).farthestNamed ** 2
   for (const region of regions[outline]) {
     for (const anchor of region.anchors) {
       const squared = (anchor[0] - x) ** 2 + (anchor[1] - y) ** 2
@@ -41,33 +35,23 @@ export function placeOf(outline: Outline, point: Position): Place | null {
   return nearest
 }
 
-export function placeKeyOf(outline: Outline, point: Position): string | null {
+/** The keys of the places whose history a mark or spot is in. */
+export function placesOf(...[outline, point]: Parameters<typeof placeOf>): string[] {
   const place = placeOf(outline, point)
-  return place && placeKey(place)
+  return findArea(outline, point.area)?.places ?? (place ? [placeKey(place)] : [])
 }
 
 export function pointsAtPlace(maps: TreatmentMap[], key: string): MapPoint[] {
   return maps.flatMap(({ baseOutline, points }) =>
-    points.filter((point) => placeKeyOf(baseOutline, point) === key),
+    points.filter((point) => placesOf(baseOutline, point).includes(key)),
   )
 }
 
 /** Every place on an outline, with a position that carries its name. */
 export function listPlaces(outline: Outline): (Place & Position)[] {
-  return regions[outline].map(({ label, side, anchors: [[x, y]] }) => ({
+  return regions[outline].map(({ label, side, anchors }) => ({
     label,
     side,
-    ...storable({ x: x / OUTLINE_BOX.width, y: y / OUTLINE_BOX.height }),
+    ...fromBoxUnits(anchors[0]),
   }))
-}
-
-type Side = "left" | "right" | null
-
-/** The person's side that lies on the viewer's left, and on the viewer's right. */
-export const SIDES_IN_VIEW: Record<Outline, [Side, Side]> = {
-  "face-front": ["right", "left"],
-  "face-left": [null, "left"],
-  "face-right": ["right", null],
-  "body-front": ["right", "left"],
-  "body-back": ["left", "right"],
 }

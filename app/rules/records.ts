@@ -1,3 +1,5 @@
+import type { Outline } from "./outlines"
+
 /** A local calendar date, "2027-03-31". */
 export type Day = string
 /** A local time of day, "09:00". */
@@ -14,18 +16,10 @@ export const PHOTO_TAGS = ["before", "after", "other"] as const
 export const VIEWS = ["Front", "Left", "Right", "Top", "Neck"]
 export const MOVE_REASONS = ["restock", "session", "correction"] as const
 export const SKETCH_STATUSES = ["proposed", "converted"] as const
-export const OUTLINES = [
-  "face-front",
-  "face-left",
-  "face-right",
-  "body-front",
-  "body-back",
-] as const
 
 export type Category = (typeof CATEGORIES)[number]
 export type Unit = (typeof UNITS)[number]
 export type PhotoTag = (typeof PHOTO_TAGS)[number]
-export type Outline = (typeof OUTLINES)[number]
 
 export interface Treatment {
   id: string
@@ -71,17 +65,25 @@ export interface StockMove {
   countedOn: Day | null
 }
 
+/** A mark on a map. It has two shapes: a point, or with `area` a shaded area. */
 export interface MapPoint {
   id: string
   /** x and y are fractions of the outline's box. */
   x: number
   y: number
+  /** The area's key. x and y are then where its letter goes. */
+  area: string | null
   productId: string | null
   amount: Thousandths | null
   unit: Unit | null
   technique: string
   note: string
 }
+
+/** Enough of a mark for a thumbnail. */
+export type PlainMark = Pick<MapPoint, "x" | "y" | "area" | "productId" | "technique">
+
+export type MarkCounts = Record<"points" | "areas", number>
 
 export interface TreatmentMap {
   id: string
@@ -168,10 +170,10 @@ export interface SessionSummary extends SessionCursor, SessionTime {
   technique: string
   used: { name: string; amount: Thousandths; unit: Unit }[]
   photoCount: number
-  pointCount: number
+  markCounts: MarkCounts
   coverFileName: string | null
   /** Its first map, where it has no photo. */
-  coverMap: { baseOutline: Outline; points: Pick<MapPoint, "x" | "y" | "productId">[] } | null
+  coverMap: { baseOutline: Outline; points: PlainMark[] } | null
 }
 
 /** Enough for a message to say which session it means. */

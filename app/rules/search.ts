@@ -1,6 +1,8 @@
+import { areasOn } from "./areas"
 import { unique } from "./collections"
 import { allPoints, productOrder } from "./map-totals"
-import { placeKeyOf, PLACES } from "./places"
+import { OUTLINES } from "./outlines"
+import { PLACES, placesOf } from "./places"
 import { type Session, VIEWS } from "./records"
 import type { DateReader } from "./search-dates"
 import { searchForm, tidy } from "./text"
@@ -61,10 +63,8 @@ export function searchColumns(
   ]
   const ownViews = photos.flatMap(({ view }) => (view && !VIEWS.includes(view) ? view : []))
   const places = [
-    ...maps.flatMap((map) =>
-      map.points.flatMap((point) => placeKeyOf(map.baseOutline, point) ?? []),
-    ),
-    ...followUps.flatMap(({ spot }) => (spot && placeKeyOf(spot.outline, spot)) ?? []),
+    ...maps.flatMap((map) => map.points.flatMap((point) => placesOf(map.baseOutline, point))),
+    ...followUps.flatMap(({ spot }) => (spot ? placesOf(spot.outline, spot) : [])),
   ]
   return {
     searchText: searchable([...texts, ...ownViews]),
@@ -79,9 +79,13 @@ function placesNamed(phrase: string): string[] {
   const words = unpunctuated(phrase, " ").split(" ")
   if (words[0].length < 3) return []
   const fits = (part: string, word: string) => part.startsWith(word) || `${part}s` === word
-  return [...PLACES.keys()].filter((key) =>
-    words.every((word) => key.split(" ").some((part) => fits(part, word))),
-  )
+  const isNamed = (key: string) =>
+    words.every((word) => key.split(" ").some((part) => fits(part, word)))
+  const places = [...PLACES.keys()].filter(isNamed)
+  // A few areas, such as the jawline, have a name that no place has.
+  return places.length
+    ? places
+    : unique(OUTLINES.flatMap(areasOn).flatMap((area) => (isNamed(area.key) ? area.places : [])))
 }
 
 function termOf(phrase: string, days: string[] = []): SearchTerm {

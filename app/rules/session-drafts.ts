@@ -34,6 +34,7 @@ export function blankSessionDraft(
     lines: [],
     typedOver: {},
     countAnswers: {},
+    mirror: false,
     photos: [],
     seenPhotoIds: [],
     sourceSketchId: null,
@@ -59,6 +60,7 @@ export function draftOfSession(session: Session, { decimalMark }: DraftTools): S
     maps: toDraftMaps(session.maps, decimalMark),
     ...usageStateOf(session, decimalMark),
     countAnswers: {},
+    mirror: false,
     // A photo that took its date from the session goes on following it.
     photos: photos.map((photo) =>
       photo.takenAt === session.performedAt && photo.localDate === localDate

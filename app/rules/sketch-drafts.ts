@@ -14,6 +14,7 @@ export function newSketchDraft(
 ): SketchDraft {
   return {
     kind: "sketch",
+    mirror: false,
     id: tools.newId(),
     isNew: true,
     fields: { treatmentId: base?.treatmentId ?? null, plannedDate: null, notes: "", ...fields },
@@ -25,6 +26,7 @@ export function draftOfSketch(sketch: Sketch, tools: DraftTools): SketchDraft {
   const { id, treatmentId, plannedDate, notes } = sketch
   return {
     kind: "sketch",
+    mirror: false,
     id,
     isNew: false,
     fields: { treatmentId, plannedDate, notes },

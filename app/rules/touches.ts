@@ -42,8 +42,8 @@ export type TouchResult =
 export const REACH = 14
 export const HOLD_MS = 550
 const SLOP = 8
-/** The selected point can be nudged. */
-const SELECTED_SLOP = 2.5
+/** The selected point can be nudged, by just more than a finger wobbles. */
+const SELECTED_SLOP = 4.5
 
 function middleOf(a: Position, b: Position): Position {
   return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 }

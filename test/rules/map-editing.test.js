@@ -1,13 +1,23 @@
 import fc from "fast-check"
+import { placeTotals } from "app/i18n/map-words"
 import { MapEditor } from "app/models/editors/map-editor"
+import { areasOn, hasSoundAreas } from "app/rules/areas"
 import { countUnfinished } from "app/rules/draft-maps"
-import { framedPlacement, frameFor, viewBoxOf } from "app/rules/map-framing"
+import { hasMidline } from "app/rules/map-edits"
+import { readableView, visiblePart } from "app/rules/map-framing"
 import { OUTLINE_BOX, place, toScreen } from "app/rules/map-geometry"
-import { overlaps, placeLabels, startOfTechnique } from "app/rules/map-labels"
+import { keyOf } from "app/rules/map-key"
+import { overlaps, placeLabels } from "app/rules/map-labels"
+import { layOutMap, markerText } from "app/rules/map-layout"
+import { countMarks } from "app/rules/map-totals"
+import { OUTLINES } from "app/rules/outlines"
+import { PLACES } from "app/rules/places"
 import { beginPinch, beginTouch, carried, endTouch, moveTouch } from "app/rules/touches"
 import { faceMap, point } from "test/support/diary"
 
-const editing = (...points) => new MapEditor(points.length ? faceMap(...points) : [], () => {})
+const editing = (...points) =>
+  new MapEditor({ maps: points.length ? faceMap(...points) : [], mirror: false }, () => {})
+const PIXEL = 1 / 300
 const A = { productId: "A", unit: "ml" }
 const spots = (map) =>
   map.now.maps.flatMap(({ baseOutline, points }) =>
@@ -53,7 +63,7 @@ describe("repeating and filling", () => {
     const { id } = map.selected
     map.remove(id)
     map.remove(id)
-    expect([map.points.length, map.selected, map.deletedNumber]).toEqual([1, undefined, 2])
+    expect([map.points.length, map.selected, map.deleted.number]).toEqual([1, undefined, 2])
   })
 
   test("undo and redo both show the outline that they change", () => {
@@ -62,7 +72,7 @@ describe("repeating and filling", () => {
     for (const step of ["undo", "redo"]) {
       map.show("body-back")
       map[step]()
-      expect(map.now.outline).toBe("face-front")
+      expect([map.now.outline, map.undoneAt]).toEqual(["face-front", { x: 0.1, y: 0.1 }])
     }
   })
 })
@@ -71,15 +81,33 @@ describe("Mirror", () => {
   test.each([
     ["face-front", 0.68, ["face-front 0.68 0.54", "face-front 0.32 0.54"]],
     ["face-left", 0.5, ["face-left 0.5 0.54", "face-right 0.5 0.54"]],
-    ["body-back", 0.52, ["body-back 0.52 0.54"]],
-    ["face-front", 0.48, ["face-front 0.48 0.54"]],
+    ["body-back", 0.52, ["body-back 0.5 0.54"]],
+    ["face-front", 0.48, ["face-front 0.5 0.54"]],
   ])("on %s a tap at x = %d adds %j", (outline, x, added) => {
     const map = editing()
     expect(map.mirror).toBe(false)
     map.toggle("mirror")
     map.show(outline)
-    map.add({ x, y: 0.54 })
-    expect([spots(map), map.selected.x, map.past.length]).toEqual([added, x, 1])
+    map.add({ x, y: 0.54 }, PIXEL)
+    expect([spots(map), map.past.length]).toEqual([added, 1])
+  })
+
+  test("the midline is 7 pixels wide at any zoom, and a dragged pair stops short of it", () => {
+    const map = editing()
+    map.toggle("mirror")
+    map.add({ x: 0.51, y: 0.5 }, 1 / 1400)
+    map.move(map.selected.id, { x: 0.3, y: 0.6 }, 1 / 1400)
+    expect(spots(map)).toEqual(["face-front 0.505 0.6", "face-front 0.495 0.6"])
+    map.remove(map.selected.id)
+    expect(map.points).toEqual([])
+  })
+
+  test("adds no second twin, and never copies a note", () => {
+    const map = editing(point({ x: 0.32, y: 0.54, note: "Bruised" }))
+    map.toggle("mirror")
+    map.add({ x: 0.68, y: 0.54 })
+    map.edit(map.selected.id, { note: "Fine" })
+    expect(map.points.map(({ note }) => note)).toEqual(["Bruised", "Fine"])
   })
 
   test("a change to one twin is made to both as one step, and only while it is on", () => {
@@ -99,6 +127,66 @@ describe("Mirror", () => {
     map.edit(id, { amount: "1" })
     expect(map.points.map(({ amount }) => amount)).toEqual(["2", "1"])
   })
+})
+
+describe("areas", () => {
+  const FACE = areasOn("face-front").filter(({ face }) => face)
+  const LEFT_CHEEK = { x: 0.68, y: 0.54 }
+
+  test("Whole face adds what is missing as one step, and what is typed next goes to those", () => {
+    const map = editing()
+    map.show("face-front", "areas")
+    map.tap(LEFT_CHEEK, PIXEL)
+    map.edit(map.selected.id, { technique: "Deep" })
+    map.shade(FACE)
+    map.edit(map.selected.id, { technique: "Light" })
+    expect(map.points.map(({ technique }) => technique)).toEqual([
+      "Deep",
+      ...Array(11).fill("Light"),
+    ])
+    map.tap(LEFT_CHEEK, PIXEL)
+    expect([map.selection, map.past.length]).toMatchObject([[{ area: "left cheek" }], 4])
+  })
+
+  test("a point lies on an area, and neither repeats the other", () => {
+    const map = editing(point({ ...A, amount: "2" }))
+    map.shade(FACE)
+    expect(map.selected.amount).toBe("")
+    map.show("face-front", "points")
+    map.tap(LEFT_CHEEK, PIXEL)
+    expect([map.selected, countMarks(map.points)]).toMatchObject([
+      { amount: "2" },
+      { points: 2, areas: 12 },
+    ])
+  })
+
+  test.each(["points", "areas"])("a tap well outside the figure adds no %s", (shape) => {
+    const map = editing()
+    map.show("face-left", shape)
+    map.tap({ x: 0.12, y: 0.06 }, PIXEL)
+    expect(map.points).toEqual([])
+  })
+
+  test.each(OUTLINES)(
+    "on %s each is found under its letter, has known places, and has a twin",
+    (outline) => {
+      for (const area of areasOn(outline)) {
+        const map = editing()
+        map.toggle("mirror")
+        map.show(outline, "areas")
+        map.tap(area, PIXEL)
+        const isAlone = area.side === "centre" && hasMidline(outline)
+        expect([map.selected.area, map.withTwins(map.selection).length]).toEqual([
+          area.key,
+          isAlone ? 1 : 2,
+        ])
+        expect(
+          map.now.maps.every(({ baseOutline, points }) => hasSoundAreas(baseOutline, points)),
+        ).toBe(true)
+        expect(area.places.filter((key) => !PLACES.has(key))).toEqual([])
+      }
+    },
+  )
 })
 
 describe("a finger", () => {
@@ -122,12 +210,14 @@ describe("a finger", () => {
       { kind: "drag", by: { x: 12 } },
     ],
     [
-      "that nudges the selected point 3 px",
+      "that nudges the selected point 5 px",
       land(150, true),
-      [151, 153],
+      [152, 155],
       900,
-      { kind: "drag", by: { x: 3 } },
+      { kind: "drag", by: { x: 5 } },
     ],
+    ["that wobbles 3 px in a tap", land(150, true), [153], 100, { kind: "tap" }],
+    ["that wobbles 3 px in a hold", land(150, true), [153, 147], 900, { kind: "hold" }],
     ["that goes away and comes back", land(150), [170, 150], 900, { kind: "drag", by: { x: 0 } }],
     ["that rests and lifts", land(150), [152], 600, { kind: "hold", id: "p" }],
     ["that lifts sooner", land(150), [], 500, { kind: "tap" }],
@@ -153,23 +243,33 @@ describe("a finger", () => {
 describe("labels", () => {
   function drawn(points, width) {
     const outline = "face-front"
-    const frame = frameFor({ outline, points }, width, 380)
-    const placement = framedPlacement({ outline, points }, frame)
+    const { frame, placement } = readableView({ outline, points }, { width, height: 380 })
     const wishes = points.map(({ text, ...at }) => ({ text, ...toScreen(at, placement) }))
     return { frame, wishes, labels: placeLabels(wishes, frame) }
   }
 
-  test("of a lone point on a side view's cheek are framed with the nose and lips", () => {
+  test("that stay readable are shown on the whole head", () => {
     const framed = { outline: "face-left", points: [{ x: 0.45, y: 0.6 }] }
-    const frame = frameFor(framed, 320)
-    const [left, top, width, height] = viewBoxOf(framedPlacement(framed, frame), frame)
-      .split(" ")
-      .map(Number)
-    expect([left < 60, top < 400, left + width > 270, top + height > 500]).toEqual([
+    const { placement, frame, isCropped } = readableView(framed, { width: 320, height: 380 })
+    const [left, top, width, height] = visiblePart(placement, frame)
+    expect([isCropped, left < 45, top < 35, left + width > 556, top + height > 610]).toEqual([
+      false,
       true,
       true,
       true,
       true,
+    ])
+  })
+
+  test("that are too many give way to each place's count and total", () => {
+    const points = Array.from({ length: 80 }, (_, index) =>
+      point({ ...A, amount: 10, x: 0.66 + (index % 9) / 300, y: 0.53 + index / 4000 }),
+    )
+    const subject = { outline: "face-front", points, mapKey: keyOf(points) }
+    const view = readableView(subject, { width: 288, height: 380 })
+    expect([view.isCropped, layOutMap(subject, view, ".").isDense]).toEqual([true, true])
+    expect(placeTotals("face-front", points, new Map([["A", { name: "Serum" }]]))).toEqual([
+      "Left cheek · 80 points · Serum 0.8 ml",
     ])
   })
 
@@ -231,11 +331,22 @@ describe("labels", () => {
       expect(Math.hypot(x - wishes[index].x, y - wishes[index].y)).toBeLessThan(80)
   })
 
-  test("show the start of a technique", () => {
-    expect(["1.5 mm, 3 passes", "Cannula", " Deep "].map(startOfTechnique)).toEqual([
-      "1.5 mm",
-      "Cannu…",
-      "Deep",
+  test("show a technique whole, as text where it fits and otherwise as its letter", () => {
+    const marks = [
+      { technique: "1.5 mm, 3 passes" },
+      { technique: " Cannula " },
+      { technique: "2" },
+      { technique: "1.5 MM,  3 passes", area: "nose", amount: 500 },
+      { technique: "A long one under an amount", amount: 500 },
+    ].map((mark) => point({ amount: null, ...mark }))
+    const key = keyOf(marks)
+    expect(key.techniques).toEqual(["1.5 mm, 3 passes", "2"])
+    expect(marks.map((mark) => markerText(mark, key, "."))).toEqual([
+      "A",
+      "Cannula",
+      "B",
+      "A 0.5",
+      "0.5",
     ])
   })
 })

@@ -13,8 +13,8 @@ import {
   toScreen,
 } from "app/rules/map-geometry"
 import { numberRanges } from "app/rules/map-totals"
+import { OUTLINES } from "app/rules/outlines"
 import { listPlaces, placeOf } from "app/rules/places"
-import { OUTLINES } from "app/rules/records"
 import { pairSizes } from "app/rules/share-layout"
 
 test("a tap and a drag on a zoomed outline store fractions of its box", () => {
@@ -67,6 +67,8 @@ test.each([
   ["face-front", 0.68, 0.54, "Left cheek"],
   ["face-front", 0.32, 0.54, "Right cheek"],
   ["face-front", 0.5, 0.25, "Forehead"],
+  ["face-front", 0.24, 0.41, "Right outer eye"],
+  ["head-top", 0.5, 0.72, "Crown"],
   ["body-front", 0.44, 0.6, "Right thigh"],
   ["body-back", 0.44, 0.6, "Left thigh"],
   ["body-front", 0.02, 0.95, null],
@@ -93,8 +95,15 @@ describe.each(OUTLINES)("%s", (outline) => {
 })
 
 test("the outlines have not moved: stored points are fractions of them", () => {
-  const shapes = OUTLINES.flatMap((outline) => paths[outline].map(({ d }) => d)).join("\n")
-  expect(createHash("sha256").update(shapes).digest("hex").slice(0, 16)).toBe("2a2fae9e5b0d95a5")
+  const hashOf = (outlines) =>
+    createHash("sha256")
+      .update(outlines.flatMap((outline) => paths[outline].map(({ d }) => d)).join("\n"))
+      .digest("hex")
+      .slice(0, 16)
+  expect([
+    hashOf(OUTLINES.filter((outline) => outline !== "head-top")),
+    hashOf(["head-top"]),
+  ]).toEqual(["2a2fae9e5b0d95a5", "f21b6447a9eda1f2"])
 })
 
 test("point numbers are listed as ranges", () => {

@@ -1,3 +1,4 @@
+import { areasOn } from "app/rules/areas"
 import { dayOf, shiftDay } from "app/rules/days"
 import { mirrored } from "app/rules/map-edits"
 import { storable } from "app/rules/map-geometry"
@@ -22,14 +23,8 @@ const PRODUCTS = [
 const TREATMENTS = [
   {
     about: ["Microneedling", "microneedling", 18, "#A54F31", "face-front"],
-    spots: [
-      [0.5, 0.24],
-      [0.62, 0.26],
-      [0.68, 0.54],
-      [0.66, 0.64],
-      [0.5, 0.74],
-    ],
-    technique: "Setting 2, three passes",
+    spots: [],
+    shadesFace: true,
     uses: [3, 5],
   },
   {
@@ -73,7 +68,7 @@ const NOTES = [
 ]
 const FOLLOW_UPS = ["A small bruise, not sore.", "A little dry here.", "Calm again."]
 
-function makeMap(random, { about, spots }, products) {
+function makeMap(random, { about, spots, shadesFace }, products) {
   const near = (value) => (value === 0.5 ? value : value + (random.next() - 0.5) * 0.008)
   const amounts = PRODUCTS.map((product) => random.pick(product[3]))
   const outline = about[4]
@@ -82,11 +77,24 @@ function makeMap(random, { about, spots }, products) {
     const twin = mirrored({ outline, ...at })
     const { id: productId = null, unit = null } = products[index] ?? {}
     const technique = productId ? "" : `Set ${random.int(1, 3)}`
-    const details = { productId, unit, amount: amounts[index] ?? null, technique, note: "" }
+    const details = {
+      area: null,
+      productId,
+      unit,
+      amount: amounts[index] ?? null,
+      technique,
+      note: "",
+    }
     const both = x === 0.5 || twin.outline !== outline ? [at] : [at, { x: twin.x, y: twin.y }]
     return both.map((position) => ({ id: random.id(), ...position, ...details }))
   })
-  return { id: random.id(), baseOutline: outline, points }
+  const areas = areasOn(outline)
+    .filter(({ face }) => face && shadesFace)
+    .map(({ key: area, x, y }) => ({
+      ...{ id: random.id(), x, y, area, productId: null, unit: null, amount: null, note: "" },
+      technique: /cheek|jaw|chin/.test(area) ? "Setting 2, three passes" : "Setting 1",
+    }))
+  return { id: random.id(), baseOutline: outline, points: [...areas, ...points] }
 }
 
 function makeSession(random, { day, today, kind, treatmentId, products, touchUpOf }) {

@@ -203,6 +203,7 @@ test("going back closes a sheet, then the map, then the editor, and loses nothin
   await openMap()
   await tapMap(204, 216)
   expect(screen.getByTestId("map-point")).toHaveAccessibleName("Point 1, Left cheek")
+  await press("More")
   await press("List of points")
   await see("Add a point by place")
   await back("Close")

@@ -48,20 +48,23 @@ async function pickInto(editor) {
 
 describe("the map editor", () => {
   test("a new point repeats the product and amount before it, never the note, with a tick", () => {
-    const map = new MapEditor(faceMap(measured({ note: "sore" })), () => {})
+    const map = new MapEditor({ maps: faceMap(measured({ note: "sore" })) }, () => {})
     map.add({ x: 0.1, y: 0.2 })
     expect(map.selected).toMatchObject({ x: 0.1, y: 0.2, productId, amount: "0.5", note: "" })
     expect(selectionAsync).toHaveBeenCalledTimes(1)
   })
 
   test("the 501st point is refused, and the 500 stay", () => {
-    const map = new MapEditor(faceMap(...Array.from({ length: 500 }, () => point())), () => {})
+    const map = new MapEditor(
+      { maps: faceMap(...Array.from({ length: 500 }, () => point())) },
+      () => {},
+    )
     map.add({ x: 0, y: 0 })
     expect([map.points.length, map.problem.code]).toEqual([500, "tooManyPoints"])
   })
 
   test("typing in one field undoes as one change", () => {
-    const map = new MapEditor(faceMap(point()), () => {})
+    const map = new MapEditor({ maps: faceMap(point()) }, () => {})
     for (const amount of ["0", "0.", "0.5"]) map.edit(map.selected.id, { amount })
     map.undo()
     expect([map.selected.amount, map.past.length]).toEqual(["", 0])
@@ -83,7 +86,7 @@ describe("the map editor", () => {
       fc.property(steps, (run) => {
         const start = faceMap(point())
         let reported = start
-        const map = new MapEditor(start, (maps) => (reported = maps))
+        const map = new MapEditor({ maps: start }, ({ maps }) => (reported = maps))
         for (const [act, pick] of run) act(map, map.points[pick % map.points.length]?.id)
         const [end, depth] = [reported, map.past.length]
         for (let step = 0; step < depth; step++) map.undo()

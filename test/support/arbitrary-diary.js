@@ -1,11 +1,6 @@
-import {
-  CATEGORIES,
-  MOVE_REASONS,
-  OUTLINES,
-  PHOTO_TAGS,
-  SKETCH_STATUSES,
-  UNITS,
-} from "app/rules/records"
+import { areasOn } from "app/rules/areas"
+import { OUTLINES } from "app/rules/outlines"
+import { CATEGORIES, MOVE_REASONS, PHOTO_TAGS, SKETCH_STATUSES, UNITS } from "app/rules/records"
 import { seeded } from "test/sample/random"
 
 const PIECES = [
@@ -72,6 +67,7 @@ export function arbitraryDiary(seed) {
   }))
   const productUnit = () => ({ productId: pick(products).id, unit: pick(UNITS) })
   const point = () => ({
+    area: null,
     id: id(),
     x: fraction(),
     y: fraction(),
@@ -85,7 +81,11 @@ export function arbitraryDiary(seed) {
     [...OUTLINES]
       .sort(() => next() - 0.5)
       .filter(() => chance(0.4))
-      .map((baseOutline) => ({ id: id(), baseOutline, points: [point(), ...some(3, point)] }))
+      .map((baseOutline) => ({
+        id: id(),
+        baseOutline,
+        points: [{ ...point(), area: maybe(pick(areasOn(baseOutline)).key) }, ...some(3, point)],
+      }))
 
   const sessions = some(3, () => ({
     id: id(),

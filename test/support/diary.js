@@ -58,6 +58,7 @@ export const point = (more) => ({
   id: randomUUID(),
   x: 0.5,
   y: 0.25,
+  area: null,
   productId: null,
   unit: null,
   amount: "",

@@ -11,6 +11,7 @@ import { useAnnouncement } from "app/components/basics/announce"
 import { AppText, TextGrowth } from "app/components/basics/app-text"
 import { Glyph, type GlyphName } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
+import { t } from "app/i18n/i18n"
 import { $fill, $inputBox, $inputText, $row, colours, radius, space } from "app/theme/tokens"
 import { useFault } from "./faults"
 
@@ -21,8 +22,8 @@ export interface FieldProps {
   error?: string
   /** What a refused save calls the field, where its label alone would not find it. */
   longName?: string
-  /** For fields in a tight space. */
-  compact?: boolean
+  /** For a tight space. A "bare" field names itself until it has a value. */
+  compact?: boolean | "bare"
   style?: StyleProp<ViewStyle>
 }
 
@@ -31,10 +32,12 @@ export function FieldFrame(props: FieldProps & { children: ReactNode }): ReactEl
   const view = useFault(longName ?? label, !!error)
   return (
     <View ref={view} collapsable={false} style={[compact ? $compactFrame : $frame, style]}>
-      <AppText preset={compact ? "caption" : "label"}>
-        {label}
-        {required && <AppText colour={colours.error}> *</AppText>}
-      </AppText>
+      {compact !== "bare" && (
+        <AppText preset={compact ? "caption" : "label"}>
+          {label}
+          {required && <AppText colour={colours.error}> *</AppText>}
+        </AppText>
+      )}
       {children}
       {error ? <FieldError text={error} /> : !!hint && <AppText preset="quiet">{hint}</AppText>}
     </View>
@@ -71,13 +74,18 @@ export function InputField(props: InputFieldProps): ReactElement {
   const { label, required, hint, error, longName, compact, style, ...input } = props
   return (
     <FieldFrame {...{ label, required, hint, error, longName, compact, style }}>
-      <BareInput aria-label={label} invalid={!!error} {...input} />
+      <BareInput
+        aria-label={label}
+        invalid={!!error}
+        placeholder={compact === "bare" ? label : undefined}
+        {...input}
+      />
     </FieldFrame>
   )
 }
 
 interface SelectFieldProps extends FieldProps {
-  value: string
+  value: string | undefined
   onPress(): void
 }
 
@@ -85,12 +93,12 @@ export function SelectField({ value, onPress, ...field }: SelectFieldProps): Rea
   return (
     <FieldFrame {...field}>
       <Tappable
-        aria-label={`${field.label}: ${value}`}
+        aria-label={`${field.label}: ${value ?? t("usage.choose")}`}
         onPress={onPress}
         style={[$inputBox, $select, !!field.error && $invalid]}
       >
-        <AppText numberOfLines={1} style={$fill}>
-          {value}
+        <AppText numberOfLines={1} colour={value ? undefined : colours.quietText} style={$fill}>
+          {value ?? (field.compact === "bare" ? field.label : t("usage.choose"))}
         </AppText>
         <Glyph name="expand-more" size={20} />
       </Tappable>

@@ -3,6 +3,7 @@ import type { ManualGesture } from "react-native-gesture-handler"
 import { makeMutable } from "react-native-reanimated"
 import {
   centreOf,
+  fittedSize,
   place,
   type Placement,
   type Position,
@@ -44,14 +45,15 @@ export class Zoom {
     this.listener = listener
   }
 
-  /** Keeps the zoom, and what is in the middle. */
+  /** Keeps the picture's size, and what is in the middle. */
   resize(stage: Stage): void {
     const { frame } = this.stage
     if (frame.width === stage.frame.width && frame.height === stage.frame.height) return
     const focus = this.middle()
     this.stage = stage
     this.values.stage.set(stage)
-    this.zoomTo(this.placement.zoom, focus)
+    const zoom = this.placement.width / fittedSize(stage).width
+    this.zoomTo(zoom < 1.001 ? 1 : zoom, focus)
   }
 
   zoomTo(zoom: number, focus = this.middle()): void {

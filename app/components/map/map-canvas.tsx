@@ -1,6 +1,7 @@
 import {
   type ReactElement,
   type Ref,
+  useEffect,
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
@@ -9,11 +10,12 @@ import { View, type ViewStyle } from "react-native"
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated"
 import { useZoom } from "app/components/gestures/zoom"
 import { MagnifiedLayer, ZoomFrame } from "app/components/gestures/zoom-frame"
-import { framedPlacement, viewBoxOf } from "app/rules/map-framing"
+import { deviceLocale } from "app/i18n/format"
+import { isOnFigure } from "app/rules/areas"
+import { readableView, visiblePart } from "app/rules/map-framing"
 import {
   dragged,
   fittedSize,
-  isInBox,
   OUTLINE_BOX,
   type Placement,
   pointAt,
@@ -22,13 +24,14 @@ import {
   toFraction,
   toScreen,
 } from "app/rules/map-geometry"
-import { DOT_SIZE, LABEL_HEIGHT, overlaps } from "app/rules/map-labels"
+import { LABEL_HEIGHT, overlaps } from "app/rules/map-labels"
+import { layOutMap, type MapSubject, type Shade, shadesOf } from "app/rules/map-layout"
+import type { Outline } from "app/rules/outlines"
 import type { Size } from "app/rules/photos"
-import type { Outline } from "app/rules/records"
 import { REACH, type TouchResult } from "app/rules/touches"
-import { $overlay, colours, TOUCH_TARGET } from "app/theme/tokens"
+import { $overlay, colours } from "app/theme/tokens"
 import { FingerRing } from "./finger-ring"
-import { boxAt, layOutMarks, type MarkedPoints, Markers } from "./markers"
+import { boxAt, DOT, Markers } from "./markers"
 import { OutlinePicture } from "./outline-picture"
 import { SideLabels } from "./side-labels"
 
@@ -36,39 +39,66 @@ export interface CanvasHandle {
   zoomBy(factor: number): void
 }
 
+/** `pixel` is one screen pixel, as a fraction of the outline's width. */
 export interface CanvasEdits {
-  add(position: Position): void
-  move(id: string, position: Position): void
+  move(id: string, to: Position, pixel: number): void
   remove(id: string): void
 }
 
-interface MapCanvasProps extends MarkedPoints {
+export interface CanvasState {
+  isZoomed: boolean
+  isDense: boolean
+}
+
+interface MapCanvasProps extends MapSubject {
   frame: Size
-  selectedId?: string
+  selectedIds?: string[]
   showsMidline?: boolean
-  onSelect(id: string): void
-  /** Without them the map is only looked at, and opens framed to its points. */
-  edits?: CanvasEdits
+  /** A spot to ring, which need not be a mark. */
   pin?: Position
-  onPin?(position: Position): void
+  /** Brought into view when it changes. */
+  lookAt?: Position | null
+  /** Opens as a saved map is framed, and not on the whole outline. */
+  startsFramed?: boolean
+  /** In pixels: how near a point's true position a tap must be to pick it. */
+  reach: number
+  /** Where nothing can be added, a label that was moved aside picks its mark too. */
+  picksLabels?: boolean
+  onPick(id: string): void
+  onTap(at: Position, pixel: number): void
+  /** Lets points be dragged and held. */
+  edits?: CanvasEdits
+  onState?(state: CanvasState): void
   ref?: Ref<CanvasHandle>
 }
 
 /** A map that zooms. Fingers move one layer by its transform, and markers are laid out at rest. */
-export function MapCanvas(props: MapCanvasProps): ReactElement {
-  const { frame, selectedId, showsMidline, onSelect, edits, pin, onPin, ref, ...marked } = props
-  const { outline, points } = marked
+export function MapCanvas({ ref, ...props }: MapCanvasProps): ReactElement {
+  const { frame, outline, points, mapKey, selectedIds = [], pin, lookAt, edits, onState } = props
   const stage = { picture: OUTLINE_BOX, frame }
   const fitted = fittedSize(stage)
   const [zoom, settled] = useZoom(
     stage,
-    edits || onPin ? undefined : () => framedPlacement(marked, frame),
+    props.startsFramed
+      ? () => readableView(props, frame, { fillsRoom: true }).placement
+      : undefined,
   )
   const { live, grips } = zoom.values
   const box = { width: fitted.width * settled.zoom, height: fitted.height * settled.zoom }
-  const marks = layOutMarks(marked, { ...settled, ...box, left: 0, top: 0 }, box)
-  const selected = points.find(({ id }) => id === selectedId)
-  const ring = marks.own.find(({ id }) => id === selectedId)
+  const inBox = { ...settled, ...box, left: 0, top: 0 }
+  const layout = layOutMap(props, { placement: inBox, frame: box }, deviceLocale().decimalMark)
+  const selection = layout.markers.filter(({ point }) => selectedIds.includes(point.id))
+  const selected = points.find(({ id }) => id === selectedIds[0])
+  const shades = [
+    ...layout.shades,
+    ...shadesOf(
+      outline,
+      selection.map(({ point }) => point),
+      mapKey,
+      "selected",
+    ),
+  ]
+  const dots = points.filter(({ area }) => !area)
 
   useImperativeHandle(ref, () => ({
     zoomBy: (factor) =>
@@ -80,26 +110,29 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 
   useLayoutEffect(() => {
     grips.set(
-      edits ? points.map(({ id, x, y }) => ({ id, x, y, selected: id === selectedId })) : [],
+      edits ? dots.map(({ id, x, y }) => ({ id, x, y, selected: id === selected?.id })) : [],
     )
-  }, [grips, edits, points, selectedId])
-
-  // Neither the keyboard nor a choice from the list may leave the selected point out of sight.
-  const reveal = useEffectEvent(() => {
-    if (selected && !zoom.isInView(selected)) zoom.zoomTo(zoom.placement.zoom, selected)
   })
-  useLayoutEffect(() => reveal(), [selectedId, frame.width, frame.height])
+
+  const [isZoomed, { isDense }] = [settled.zoom > 1, layout]
+  useEffect(() => onState?.({ isZoomed, isDense }), [onState, isZoomed, isDense])
+
+  // Neither the keyboard, a choice from the list nor an undo may act out of sight.
+  const reveal = useEffectEvent((spot: Position | undefined = selected) => {
+    if (spot && !zoom.isInView(spot)) zoom.zoomTo(zoom.placement.zoom, spot)
+  })
+  useLayoutEffect(() => reveal(), [selected?.id, frame.width, frame.height])
+  useLayoutEffect(() => void (lookAt && reveal(lookAt)), [lookAt])
 
   function tap(at: Position) {
     const { placement } = zoom
     const finger = { x: at.x - placement.left, y: at.y - placement.top, width: 0, height: 0 }
-    const id =
-      pointAt(points, at, placement, REACH)?.id ??
-      marks.own.find(({ label }) => label && overlaps(label, finger))?.id ??
-      (edits ? undefined : pointAt(points, at, placement, TOUCH_TARGET / 2)?.id)
-    const fraction = toFraction(at, placement)
-    if (id) onSelect(id)
-    else if (isInBox(fraction)) (onPin ?? edits?.add.bind(edits))?.(storable(fraction))
+    const picked =
+      pointAt(dots, at, placement, props.reach) ??
+      layout.markers.find(({ label }) => props.picksLabels && label && overlaps(label, finger))
+        ?.point
+    if (picked) props.onPick(picked.id)
+    else props.onTap(storable(toFraction(at, placement)), 1 / placement.width)
   }
 
   function onTouch(result: TouchResult) {
@@ -107,37 +140,32 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
     if (result.kind === "hold") edits?.remove(result.id)
     if (result.kind !== "drag") return
     const point = points.find(({ id }) => id === result.id)
-    if (point) edits?.move(point.id, dragged(point, result.by, zoom.placement))
+    const [to, pixel] = [
+      point && dragged(point, result.by, zoom.placement),
+      1 / zoom.placement.width,
+    ]
+    if (to && isOnFigure(outline, to, REACH * pixel)) edits?.move(result.id, to, pixel)
   }
 
-  const { width, height } = ring?.label?.onPoint
-    ? ring.label
-    : { width: DOT_SIZE, height: DOT_SIZE }
+  const ring = (at: Position, { width, height }: Size, key?: string) => (
+    <View key={key} style={[$ring, boxAt(at, { width: width + 10, height: height + 10 })]} />
+  )
   return (
     <ZoomFrame zoom={zoom} onTouch={onTouch}>
       <MagnifiedLayer live={live} size={fitted}>
-        <OutlinePicture outline={outline} {...fitted} />
+        <OutlinePicture {...{ outline, shades }} {...fitted} />
       </MagnifiedLayer>
-      {settled.zoom > 1 && <SharpOutline {...{ live, outline, settled, frame }} />}
+      {isZoomed && <SharpOutline {...{ live, outline, shades, settled, frame }} />}
       <MagnifiedLayer testID="map-canvas" live={live} size={fitted}>
         {/* Shrunk by as much as the layer is magnified, so that markers keep their size. */}
         <View style={[$markers, box, { transform: [{ scale: 1 / settled.zoom }] }]}>
-          {showsMidline && <View style={$midline} />}
-          <Markers {...marked} marks={marks} />
-          {pin && (
-            <View
-              style={[
-                $ring,
-                boxAt(toScreen(pin, { ...settled, ...box, left: 0, top: 0 }), {
-                  width: 32,
-                  height: 32,
-                }),
-              ]}
-            />
+          {props.showsMidline && <View style={$midline} />}
+          <Markers {...{ outline, layout }} />
+          {selection.map(
+            ({ point, label, ...at }) =>
+              !point.area && ring(at, label?.onPoint ? label : DOT, point.id),
           )}
-          {ring && (
-            <View style={[$ring, boxAt(ring.at, { width: width + 10, height: height + 10 })]} />
-          )}
+          {pin && ring(toScreen(pin, inBox), { width: LABEL_HEIGHT, height: LABEL_HEIGHT })}
         </View>
       </MagnifiedLayer>
       {edits && <FingerRing values={zoom.values} />}
@@ -147,6 +175,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
 }
 
 interface SharpOutlineProps {
+  shades: Shade[]
   outline: Outline
   live: SharedValue<Placement>
   settled: Placement
@@ -154,7 +183,7 @@ interface SharpOutlineProps {
 }
 
 /** A phone magnifies an SVG as a bitmap. Once at rest, the visible part is drawn again on top. */
-function SharpOutline({ outline, live, settled, frame }: SharpOutlineProps): ReactElement {
+function SharpOutline({ outline, shades, live, settled, frame }: SharpOutlineProps): ReactElement {
   const atRest = useAnimatedStyle(() => {
     const { left, top, width } = live.get()
     const same = left === settled.left && top === settled.top && width === settled.width
@@ -162,7 +191,7 @@ function SharpOutline({ outline, live, settled, frame }: SharpOutlineProps): Rea
   })
   return (
     <Animated.View style={[$sharp, atRest]}>
-      <OutlinePicture outline={outline} {...frame} viewBox={viewBoxOf(settled, frame)} />
+      <OutlinePicture {...{ outline, shades }} {...frame} part={visiblePart(settled, frame)} />
     </Animated.View>
   )
 }

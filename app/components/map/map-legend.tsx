@@ -1,82 +1,85 @@
-import type { ReactElement } from "react"
-import { ScrollView, type TextStyle, View, type ViewStyle } from "react-native"
+import type { ReactElement, ReactNode } from "react"
+import { type TextStyle, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { type DescribedPoint, markersShown } from "app/i18n/map-words"
-import { mapTotals, type MeasuredPoint, numberRanges, productUnitKey } from "app/rules/map-totals"
+import { markersShown, placeTotals } from "app/i18n/map-words"
+import { letterOf, techniqueIndex } from "app/rules/map-key"
+import type { DrawnMark, MapSubject } from "app/rules/map-layout"
+import { mapTotals, numberRanges, productUnitKey } from "app/rules/map-totals"
 import type { Product } from "app/rules/records"
-import { $row, colours, fonts, space } from "app/theme/tokens"
-import { lookOf, ProductSwatch } from "./product-look"
+import { $centred, $row, colours, fonts, space } from "app/theme/tokens"
+import { ProductSwatch, toneOf } from "./product-look"
 
-interface MapLegendProps {
-  points: MeasuredPoint[]
-  order: string[]
+interface MapLegendProps extends MapSubject {
   products: Map<string, Product>
-  numbered?: boolean
-  /** A fixed enlargement, for an image. */
+  isDense: boolean
+  withoutTotals?: boolean
+  caption?: string | false
+  /** A fixed size, for an image or a tight space. */
   scale?: number
 }
 
-/** One line for each product, with its marker's shape and its total. */
-export function MapLegend({
-  points,
-  order,
-  products,
-  numbered,
-  scale,
-}: MapLegendProps): ReactElement[] {
+/** Each letter's technique, each product's shape and total, and each place's where labels found no room. */
+export function MapLegend(props: MapLegendProps): ReactElement {
+  const { outline, points, faintPoints = [], mapKey, products, numbered, isDense, scale } = props
   const by = scale ?? 1
-  return mapTotals(points).map((total) => {
-    const { productId, unit, amount, pointNumbers } = total
-    const numbers =
-      numbered &&
-      t("map.numbers", { count: pointNumbers.length, numbers: numberRanges(pointNumbers) })
-    return (
-      <View key={productUnitKey(total)} style={[$line, { gap: 8 * by }]}>
-        <ProductSwatch look={lookOf(order, productId)} size={14 * by} />
-        <AppText
-          preset="small"
-          allowFontScaling={!scale}
-          style={{ fontSize: 14 * by, lineHeight: 21 * by }}
-        >
-          {dotted(products.get(productId)?.name, amount > 0 && formatAmount(amount, unit), numbers)}
-        </AppText>
-      </View>
-    )
-  })
-}
+  const words = (text: string, style?: TextStyle) => (
+    <AppText
+      key={text}
+      preset="small"
+      allowFontScaling={!scale}
+      style={[{ fontSize: 14 * by, lineHeight: 21 * by }, style]}
+    >
+      {text}
+    </AppText>
+  )
+  const entry = (key: string, sign: ReactNode, text: string) => (
+    <View key={key} testID="legend-line" style={[$entry, { gap: 6 * by }]}>
+      {sign}
+      {words(text)}
+    </View>
+  )
+  const lettered = [...points, ...(props.faintLabel ? faintPoints : [])].map((point) =>
+    techniqueIndex(mapKey, point),
+  )
 
-/** For the editor's strip: three lines. Past that, two products share each, and it scrolls. */
-export function BriefLegend({ points, order, products }: MapLegendProps): ReactElement {
-  const totals = mapTotals(points)
   return (
-    <ScrollView tabIndex={totals.length > 6 ? 0 : undefined} contentContainerStyle={$brief}>
-      {totals.map((total) => (
-        <View
-          key={productUnitKey(total)}
-          testID="legend-line"
-          style={[$briefLine, totals.length > 3 && $half]}
-        >
-          <ProductSwatch look={lookOf(order, total.productId)} size={12} />
-          {total.amount > 0 && (
-            <AppText preset="caption" colour={colours.text} allowFontScaling={false} style={$total}>
-              {formatAmount(total.amount, total.unit)}
-            </AppText>
-          )}
-          <AppText preset="caption" numberOfLines={1} allowFontScaling={false} style={$tight}>
-            {products.get(total.productId)?.name}
-          </AppText>
-        </View>
-      ))}
-    </ScrollView>
+    <View style={[$legend, { columnGap: 14 * by, rowGap: 2 * by }]}>
+      {mapKey.techniques.map((technique, index) => {
+        const tile = { backgroundColor: toneOf(index), minWidth: 21 * by, borderRadius: 4 * by }
+        const sign = <View style={[$centred, tile]}>{words(letterOf(index), $letter)}</View>
+        return lettered.includes(index) && entry(technique, sign, technique)
+      })}
+      {!props.withoutTotals &&
+        mapTotals(points).map((total) => {
+          const { productId, unit, amount, pointNumbers } = total
+          const numbers =
+            numbered &&
+            t("map.numbers", { count: pointNumbers.length, numbers: numberRanges(pointNumbers) })
+          return entry(
+            productUnitKey(total),
+            <ProductSwatch look={mapKey.products.indexOf(productId)} size={14 * by} />,
+            dotted(
+              products.get(productId)?.name,
+              amount > 0 && formatAmount(amount, unit),
+              numbers,
+            ),
+          )
+        })}
+      {isDense &&
+        [t("map.tooDense"), ...placeTotals(outline, points, products)].map((text) =>
+          words(text, $wholeLine),
+        )}
+      {!!props.caption && words(props.caption, $wholeLine)}
+    </View>
   )
 }
 
 interface LabelSwitchProps {
-  points: DescribedPoint[]
+  points: DrawnMark[]
   numbered: boolean
   onPress(): void
 }
@@ -93,21 +96,14 @@ export function LabelSwitch({ points, numbered, onPress }: LabelSwitchProps): Re
     >
       <Glyph name="swap-horiz" size={18} colour={colours.action} />
       <AppText preset="small" colour={colours.action} maxFontSizeMultiplier={1.3}>
-        {shown}
+        {t(numbered ? "map.numbersShown" : "map.labelsShown")}
       </AppText>
     </Tappable>
   )
 }
 
-const $line: ViewStyle = { flexDirection: "row", alignItems: "center" }
-const $brief: ViewStyle = {
-  flexGrow: 1,
-  flexDirection: "row",
-  flexWrap: "wrap",
-  alignContent: "center",
-}
-const $briefLine: ViewStyle = { ...$line, width: "100%", gap: space.tiny, paddingRight: space.tiny }
-const $half: ViewStyle = { width: "50%" }
-const $tight: TextStyle = { lineHeight: 14 }
-const $total: TextStyle = { ...$tight, flexShrink: 0, fontFamily: fonts.bold }
+const $legend: ViewStyle = { flexDirection: "row", flexWrap: "wrap" }
+const $entry: ViewStyle = { flexDirection: "row", alignItems: "center", maxWidth: "100%" }
+const $letter: TextStyle = { fontFamily: fonts.bold }
+const $wholeLine: TextStyle = { width: "100%", fontFamily: fonts.regular, color: colours.quietText }
 const $switch: ViewStyle = { ...$row, gap: space.tiny }

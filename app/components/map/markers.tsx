@@ -1,63 +1,16 @@
-import { Fragment, memo, type ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { Text, type TextStyle, View, type ViewStyle } from "react-native"
-import { t } from "app/i18n/i18n"
-import { type DescribedPoint, markerText, pointName } from "app/i18n/map-words"
-import { type Placement, type Position, toScreen } from "app/rules/map-geometry"
-import { DOT_SIZE, type Label, placeLabels } from "app/rules/map-labels"
+import { formatAmount } from "app/i18n/format"
+import { pointName } from "app/i18n/map-words"
+import type { Position } from "app/rules/map-geometry"
+import { DOT_SIZE, type Label } from "app/rules/map-labels"
+import type { MapLayout, Marker } from "app/rules/map-layout"
+import type { Outline } from "app/rules/outlines"
 import type { Size } from "app/rules/photos"
-import type { Outline } from "app/rules/records"
 import { $centred, $overlay, colours, fonts, radius } from "app/theme/tokens"
-import { colourOf, lookOf, shapeOf } from "./product-look"
+import { colourOf, shapeOf } from "./product-look"
 
-export interface MarkedPoints {
-  outline: Outline
-  points: DescribedPoint[]
-  order: string[]
-  /** Markers show their order, in place of their amounts. */
-  numbered?: boolean
-  /** Other sessions' points: seen, and never touched. */
-  faintPoints?: DescribedPoint[]
-  showsFaintAmounts?: boolean
-}
-
-export interface Mark {
-  id: string
-  /** The point itself, in pixels. */
-  at: Position
-  text: string
-  label: Label | null
-}
-
-export interface Marks {
-  own: Mark[]
-  faint: Mark[]
-}
-
-/** Where every marker and label goes, for an outline that lies at `placement` in `area`. */
-export function layOutMarks(marked: MarkedPoints, placement: Placement, area: Size): Marks {
-  const { points, numbered, faintPoints = [], showsFaintAmounts } = marked
-  const wishes = [
-    ...points.map((point, index) => ({
-      point,
-      text: numbered ? String(index + 1) : markerText(point),
-      aside: false,
-    })),
-    ...faintPoints.map((point) => {
-      const text = showsFaintAmounts && markerText(point)
-      return { point, text: text ? t("map.was", { text }) : "", aside: true }
-    }),
-  ].map(({ point, ...wish }) => ({ ...wish, id: point.id, ...toScreen(point, placement) }))
-  const labels = placeLabels(wishes, area)
-  const marks = wishes.map(({ id, x, y, text }, index) => ({
-    id,
-    at: { x, y },
-    text,
-    label: labels[index],
-  }))
-  return { own: marks.slice(0, points.length), faint: marks.slice(points.length) }
-}
-
-/** Centres a box on a place. */
+/** Centres a box on a position. */
 export function boxAt({ x, y }: Position, { width, height }: Size, scale = 1): ViewStyle {
   const [left, top] = [(x - width / 2) * scale, (y - height / 2) * scale]
   return { position: "absolute", left, top, width: width * scale, height: height * scale }
@@ -65,93 +18,127 @@ export function boxAt({ x, y }: Position, { width, height }: Size, scale = 1): V
 
 /** Wider than a marker, so that it still shows under a repeat of itself. */
 const FAINT_RING = { width: 32, height: 32 }
-const DOT = { width: DOT_SIZE, height: DOT_SIZE }
+export const DOT = { width: DOT_SIZE, height: DOT_SIZE }
 
-interface MarkersProps extends MarkedPoints {
-  marks: Marks
+interface MarkersProps {
+  outline: Outline
+  layout: MapLayout
   /** Enlarges everything, for an image. */
   scale?: number
 }
 
-export const Markers = memo(function Markers({
+export function Markers({
   outline,
-  points,
-  order,
-  marks,
+  layout: { markers, faintMarkers },
   scale = 1,
-}: MarkersProps) {
-  const lookAt = (index: number) => lookOf(order, points[index].productId)
-  const aside = (list: Mark[], look: (index: number) => number) =>
-    list.map(
-      (mark, index) =>
-        mark.label?.onPoint === false && (
-          <Leader
-            key={mark.id}
-            from={mark.at}
-            to={mark.label}
-            colour={colourOf(look(index))}
-            scale={scale}
-          />
-        ),
-    )
+}: MarkersProps): ReactElement {
+  const aside = [...faintMarkers, ...markers].filter(({ label }) => label?.onPoint === false)
   return (
     <>
-      {marks.faint.length > 0 && (
+      {faintMarkers.length > 0 && (
         <View testID="faint-points" aria-hidden style={$faint}>
-          {marks.faint.map(({ id, at }) => (
-            <View key={id} style={[$faintRing, boxAt(at, FAINT_RING, scale)]} />
-          ))}
+          {faintMarkers.map(
+            (marker) =>
+              !marker.point.area && (
+                <View
+                  key={marker.point.id}
+                  style={[$faintRing, boxAt(marker, FAINT_RING, scale)]}
+                />
+              ),
+          )}
         </View>
       )}
-      {aside(marks.faint, () => -1)}
-      {aside(marks.own, lookAt)}
-      {marks.faint.map(
-        ({ id, text, label }) =>
-          label && <Tag key={id} testID="faint-label" {...label} {...{ text, scale }} look={-1} />,
+      {aside.map((marker) => (
+        <Leader key={marker.point.id} marker={marker} scale={scale} />
+      ))}
+      {faintMarkers.map(
+        ({ point, text, label }) =>
+          label && (
+            <Tag key={point.id} testID="faint-label" {...label} {...{ text, scale }} look={-1} />
+          ),
       )}
-      {marks.own.map(({ id, at, text, label }, index) => {
-        const shared = { text, scale, look: lookAt(index) }
-        const own = label?.onPoint ? label : { ...at, ...DOT, text: "", onPoint: true }
-        return (
-          <Fragment key={id}>
-            <Tag
-              testID="map-point"
-              {...shared}
-              {...own}
-              name={spokenName(outline, points[index], index)}
-            />
-            {label?.onPoint === false && <Tag testID="map-label" {...shared} {...label} />}
-          </Fragment>
-        )
-      })}
+      {markers.map((marker, index) => (
+        <OwnMarker
+          key={marker.point.id}
+          outline={outline}
+          marker={marker}
+          index={index}
+          scale={scale}
+        />
+      ))}
     </>
   )
-})
-
-function spokenName(outline: Outline, point: DescribedPoint, index: number): string {
-  return [pointName(outline, point, index + 1), markerText(point)].filter(Boolean).join(", ")
 }
+
+interface MarkerProps {
+  marker: Marker
+  scale: number
+  index?: number
+}
+
+/** A layout is made afresh on each change, and nearly all its markers are as they were. */
+function isSameMarker(
+  { marker: a, scale, index }: MarkerProps,
+  { marker: b, ...next }: MarkerProps,
+): boolean {
+  return (
+    a.point === b.point &&
+    a.x === b.x &&
+    a.y === b.y &&
+    a.text === b.text &&
+    a.look === b.look &&
+    a.label?.x === b.label?.x &&
+    a.label?.y === b.label?.y &&
+    scale === next.scale &&
+    index === next.index
+  )
+}
+
+const OwnMarker = memo(function OwnMarker({
+  outline,
+  marker,
+  index = 0,
+  scale,
+}: MarkerProps & { outline: Outline }) {
+  const { x, y, point, text, look, label, bare } = marker
+  const shared = { text, scale, look }
+  const own = label?.onPoint
+    ? { ...label, bare }
+    : { x, y, ...DOT, text: "", onPoint: true, bare: bare && !text }
+  const said = point.amount === null ? point.technique : formatAmount(point.amount, null)
+  const name = [pointName(outline, point, index + 1), said].filter(Boolean).join(", ")
+  return (
+    <>
+      <Tag testID={point.area ? "map-area" : "map-point"} {...shared} {...own} name={name} />
+      {label?.onPoint === false && <Tag testID="map-label" {...shared} {...label} />}
+    </>
+  )
+}, isSameMarker)
 
 interface TagProps extends Label {
   testID: string
   text: string
   look: number
   scale: number
+  bare?: boolean
   /** Without a spoken name the tag is decoration. */
   name?: string
 }
 
 /** Solid on its point, and hollow beside it, so that only the solid thing reads as a position. */
-const Tag = memo(function Tag(props: TagProps) {
-  const { testID, text, look, scale, onPoint, height, name } = props
-  const colour = colourOf(look)
-  const [ground, ink] = onPoint ? [colour, colours.card] : [colours.card, colour]
-  const paint = { backgroundColor: ground, borderColor: ink, borderWidth: scale }
+function Tag(props: TagProps): ReactElement {
+  const { testID, text, look, scale, onPoint, bare, height, name } = props
+  const colour = bare ? colours.text : colourOf(look)
+  const [ground, ink] = onPoint && !bare ? [colour, colours.card] : [colours.card, colour]
+  const paint = !bare && [
+    shapeOf(look, height * scale),
+    { backgroundColor: ground, borderColor: ink, borderWidth: scale },
+  ]
   return (
     <View
       testID={testID}
       {...(name ? { accessible: true, role: "img", "aria-label": name } : { "aria-hidden": true })}
-      style={[$tag, boxAt(props, props, scale), shapeOf(look, height * scale), paint]}
+      style={[$tag, boxAt(props, props, scale), paint]}
     >
       {!!text && (
         <Text
@@ -164,14 +151,10 @@ const Tag = memo(function Tag(props: TagProps) {
       )}
     </View>
   )
-})
+}
 
-function Leader({
-  from,
-  to,
-  colour,
-  scale,
-}: Record<"from" | "to", Position> & { colour: string; scale: number }): ReactElement {
+const Leader = memo(function Leader({ marker: from, scale }: MarkerProps) {
+  const [to, colour] = [from.label!, colourOf(from.aside ? -1 : from.look)]
   const [dx, dy] = [to.x - from.x, to.y - from.y]
   const line = boxAt(
     { x: from.x + dx / 2, y: from.y + dy / 2 },
@@ -186,7 +169,7 @@ function Leader({
       ]}
     />
   )
-}
+}, isSameMarker)
 
 // Unclipped, iOS draws a bordered view's ground over its own text in a shared image.
 const $tag: ViewStyle = { ...$centred, overflow: "hidden" }

@@ -1,41 +1,43 @@
 import type { ReactElement } from "react"
-import { Path } from "react-native-svg"
 import { groupBy } from "app/rules/collections"
-import { OUTLINE_BOX } from "app/rules/map-geometry"
-import { productOrder } from "app/rules/map-totals"
-import type { MapPoint, Outline } from "app/rules/records"
+import { visiblePart, wholeView } from "app/rules/map-framing"
+import { inBoxUnits, OUTLINE_BOX } from "app/rules/map-geometry"
+import { keyOf } from "app/rules/map-key"
+import { shadesOf } from "app/rules/map-layout"
+import type { Outline } from "app/rules/outlines"
+import type { PlainMark } from "app/rules/records"
 import { OutlinePicture } from "./outline-picture"
-import { colourOf, lookOf } from "./product-look"
+import { colourOf } from "./product-look"
 
 interface MiniMapProps {
   outline: Outline
-  points: Pick<MapPoint, "x" | "y" | "productId">[]
-  order?: string[]
+  points: PlainMark[]
   width: number
 }
 
 /** A whole outline, too small for labels: points are plain dots. */
-export function MiniMap({
-  outline,
-  points,
-  order = productOrder(points),
-  width,
-}: MiniMapProps): ReactElement {
-  const { width: boxWidth, height: boxHeight } = OUTLINE_BOX
-  const dot = (4 * boxWidth) / width
+export function MiniMap({ outline, points, width }: MiniMapProps): ReactElement {
+  const key = keyOf(points)
+  const { frame, placement } = wholeView({ outline, points }, { width, height: (width * 4) / 3 })
+  const dots = groupBy(
+    points.filter(({ area }) => !area),
+    ({ productId }) => productId ?? "",
+  )
   // A line of no length with a round cap is a dot, so one path holds all of a product's.
-  const dots = [...groupBy(points, (point) => point.productId ?? "")].map(([productId, own]) => (
-    <Path
-      key={productId}
-      d={own.map(({ x, y }) => `M${x * boxWidth} ${y * boxHeight}h.1`).join("")}
-      stroke={colourOf(lookOf(order, productId))}
-      strokeWidth={dot}
-      strokeLinecap="round"
-    />
-  ))
+  const strokes = [...dots].map(([productId, own]) => ({
+    d: own
+      .map(inBoxUnits)
+      .map(({ x, y }) => `M${x} ${y}h.1`)
+      .join(""),
+    stroke: colourOf(key.products.indexOf(productId)),
+    strokeWidth: (4 * OUTLINE_BOX.width) / placement.width,
+  }))
   return (
-    <OutlinePicture outline={outline} width={width} height={(width * boxHeight) / boxWidth}>
-      {dots}
-    </OutlinePicture>
+    <OutlinePicture
+      {...{ outline, strokes }}
+      {...frame}
+      part={visiblePart(placement, frame)}
+      shades={shadesOf(outline, points, key)}
+    />
   )
 }

@@ -6,9 +6,19 @@ const PALETTE = Object.values(markColours)
 // Which corners are round, clockwise from the top left: a disc, a square, a leaf, an arch…
 const SHAPES = ["1111", "0000", "1010", "1100", "0101", "0011", "1110", "0110"]
 
-/** A product's place in its record's productOrder, so that it looks the same on all its maps. */
-export function lookOf(order: string[], productId: string | null): number {
-  return order.indexOf(productId ?? "")
+const TONES = [
+  "#A54F3147",
+  "#41476E47",
+  "#FFBB5080",
+  "#1F726847",
+  "#8A3B7847",
+  "#55701F47",
+  "#1F64B047",
+]
+
+/** The shade of a technique's areas. The outline shows through it. */
+export function toneOf(index: number): string {
+  return index < 0 ? "#564E4A38" : TONES[index % TONES.length]
 }
 
 export function colourOf(look: number): string {

@@ -5,20 +5,22 @@ import { IconButton } from "app/components/basics/icon-button"
 import { Panel, ValueLine } from "app/components/layout/surfaces"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { pointLine } from "app/i18n/map-words"
+import { markCountText, pointLine } from "app/i18n/map-words"
+import { keyOf } from "app/rules/map-key"
 import {
   allPoints,
+  countMarks,
   type MapTotal,
   mapTotals,
-  productOrder,
   productUnitKey,
   sameKey,
 } from "app/rules/map-totals"
-import type { Outline, Product, ProductUnit, ProductUsage, TreatmentMap } from "app/rules/records"
+import { type Outline, outlineName } from "app/rules/outlines"
+import type { Product, ProductUnit, ProductUsage, TreatmentMap } from "app/rules/records"
 import { $fill, $row, colours, space } from "app/theme/tokens"
 import { MapDrawing } from "./map-drawing"
 import { LabelSwitch } from "./map-legend"
-import { lookOf, ProductSwatch } from "./product-look"
+import { ProductSwatch } from "./product-look"
 
 interface RecordCardProps {
   maps: TreatmentMap[]
@@ -41,7 +43,8 @@ export function RecordCard({
 }: RecordCardProps): ReactElement | null {
   const [numbered, setNumbered] = useState(false)
   const width = Math.min(useWindowDimensions().width - 2 * space.md, WIDEST_DRAWING)
-  const order = useMemo(() => productOrder(allPoints(maps)), [maps])
+  const mapKey = useMemo(() => keyOf(allPoints(maps)), [maps])
+  const order = mapKey.products
   const totals = mapTotals(allPoints(maps))
   if (!maps.length && !usages.length && !technique) return null
 
@@ -49,7 +52,7 @@ export function RecordCard({
     <View key={key} style={$line}>
       {order.length > 0 && (
         <View style={$swatch}>
-          {order.includes(productId) && <ProductSwatch look={lookOf(order, productId)} />}
+          {order.includes(productId) && <ProductSwatch look={order.indexOf(productId)} />}
         </View>
       )}
       <View style={$fill}>
@@ -65,10 +68,7 @@ export function RecordCard({
   return (
     <Panel style={$card}>
       {maps.map(({ id, baseOutline: outline, points }) => {
-        const title = dotted(
-          t(`outline.${outline}`),
-          t("count.points", { count: points.length }).replace(" ", "\u00a0"),
-        )
+        const title = dotted(outlineName(outline), markCountText(countMarks(points)))
         return (
           <View key={id} style={$map}>
             <Pressable
@@ -78,7 +78,8 @@ export function RecordCard({
               onPress={() => onOpen(outline)}
             >
               <MapDrawing
-                {...{ outline, points, order, numbered, width }}
+                {...{ outline, points, mapKey, products, numbered, width }}
+                withoutTotals
                 tallest={TALLEST_DRAWING}
               />
             </Pressable>
@@ -93,7 +94,7 @@ export function RecordCard({
               />
               <IconButton
                 icon="open-in-full"
-                label={t("map.openFull", { outline: t(`outline.${outline}`) })}
+                label={t("map.openFull", { outline: outlineName(outline) })}
                 onPress={() => onOpen(outline)}
               />
             </View>

@@ -75,6 +75,10 @@ function typedProducts(draft: Older): unknown[] {
   ].flatMap(({ productId }) => productId ?? [])
 }
 
+function makePointsOf(owners: Older[]): void {
+  for (const point of listed(listed(owners, "maps"), "points")) point.area = null
+}
+
 const instantOf = (text: unknown) => Date.parse(`${text}`)
 
 const byDiaryOrder = (a: Older, b: Older) =>
@@ -99,7 +103,9 @@ export const toFormat3: Step = {
   },
 
   draft(draft) {
+    makePointsOf([draft])
     delete (draft.fields as Older).pointId
+    if (draft.maps) draft.mirror = false
     if (draft.kind !== "session") return
     const { touchUp, ...fields } = draft.fields as Older
     draft.fields = { touchUpOf: null, treatmentName: "", ...fields }
@@ -126,6 +132,7 @@ export const toFormat3: Step = {
       if (moves.some(precedes)) move.countedOn = null
     }
     const sessions = listed([diary], "sessions").sort(byDiaryOrder)
+    makePointsOf([...sessions, ...listed([diary], "sketches")])
     const links = linkTouchUps(sessions as unknown as Switched[])
     for (const session of sessions) {
       session.touchUpOf = links.get(`${session.id}`) ?? null

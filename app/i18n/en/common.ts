@@ -68,6 +68,7 @@ export const common = {
     g: "g",
   },
   count: {
+    areas: { one: "1 area", other: "%{count} areas" },
     days: { one: "1 day", other: "%{count} days" },
     moreSessions: { one: "and 1 more session", other: "and %{count} more sessions" },
     photos: { one: "1 photo", other: "%{count} photos" },

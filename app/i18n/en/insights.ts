@@ -44,11 +44,11 @@ export const insights = {
     later: "Later",
   },
   history: {
-    empty: "No session has points on this outline.",
-    noMatch: "No session of this treatment and date has points on this outline.",
+    empty: "No session has marks on this outline.",
+    noMatch: "No session of this treatment and date has marks on this outline.",
     sessions: "Sessions shown",
     date: "Date",
-    key: "Markers are that session's points. Rings are earlier ones.",
+    key: "Rings and dashed lines are earlier sessions.",
     noneChosen: "Choose a session below.",
   },
   overview: {

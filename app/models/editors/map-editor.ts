@@ -2,29 +2,38 @@ import { makeAutoObservable, observableRef } from "mobx"
 import { deviceLocale } from "app/i18n/format"
 import { hapticTick } from "app/platform/haptics"
 import { newId } from "app/platform/ids"
+import { type Area, areaAt, isOnFigure } from "app/rules/areas"
+import { unique } from "app/rules/collections"
 import { checkPointCount } from "app/rules/draft-maps"
-import type { DraftMap, DraftPoint } from "app/rules/drafts"
+import type { DraftMap, DraftPoint, MapDraft } from "app/rules/drafts"
 import {
   completed,
   findTwin,
-  isOnMidline,
+  hasMidline,
+  marksAt,
+  type MarkSpot,
+  MIDLINE_PIXELS,
   mirrored,
   pointsOn,
   type Repeated,
   repeatedFrom,
+  twinSpot,
   withEachPoint,
   withPoints,
 } from "app/rules/map-edits"
-import type { Position } from "app/rules/map-geometry"
+import { type Position, storable } from "app/rules/map-geometry"
 import { allPoints } from "app/rules/map-totals"
+import { type Outline, OUTLINES } from "app/rules/outlines"
 import type { Problem } from "app/rules/problem"
-import type { Outline } from "app/rules/records"
+import type { MapPoint, MarkCounts } from "app/rules/records"
+import { REACH } from "app/rules/touches"
 
 interface Snapshot {
   maps: DraftMap[]
   outline: Outline
-  /** On another outline, it is only what the next point repeats. */
-  selectedId: string | null
+  shape: keyof MarkCounts
+  /** On another outline, the first is only what the next mark repeats. */
+  selectedIds: string[]
 }
 
 /** Both halves show the outline that was changed, so that no undo or redo acts out of sight. */
@@ -33,171 +42,272 @@ interface Change {
   after: Snapshot
 }
 
-type PointDetails = Partial<Repeated & Pick<DraftPoint, "note">>
+type MarkDetails = Partial<Repeated & Pick<DraftPoint, "note">>
 type Switch = "mirror" | "numbered" | "showsPrevious" | "showsPreviousAmounts"
+type MapState = Pick<MapDraft, "maps" | "mirror">
 
-/** The maps of one session or sketch, with undo. */
+const shapeOf = (mark?: Pick<MapPoint, "area">) => (mark?.area ? "areas" : "points")
+
+/**
+ * The maps of one session or sketch, with undo. Where a method takes `pixel`, it is one screen
+ * pixel as a fraction of the outline's width.
+ */
 export class MapEditor {
   now: Snapshot
   past: Change[] = []
   future: Change[] = []
-  mirror = false
+  mirror: boolean
   numbered = false
   showsPrevious = false
   showsPreviousAmounts = false
-  /** The number of the point that the last change deleted. */
-  deletedNumber: number | null = null
+  /** What the last change deleted, and the first one's number. */
+  deleted: { marks: DraftPoint[]; number: number } | null = null
+  /** Where the last undo or redo acted. */
+  undoneAt: Position | null = null
   problem: Problem | undefined = undefined
-  /** True from a save that failed over a point until the next change. */
+  /** True from a save that failed over a mark until the next change. */
   showsEveryProblem = false
   /** The field being typed in. Its keystrokes undo as one change. */
   private typingIn: string | null = null
 
   constructor(
-    maps: DraftMap[],
-    private readonly onChange: (maps: DraftMap[]) => void,
+    { maps, mirror }: MapState,
+    private readonly onChange: (state: MapState) => void,
   ) {
-    const outline = maps[0]?.baseOutline ?? "face-front"
-    this.now = { maps, outline, selectedId: maps[0]?.points.at(-1)?.id ?? null }
-    makeAutoObservable(this, { now: observableRef, past: observableRef, future: observableRef })
+    const last = maps[0]?.points.at(-1)
+    this.mirror = mirror
+    this.now = {
+      maps,
+      outline: maps[0]?.baseOutline ?? OUTLINES[0],
+      shape: shapeOf(last),
+      selectedIds: last ? [last.id] : [],
+    }
+    makeAutoObservable(this, {
+      now: observableRef,
+      past: observableRef,
+      future: observableRef,
+      deleted: observableRef,
+      undoneAt: observableRef,
+    })
   }
 
   get points(): DraftPoint[] {
     return pointsOn(this.now.maps, this.now.outline)
   }
 
-  get selected(): DraftPoint | undefined {
-    return this.points.find(({ id }) => id === this.now.selectedId)
+  get canUndo(): boolean {
+    return this.past.length > 0
   }
 
-  /** The points with a blank that the selected one could fill. */
+  get selection(): DraftPoint[] {
+    return this.points.filter(({ id }) => this.now.selectedIds.includes(id))
+  }
+
+  get selected(): DraftPoint | undefined {
+    return this.selection.at(0)
+  }
+
+  /** The marks with a blank that the selected one could fill. */
   get fillable(): DraftPoint[] {
     if (!this.selected) return []
     const { repeated } = this
-    return this.points.filter((point) => completed(point, repeated) !== point)
+    return this.points.filter(
+      (point) => shapeOf(point) === this.now.shape && completed(point, repeated) !== point,
+    )
   }
 
   private get repeated(): Repeated {
-    const all = allPoints(this.now.maps)
-    const source =
-      all.find(({ id }) => id === this.now.selectedId) ?? this.points.at(-1) ?? all.at(-1)
-    return repeatedFrom(source, deviceLocale().decimalMark)
+    const { maps, shape, selectedIds } = this.now
+    const alike = [...allPoints(maps), ...this.points].filter((point) => shapeOf(point) === shape)
+    return repeatedFrom(
+      alike.find(({ id }) => id === selectedIds[0]) ?? alike.at(-1),
+      deviceLocale().decimalMark,
+    )
+  }
+
+  /** These marks and, while Mirror is on, their twins. */
+  withTwins(marks: DraftPoint[]): DraftPoint[] {
+    const { maps, outline } = this.now
+    return this.mirror
+      ? unique([...marks, ...marks.flatMap((mark) => findTwin(maps, outline, mark) ?? [])])
+      : marks
   }
 
   toggle(name: Switch): void {
     this[name] = !this[name]
+    if (name === "mirror") this.report()
   }
 
-  show(outline: Outline, id = pointsOn(this.now.maps, outline).at(-1)?.id): void {
-    Object.assign(this, { typingIn: null, deletedNumber: null, problem: undefined })
-    this.now = { ...this.now, outline, selectedId: id ?? this.now.selectedId }
+  /** An empty map opens as the treatment's last one began. */
+  startLike(usual: MarkSpot): void {
+    if (!this.now.maps.length) this.show(usual.outline, shapeOf(usual))
+  }
+
+  show(outline: Outline, shape = this.now.shape): void {
+    const last = pointsOn(this.now.maps, outline)
+      .filter((point) => shapeOf(point) === shape)
+      .at(-1)
+    Object.assign(this, { typingIn: null, deleted: null, problem: undefined })
+    const kept = shape === this.now.shape ? this.now.selectedIds : []
+    this.now = { ...this.now, outline, shape, selectedIds: last ? [last.id] : kept }
+  }
+
+  select(id: string, outline = this.now.outline): void {
+    this.show(outline, shapeOf(pointsOn(this.now.maps, outline).find((point) => point.id === id)))
+    this.now = { ...this.now, selectedIds: [id] }
   }
 
   showInvalid(outline: Outline, id: string): void {
     this.showsEveryProblem = true
-    this.show(outline, id)
+    this.select(id, outline)
   }
 
-  select(id: string): void {
-    this.show(this.now.outline, id)
+  /** A tap that met no point. */
+  tap(at: Position, pixel: number): void {
+    const { outline, shape } = this.now
+    const area = shape === "areas" && areaAt(outline, at, REACH * pixel)
+    if (area) this.shade([area])
+    else if (shape === "points" && isOnFigure(outline, at, REACH * pixel)) this.add(at, pixel)
   }
 
-  /** A new point repeats the selected one's product, amount and technique. */
-  add({ x, y }: Position): void {
-    const spot = { outline: this.now.outline, x, y }
-    const twinned = this.mirror && !isOnMidline(spot) && !findTwin(this.now.maps, spot)
-    const ids: string[] = []
-    let { maps } = this.now
-    for (const { outline, ...at } of twinned ? [spot, mirrored(spot)] : [spot]) {
-      const points = [
-        ...pointsOn(maps, outline),
-        { id: newId(), ...at, ...this.repeated, note: "" },
-      ]
-      this.problem = checkPointCount(points.length)
-      if (this.problem) return
-      ids.push(points.at(-1)!.id)
-      maps = withPoints(maps, outline, points)
-    }
-    this.commit(maps, ids[0])
-    hapticTick()
+  add({ x, y }: Position, pixel = 0): void {
+    const { outline } = this.now
+    const isMidline =
+      this.mirror && hasMidline(outline) && Math.abs(x - 0.5) <= MIDLINE_PIXELS * pixel
+    this.addMarks([{ outline, x: isMidline ? 0.5 : x, y, area: null }])
   }
 
-  move(id: string, { x, y }: Position): void {
-    const twin = this.twinOf(id)
-    const { outline, ...twinAt } = mirrored({ outline: this.now.outline, x, y })
-    const moved = (point: DraftPoint) =>
-      point.id === id ? { ...point, x, y } : point === twin ? { ...point, ...twinAt } : point
-    this.commit(withEachPoint(this.now.maps, moved), id)
+  /** Shades those that are missing, and selects them. If none is, it selects them all. */
+  shade(areas: Area[]): void {
+    const { maps, outline } = this.now
+    const spots = areas.map(({ x, y, key }) => ({ outline, x, y, area: key }))
+    const missing = spots.filter((spot) => !marksAt(maps, spot).length)
+    if (missing.length) return this.addMarks(missing)
+    this.show(outline, "areas")
+    this.now = { ...this.now, selectedIds: spots.map((spot) => marksAt(maps, spot)[0].id) }
   }
 
-  edit(id: string, details: PointDetails): void {
-    const typed = !("unit" in details)
-    const maps = this.withTwins([id], (point) => ({ ...point, ...details }))
-    this.commit(maps, id, typed ? `${id} ${Object.keys(details)}` : null)
+  move(id: string, to: Position, pixel = 0): void {
+    const { maps, outline } = this.now
+    const [point, twin] = this.withTwins(this.points.filter((mark) => mark.id === id))
+    const side = Math.sign(point.x - 0.5)
+    const x =
+      twin && hasMidline(outline)
+        ? 0.5 + side * Math.max(MIDLINE_PIXELS * pixel, side * (to.x - 0.5))
+        : to.x
+    const at = storable({ x, y: to.y })
+    const moved = (mark: DraftPoint) =>
+      mark === point
+        ? { ...mark, ...at }
+        : mark === twin
+          ? { ...mark, ...at, x: mirrored({ outline, ...at }).x }
+          : mark
+    this.commit(withEachPoint(maps, moved), [id])
+  }
+
+  /** A note never goes to a twin, nor over another note. */
+  edit(id: string, details: MarkDetails): void {
+    const marks = this.groupOf(id)
+    const affected =
+      "note" in details ? marks.filter(({ note }) => note === marks[0].note) : this.withTwins(marks)
+    const maps = this.changing(affected, (mark) => ({ ...mark, ...details }))
+    this.commit(
+      maps,
+      marks.map((mark) => mark.id),
+      "unit" in details ? null : `${id} ${Object.keys(details)}`,
+    )
   }
 
   /** Selects nothing afterwards, so that a second tap on the bin has nothing to delete. */
   remove(id: string): void {
-    const number = this.points.findIndex((point) => point.id === id) + 1
-    if (!number) return
+    const marks = this.groupOf(id)
+    if (!marks.length) return
+    const number = this.points.indexOf(marks[0]) + 1
     this.commit(
-      this.withTwins([id], () => []),
-      null,
+      this.changing(this.withTwins(marks), () => []),
+      [],
     )
-    this.deletedNumber = number
+    this.deleted = { marks, number }
     hapticTick()
   }
 
   fill(): void {
     const { repeated, fillable } = this
-    const maps = this.withTwins(
-      fillable.map(({ id }) => id),
-      (point) => completed(point, repeated),
+    this.commit(
+      this.changing(this.withTwins(fillable), (mark) => completed(mark, repeated)),
+      this.now.selectedIds,
     )
-    this.commit(maps, this.now.selectedId)
   }
 
   /** For a change that the form makes. */
   replace(maps: DraftMap[]): void {
-    this.commit(maps, null)
-    this.show(this.points.length ? this.now.outline : (maps[0]?.baseOutline ?? this.now.outline))
+    this.commit(maps, [])
+    if (maps.length) this.select(maps[0].points.at(-1)!.id, maps[0].baseOutline)
   }
 
   undo(): void {
     const change = this.past.at(-1)
-    if (change) this.travel(this.past.slice(0, -1), change.before, [...this.future, change])
+    if (change) this.retrace(this.past.slice(0, -1), change.before, [...this.future, change])
   }
 
   redo(): void {
     const change = this.future.at(-1)
-    if (change) this.travel([...this.past, change], change.after, this.future.slice(0, -1))
+    if (change) this.retrace([...this.past, change], change.after, this.future.slice(0, -1))
   }
 
-  private twinOf(id: string): DraftPoint | undefined {
-    const point = this.mirror && this.points.find((candidate) => candidate.id === id)
-    return point ? findTwin(this.now.maps, { ...point, outline: this.now.outline }) : undefined
+  /** A new mark repeats the selected one's product, amount and technique. */
+  private addMarks(spots: MarkSpot[]): void {
+    this.now = { ...this.now, shape: shapeOf(spots[0]) }
+    const ids: string[] = []
+    const { repeated } = this
+    let { maps } = this.now
+    for (const spot of [...spots, ...(this.mirror ? spots.map(twinSpot) : [])]) {
+      if (!spots.includes(spot) && marksAt(maps, spot).length) continue
+      const { outline, ...at } = spot
+      ids.push(newId())
+      const points = [...pointsOn(maps, outline), { id: ids.at(-1)!, ...at, ...repeated, note: "" }]
+      this.problem = checkPointCount(points.length)
+      if (this.problem) return
+      maps = withPoints(maps, outline, points)
+    }
+    this.commit(maps, ids.slice(0, spots.length))
+    hapticTick()
   }
 
-  private withTwins(ids: string[], change: (point: DraftPoint) => DraftPoint | []): DraftMap[] {
-    const affected = new Set(ids.flatMap((id) => [id, this.twinOf(id)?.id]))
-    return withEachPoint(this.now.maps, (point) => (affected.has(point.id) ? change(point) : point))
+  /** A mark, with those that are selected with it. */
+  private groupOf(id: string): DraftPoint[] {
+    return this.now.selectedIds.includes(id)
+      ? this.selection
+      : this.points.filter((mark) => mark.id === id)
   }
 
-  private commit(
-    maps: DraftMap[],
-    selectedId: string | null,
-    typingIn: string | null = null,
-  ): void {
+  private changing(marks: DraftPoint[], change: (mark: DraftPoint) => DraftPoint | []): DraftMap[] {
+    return withEachPoint(this.now.maps, (mark) => (marks.includes(mark) ? change(mark) : mark))
+  }
+
+  private commit(maps: DraftMap[], selectedIds: string[], typingIn: string | null = null): void {
     const continues = typingIn !== null && typingIn === this.typingIn
     const before = continues ? this.past.at(-1)!.before : this.now
-    const after = { maps, outline: this.now.outline, selectedId }
+    const after = { ...this.now, maps, selectedIds }
     this.travel([...(continues ? this.past.slice(0, -1) : this.past), { before, after }], after, [])
     this.typingIn = typingIn
   }
 
+  private retrace(past: Change[], now: Snapshot, future: Change[]): void {
+    const [was, is] = [this.now, now].map(({ maps }) => pointsOn(maps, now.outline))
+    const mark =
+      is.find((point) => !was.includes(point)) ?? was.find((point) => !is.includes(point))
+    this.undoneAt = mark ? { x: mark.x, y: mark.y } : null
+    this.travel(past, now, future)
+  }
+
   private travel(past: Change[], now: Snapshot, future: Change[]): void {
-    Object.assign(this, { past, now, future, typingIn: null, deletedNumber: null })
+    Object.assign(this, { past, now, future, typingIn: null, deleted: null })
     Object.assign(this, { problem: undefined, showsEveryProblem: false })
-    this.onChange(now.maps)
+    this.report()
+  }
+
+  private report(): void {
+    this.onChange({ maps: this.now.maps, mirror: this.mirror })
   }
 }

@@ -67,7 +67,7 @@ async function firstDraft(sql: Sql, start: SessionStart): Promise<SessionDraft> 
 }
 
 export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
-  readonly map = new MapEditor(this.draft.maps, (maps) => this.update({ maps }))
+  readonly map = new MapEditor(this.draft, (state) => this.update(state))
   readonly usage = new UsageEditor(this)
 
   private constructor(

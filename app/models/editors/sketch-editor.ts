@@ -23,7 +23,7 @@ export interface SketchStart {
 }
 
 export class SketchEditor extends DraftKeeper<SketchDraft> {
-  readonly map = new MapEditor(this.draft.maps, (maps) => this.update({ maps }))
+  readonly map = new MapEditor(this.draft, (state) => this.update(state))
 
   get standing(): Standing | null {
     return standingOf(this.draft, null)

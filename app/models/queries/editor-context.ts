@@ -3,7 +3,7 @@ import { readDraft } from "app/db/drafts"
 import { readMaps } from "app/db/maps"
 import { listPhotoPage } from "app/db/photos"
 import { readLastBatch } from "app/db/products"
-import { HAS_PHOTOS, hasOutline } from "app/db/session-filter"
+import { HAS_MAP, HAS_PHOTOS, hasOutline } from "app/db/session-filter"
 import { findEarlier, listTouchUps, readSummary, type Standing } from "app/db/session-neighbours"
 import { IS_FULL } from "app/db/session-order"
 import { readSession } from "app/db/sessions"
@@ -15,9 +15,10 @@ import { type Count, openQuestions, settleStock } from "app/rules/counts"
 import { checkClockTime, checkDay, dayOf } from "app/rules/days"
 import type { MapDraft, SessionDraft } from "app/rules/drafts"
 import { LIMITS } from "app/rules/limits"
-import { pointsOn } from "app/rules/map-edits"
+import { type MarkSpot, pointsOn } from "app/rules/map-edits"
+import type { Outline } from "app/rules/outlines"
 import { photosToMatch } from "app/rules/photo-order"
-import type { Day, MapPoint, Outline, Photo, Session, SessionSummary } from "app/rules/records"
+import type { Day, MapPoint, Photo, Session, SessionSummary } from "app/rules/records"
 import { toSessionTime } from "app/rules/session-time"
 import { canTouchUp } from "app/rules/touch-ups"
 import { type Catalogue, readCatalogue } from "./catalogue"
@@ -40,19 +41,30 @@ export interface PreviousPoints {
   points: MapPoint[]
 }
 
-/** Of the latest earlier full session with points on the outline, and of its touch-ups so far. */
+/** Of the latest earlier full session and its touch-ups so far, where any of them marks the outline. */
 export async function readPreviousPoints(
   sql: Sql,
   outline: Outline,
   standing: Standing | null,
 ): Promise<PreviousPoints | null> {
-  const previous = standing && (await findEarlier(sql, standing, IS_FULL, hasOutline(outline)))
-  if (!previous) return null
+  const marked = standing && (await findEarlier(sql, standing, hasOutline(outline)))
+  if (!marked) return null
+  const previous = (await readSummary(sql, marked.touchUpOf)) ?? marked
   const touchUps = await listTouchUps(sql, previous.id, standing)
   const ids = [previous, ...touchUps].map(({ id }) => id)
   const maps = await readMaps(sql, "sessionId", ids)
   const points = ids.flatMap((id) => pointsOn(maps.get(id) ?? [], outline))
   return { outline, date: previous.localDate, points }
+}
+
+/** The first mark of the treatment's last full session with a map. */
+export async function readUsualMark(sql: Sql, standing: Standing | null): Promise<MarkSpot | null> {
+  const last = standing && (await findEarlier(sql, standing, IS_FULL, HAS_MAP))
+  if (!last) return null
+  const [{ baseOutline: outline, points }] = (await readMaps(sql, "sessionId", [last.id])).get(
+    last.id,
+  )!
+  return { outline, ...points[0] }
 }
 
 /** What a session's editor shows around its draft. */

@@ -3,6 +3,8 @@ import { TextGrowth } from "app/components/basics/app-text"
 import { deviceLocale } from "app/i18n/format"
 import { SessionEditor } from "app/models/editors/session-editor"
 import { SketchEditor } from "app/models/editors/sketch-editor"
+import { useQuery } from "app/models/hooks/use-query"
+import { readUsualMark } from "app/models/queries/editor-context"
 import { findInvalidPoint } from "app/rules/draft-maps"
 import type { Product } from "app/rules/records"
 import { MapPage } from "app/screens/map/map-page"
@@ -22,8 +24,12 @@ export function useMapCover(
   products: Map<string, Product>,
 ): MapCover {
   const [isOpen, setOpen] = useState(false)
-  const open = useCallback(() => setOpen(true), [])
-  const close = () => setOpen(false)
+  const { data: usual } = useQuery(readUsualMark, editor.standing)
+  const open = useCallback(() => {
+    if (usual) editor.map.startLike(usual)
+    setOpen(true)
+  }, [editor, usual])
+  const close = useCallback(() => setOpen(false), [])
   const page = (
     // The outline needs the room. The list of points takes any text size.
     <TextGrowth value={1.2}>

@@ -11,7 +11,7 @@ import { Slider } from "app/components/gestures/slider"
 import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Panel, Section } from "app/components/layout/surfaces"
 import { MapDrawing } from "app/components/map/map-drawing"
-import { LabelSwitch, MapLegend } from "app/components/map/map-legend"
+import { LabelSwitch } from "app/components/map/map-legend"
 import { WIDEST_DRAWING } from "app/components/map/record-card"
 import { dotted, formatClockTime, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
@@ -20,8 +20,9 @@ import type { Catalogue } from "app/models/queries/catalogue"
 import { readWholeSessionPage } from "app/models/queries/session-lists"
 import { useAppStore } from "app/models/stores/app-store"
 import { pointsOn } from "app/rules/map-edits"
-import { productOrder } from "app/rules/map-totals"
-import { type Day, type Outline, OUTLINES, type Session, type Treatment } from "app/rules/records"
+import { keyOf } from "app/rules/map-key"
+import { type Outline, outlineName, OUTLINES } from "app/rules/outlines"
+import type { Day, Session, Treatment } from "app/rules/records"
 import { sessionClockTime } from "app/rules/session-time"
 import { markedName, treatmentFilterChoices } from "app/screens/shared/choices"
 import { $row, space } from "app/theme/tokens"
@@ -58,7 +59,7 @@ export const HistoryView = observer(function HistoryView({ treatments, products 
       <View style={$row}>
         <MenuChip
           label={t("map.outlines")}
-          choices={OUTLINES.map((value) => ({ value, label: t(`outline.${value}`) }))}
+          choices={OUTLINES.map((value) => ({ value, label: outlineName(value) }))}
           value={filter.withOutline}
           onChange={(withOutline) => narrow({ withOutline })}
         />
@@ -135,7 +136,7 @@ function Overlay({ sessions, outline, treatments, products }: OverlayProps): Rea
   const points = pointsOf(sessions[index])
   // One frame for them all, so that the picture stands still under the slider.
   const framed = sessions.flatMap(pointsOf)
-  const order = productOrder(framed)
+  const mapKey = keyOf(framed)
   const label = sessionLabel(sessions[index], treatments)
   const marked = new Map(
     [...products].map(([id, product]) => [id, { ...product, name: markedName(product) }]),
@@ -148,23 +149,24 @@ function Overlay({ sessions, outline, treatments, products }: OverlayProps): Rea
       <Measured>
         {({ width }) => (
           <MapDrawing
-            {...{ outline, points, order, numbered, framed, tallest }}
+            {...{ outline, points, mapKey, numbered, framed, tallest }}
+            products={marked}
             faintPoints={sessions.slice(0, index).flatMap(pointsOf)}
             width={Math.min(width, WIDEST_DRAWING)}
-          />
+          >
+            {last > 0 && (
+              <Slider
+                label={t("history.date")}
+                valueText={label}
+                steps={last}
+                value={index}
+                onChange={(next) => setShownId(sessions[next].id)}
+              />
+            )}
+          </MapDrawing>
         )}
       </Measured>
-      {last > 0 && (
-        <Slider
-          label={t("history.date")}
-          valueText={label}
-          steps={last}
-          value={index}
-          onChange={(next) => setShownId(sessions[next].id)}
-        />
-      )}
       <LabelSwitch {...{ points, numbered }} onPress={() => setNumbered(!numbered)} />
-      <MapLegend {...{ points, order, numbered }} products={marked} />
       <AppText preset="quiet">{t("history.key")}</AppText>
     </Panel>
   )

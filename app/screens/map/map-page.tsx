@@ -1,17 +1,15 @@
 import { observer } from "mobx-react-lite"
-import { useRef } from "react"
-import { Keyboard, View, type ViewStyle } from "react-native"
-import { ActionButton } from "app/components/basics/action-button"
+import { useRef, useState } from "react"
+import { ScrollView, View, type ViewStyle } from "react-native"
 import { Chip } from "app/components/basics/chips"
-import { IconButton } from "app/components/basics/icon-button"
 import { Measured } from "app/components/basics/measured"
 import { Callout } from "app/components/layout/feedback"
 import { Page } from "app/components/layout/page"
-import { type CanvasHandle, MapCanvas } from "app/components/map/map-canvas"
-import { BriefLegend, LabelSwitch } from "app/components/map/map-legend"
-import { ZoomButtons } from "app/components/map/zoom-buttons"
+import { type CanvasHandle, type CanvasState, MapCanvas } from "app/components/map/map-canvas"
+import { MapLegend } from "app/components/map/map-legend"
 import { deviceLocale, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import type { MapEditor } from "app/models/editors/map-editor"
 import { SessionEditor } from "app/models/editors/session-editor"
 import { SketchEditor } from "app/models/editors/sketch-editor"
 import { useQuery } from "app/models/hooks/use-query"
@@ -19,11 +17,14 @@ import { readPreviousPoints } from "app/models/queries/editor-context"
 import { useKeyboardOpen } from "app/platform/keyboard"
 import { describePoints } from "app/rules/draft-maps"
 import { hasMidline } from "app/rules/map-edits"
-import { allPoints, productOrder } from "app/rules/map-totals"
-import type { Product } from "app/rules/records"
-import { $column, $fill, $row, colours, space, TOUCH_TARGET } from "app/theme/tokens"
+import { keyOf } from "app/rules/map-key"
+import { allPoints } from "app/rules/map-totals"
+import type { Day, Product } from "app/rules/records"
+import { REACH } from "app/rules/touches"
+import { $column, $fill, colours, space, TOUCH_TARGET } from "app/theme/tokens"
+import { MapTools } from "./map-tools"
+import { MarkPanel } from "./mark-panel"
 import { OutlineBar } from "./outline-bar"
-import { PointPanel } from "./point-panel"
 
 interface MapPageProps {
   editor: SessionEditor | SketchEditor
@@ -36,13 +37,26 @@ export const MapPage = observer(function MapPage({ editor, products, onDone }: M
   const { map, keepError } = editor
   const typing = useKeyboardOpen()
   const canvas = useRef<CanvasHandle>(null)
-  const { outline, maps } = map.now
-  const { selected, numbered, mirror } = map
-  const points = describePoints(map.points, deviceLocale().decimalMark)
-  const order = productOrder(allPoints(maps))
+  const [{ isZoomed, isDense }, setState] = useState<CanvasState>({
+    isZoomed: false,
+    isDense: false,
+  })
+  const { outline, maps, shape } = map.now
+  const { numbered, mirror } = map
   const { data } = useQuery(readPreviousPoints, outline, editor.standing)
   const previous = data?.outline === outline ? data : null
   const faintPoints = map.showsPrevious ? previous?.points : undefined
+  const faintLabel = map.showsPreviousAmounts ? (text: string) => t("map.was", { text }) : undefined
+  const { decimalMark } = deviceLocale()
+  const mapKey = keyOf([...describePoints(allPoints(maps), decimalMark), ...(faintPoints ?? [])])
+  const subject = {
+    outline,
+    points: describePoints(map.points, decimalMark),
+    mapKey,
+    numbered,
+    faintPoints,
+    faintLabel,
+  }
 
   return (
     <Page fixed>
@@ -55,82 +69,64 @@ export const MapPage = observer(function MapPage({ editor, products, onDone }: M
             <MapCanvas
               key={outline}
               ref={canvas}
-              {...{ frame, outline, points, order, numbered, faintPoints }}
-              showsFaintAmounts={map.showsPreviousAmounts}
+              {...subject}
+              frame={frame}
               showsMidline={mirror && hasMidline(outline)}
-              selectedId={selected?.id}
-              onSelect={(id) => map.select(id)}
-              edits={map}
+              selectedIds={map.withTwins(map.selection).map(({ id }) => id)}
+              lookAt={map.undoneAt}
+              reach={shape === "points" ? REACH : -1}
+              edits={shape === "points" ? map : undefined}
+              onPick={(id) => map.select(id)}
+              onTap={(at, pixel) => map.tap(at, pixel)}
+              onState={setState}
             />
           )}
         </Measured>
-        {!typing && (
-          <>
-            <Chip
-              role="switch"
-              icon="flip"
-              label={t("map.mirror")}
-              chosen={mirror}
-              style={$mirror}
-              onPress={() => map.toggle("mirror")}
-            />
-            {previous && (
-              <Chip
-                role="switch"
-                icon="history"
-                label={t("map.previous")}
-                aria-label={t("map.previousOf", { date: formatDay(previous.date) })}
-                chosen={map.showsPrevious}
-                style={$previous}
-                onPress={() => map.toggle("showsPrevious")}
-              />
-            )}
-            {previous && map.showsPrevious && (
-              <Chip
-                role="switch"
-                label={t("map.previousAmounts")}
-                chosen={map.showsPreviousAmounts}
-                style={$previousAmounts}
-                onPress={() => map.toggle("showsPreviousAmounts")}
-              />
-            )}
-          </>
-        )}
+        {!typing && <MapSwitches map={map} previousDate={previous?.date} />}
       </View>
       {!typing && (
-        <View style={$strip}>
-          <BriefLegend {...{ points, order, products }} />
-          <LabelSwitch {...{ points, numbered }} onPress={() => map.toggle("numbered")} />
-        </View>
+        <ScrollView tabIndex={0} style={$legend} contentContainerStyle={$legendContent}>
+          <MapLegend {...subject} {...{ products, isDense }} scale={6 / 7} />
+        </ScrollView>
       )}
       <View style={$panel}>
-        <PointPanel map={map} products={products} />
+        <MarkPanel map={map} products={products} />
         <Callout text={keepError && t("draft.notKept", { cause: keepError })} />
       </View>
-      <View style={$tools}>
-        <IconButton
-          repeatable
-          icon="undo"
-          label={t("map.undo")}
-          disabled={!map.past.length}
-          onPress={() => map.undo()}
-        />
-        <IconButton
-          repeatable
-          icon="redo"
-          label={t("map.redo")}
-          disabled={!map.future.length}
-          onPress={() => map.redo()}
-        />
-        <ZoomButtons canvas={canvas} />
-        {typing ? (
-          // A phone's decimal keypad has no key that closes it.
-          <ActionButton label={t("map.hideKeyboard")} style={$done} onPress={Keyboard.dismiss} />
-        ) : (
-          <ActionButton preset="primary" label={t("action.done")} style={$done} onPress={onDone} />
-        )}
-      </View>
+      <MapTools {...{ map, products, canvas, isZoomed, onDone }} />
     </Page>
+  )
+})
+
+const MapSwitches = observer(function MapSwitches({
+  map,
+  previousDate,
+}: {
+  map: MapEditor
+  previousDate?: Day
+}) {
+  return (
+    <>
+      <Chip
+        role="switch"
+        icon="flip"
+        label={t("map.mirror")}
+        chosen={map.mirror}
+        style={$mirror}
+        onPress={() => map.toggle("mirror")}
+      />
+      {previousDate && (
+        <Chip
+          role="switch"
+          icon="history"
+          label={t("map.previous")}
+          aria-label={t("map.previousOf", { date: formatDay(previousDate) })}
+          chosen={map.showsPrevious}
+          style={$previous}
+          onPress={() => map.toggle("showsPrevious")}
+        />
+      )}
+    </>
   )
 })
 
@@ -143,13 +139,10 @@ const $floating: ViewStyle = {
 }
 const $mirror: ViewStyle = { ...$floating, left: space.tiny }
 const $previous: ViewStyle = { ...$floating, right: space.tiny }
-const $previousAmounts: ViewStyle = { ...$previous, bottom: TOUCH_TARGET + space.xs }
-const $strip: ViewStyle = {
+const $legend: ViewStyle = { flexGrow: 0, flexShrink: 0, height: 46, backgroundColor: colours.card }
+const $legendContent: ViewStyle = {
   ...$column,
-  flexDirection: "row",
-  height: TOUCH_TARGET,
   paddingHorizontal: space.sm,
+  paddingTop: space.hair,
 }
 const $panel: ViewStyle = { ...$column, gap: space.tiny, paddingHorizontal: space.sm }
-const $tools: ViewStyle = { ...$row, ...$column, flexWrap: "wrap", gap: 0, padding: 6 }
-const $done: ViewStyle = { flexGrow: 1, minHeight: 48, marginLeft: space.tiny }

@@ -7,9 +7,11 @@ import { Callout } from "app/components/layout/feedback"
 import { MiniMap } from "app/components/map/mini-map"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { markCountText } from "app/i18n/map-words"
 import { MapEditor } from "app/models/editors/map-editor"
 import { countUnfinished } from "app/rules/draft-maps"
-import { allPoints, productOrder } from "app/rules/map-totals"
+import { countMarks } from "app/rules/map-totals"
+import { outlineName } from "app/rules/outlines"
 import { $fill, $row, $stack, colours, radius, space } from "app/theme/tokens"
 
 /** The button that opens the map editor, showing what is on the maps so far. */
@@ -23,7 +25,7 @@ export const MapSummary = observer(function MapSummary({
   const { maps } = map.now
   const { withoutAmount, withoutProduct } = countUnfinished(maps)
   const lines = maps.map(({ baseOutline, points }) =>
-    dotted(t(`outline.${baseOutline}`), t("count.points", { count: points.length })),
+    dotted(outlineName(baseOutline), markCountText(countMarks(points))),
   )
   const detail = lines.join("\n") || t("map.open")
   return (
@@ -37,7 +39,7 @@ export const MapSummary = observer(function MapSummary({
         <MiniMap
           outline={maps[0]?.baseOutline ?? "face-front"}
           points={maps[0]?.points ?? []}
-          order={productOrder(allPoints(maps))}
+
           width={42}
         />
         <View style={$fill}>

@@ -5,39 +5,53 @@ import { AppText, TextGrowth } from "app/components/basics/app-text"
 import { IconButton } from "app/components/basics/icon-button"
 import { Measured } from "app/components/basics/measured"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { type CanvasHandle, MapCanvas } from "app/components/map/map-canvas"
+import { type CanvasHandle, type CanvasState, MapCanvas } from "app/components/map/map-canvas"
 import { LabelSwitch, MapLegend } from "app/components/map/map-legend"
 import { ZoomButtons } from "app/components/map/zoom-buttons"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { pointLine, pointName } from "app/i18n/map-words"
+import { placeName, pointLine, pointName } from "app/i18n/map-words"
 import { batchesOf, followUpLines } from "app/i18n/session-words"
 import { useQuery } from "app/models/hooks/use-query"
 import { readMapOwner } from "app/models/queries/session-record"
 import { type StackProps, useStack } from "app/navigators/routes"
+import { areaAt } from "app/rules/areas"
 import { concernsPlace } from "app/rules/follow-ups"
 import { pointsOn } from "app/rules/map-edits"
-import { allPoints, findPoint, productOrder } from "app/rules/map-totals"
-import { placeKeyOf } from "app/rules/places"
+import type { Position } from "app/rules/map-geometry"
+import { keyOf } from "app/rules/map-key"
+import { allPoints, findPoint } from "app/rules/map-totals"
+import { outlineName } from "app/rules/outlines"
+import { PLACES, placesOf } from "app/rules/places"
 import type { Product, Session } from "app/rules/records"
+import { REACH } from "app/rules/touches"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { $column, $fill, $row, colours, space } from "app/theme/tokens"
 
 export function MapViewer({ route }: StackProps<"MapViewer">): ReactElement {
   const { id, outline } = route.params
-  const title = t(`outline.${outline}`)
+  const title = outlineName(outline)
   const dialogs = useDialogs()
   const canvas = useRef<CanvasHandle>(null)
   const [pickedId, setPickedId] = useState(route.params.pointId)
   const [numbered, setNumbered] = useState(false)
+  const [{ isZoomed, isDense }, setState] = useState<CanvasState>({
+    isZoomed: true,
+    isDense: false,
+  })
   const loading = useQuery(readMapOwner, id)
   if (!loading.data) return <WaitingPage title={title} loading={loading} />
 
   const { maps, session, products } = loading.data
   const points = pointsOn(maps, outline)
-  const order = productOrder(allPoints(maps))
+  const subject = { outline, points, numbered, mapKey: keyOf(allPoints(maps)) }
   const picked = findPoint(maps, pickedId ?? null)
+
+  function pickArea(at: Position, pixel: number) {
+    const key = areaAt(outline, at, REACH * pixel)?.key
+    setPickedId(points.find(({ area }) => area === key)?.id)
+  }
 
   async function pickFromList() {
     const choices = points.map((point, index) => ({
@@ -59,16 +73,22 @@ export function MapViewer({ route }: StackProps<"MapViewer">): ReactElement {
         {(frame) => (
           <MapCanvas
             ref={canvas}
-            {...{ frame, outline, points, order, numbered }}
-            selectedId={pickedId}
-            onSelect={setPickedId}
+            {...subject}
+            startsFramed
+            picksLabels
+            frame={frame}
+            reach={REACH + space.tiny}
+            selectedIds={pickedId ? [pickedId] : []}
+            onPick={setPickedId}
+            onTap={pickArea}
+            onState={setState}
           />
         )}
       </Measured>
       <View style={$tools}>
         <LabelSwitch {...{ points, numbered }} onPress={() => setNumbered(!numbered)} />
         <View style={$fill} />
-        <ZoomButtons canvas={canvas} />
+        <ZoomButtons {...{ canvas, isZoomed }} />
       </View>
       {/* One height with or without a point, so that picking one does not move the map. */}
       <View style={$panel}>
@@ -77,7 +97,7 @@ export function MapViewer({ route }: StackProps<"MapViewer">): ReactElement {
         ) : (
           <ScrollView tabIndex={0} contentContainerStyle={$facts}>
             <AppText preset="quiet">{t("map.pickHint")}</AppText>
-            <MapLegend {...{ points, order, products, numbered }} />
+            <MapLegend {...subject} {...{ products, isDense }} />
           </ScrollView>
         )}
       </View>
@@ -100,7 +120,8 @@ function PickedPoint({
 }: PickedPointProps): ReactElement {
   const navigation = useStack()
   const { newFollowUp } = useStartEditor()
-  const place = placeKeyOf(outline, point)
+  const dialogs = useDialogs()
+  const places = placesOf(outline, point)
   const product = products.get(point.productId ?? "")
   const technique = point.technique || session?.technique
   const used = dotted(
@@ -109,6 +130,12 @@ function PickedPoint({
     point.amount !== null && formatAmount(point.amount, point.unit),
     session && batchesOf(session, point.productId),
   )
+  async function openHistory() {
+    const choices = places.map((value) => ({ value, label: placeName(PLACES.get(value)!) }))
+    const place = places.length > 1 ? await dialogs.choose(t("place.history"), choices) : places[0]
+    if (place) navigation.push("PlaceHistory", { place })
+  }
+
   return (
     <>
       <ScrollView tabIndex={0} contentContainerStyle={$facts}>
@@ -119,7 +146,7 @@ function PickedPoint({
         {session &&
           followUpLines(
             session,
-            (followUp) => !!followUp.spot && !!place && concernsPlace(followUp, place),
+            (followUp) => !!followUp.spot && places.some((place) => concernsPlace(followUp, place)),
           ).map((line, index) => (
             <AppText key={index} preset="quiet">
               {line}
@@ -128,12 +155,8 @@ function PickedPoint({
       </ScrollView>
       <TextGrowth value={1.3}>
         <View style={$actions}>
-          {place && (
-            <ActionButton
-              label={t("place.history")}
-              style={$action}
-              onPress={() => navigation.push("PlaceHistory", { place })}
-            />
+          {places.length > 0 && (
+            <ActionButton label={t("place.history")} style={$action} onPress={openHistory} />
           )}
           {session && (
             <ActionButton

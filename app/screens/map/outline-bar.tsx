@@ -7,7 +7,8 @@ import { t } from "app/i18n/i18n"
 import type { DraftMap } from "app/rules/drafts"
 import { pointsOn } from "app/rules/map-edits"
 import type { Position } from "app/rules/map-geometry"
-import { type Outline, OUTLINES, type TreatmentMap } from "app/rules/records"
+import { type Outline, outlineName, OUTLINES } from "app/rules/outlines"
+import type { TreatmentMap } from "app/rules/records"
 import { $column, $fill, $row, space } from "app/theme/tokens"
 
 interface OutlineBarProps {
@@ -19,7 +20,7 @@ interface OutlineBarProps {
 
 export function OutlineBar({ maps, outline, onChange, onBack }: OutlineBarProps): ReactElement {
   const choices = OUTLINES.map((value) => {
-    const [name, count] = [t(`outline.${value}`), pointsOn<Position>(maps, value).length]
+    const [name, count] = [outlineName(value), pointsOn<Position>(maps, value).length]
     return { value, label: dotted(name, count) }
   })
   return (

@@ -7,9 +7,11 @@ import { UndoNote } from "app/components/layout/feedback"
 import { MenuRow } from "app/components/layout/surfaces"
 import { deviceLocale, dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { placeName, pointLine } from "app/i18n/map-words"
+import { markCountText, markNumber, placeName, pointLine } from "app/i18n/map-words"
 import type { MapEditor } from "app/models/editors/map-editor"
+import { areasOn, type Place, placeKey } from "app/rules/areas"
 import { describePoints } from "app/rules/draft-maps"
+import { countMarks } from "app/rules/map-totals"
 import { listPlaces } from "app/rules/places"
 import type { Product } from "app/rules/records"
 import { $fill, $row } from "app/theme/tokens"
@@ -24,23 +26,25 @@ interface PointListProps {
 /** Everything that the canvas can do, for someone who cannot see or touch it. */
 export const PointList = observer(function PointList({ map, products, onPicked }: PointListProps) {
   const [adding, setAdding] = useState(false)
-  const { outline } = map.now
+  const { outline, shape } = map.now
   const pick = (act: () => void) => () => {
     act()
     onPicked()
   }
 
   if (adding) {
-    return listPlaces(outline).map((place) => (
-      <MenuRow
-        key={placeName(place)}
-        label={placeName(place)}
-        onPress={pick(() => map.add(place))}
-      />
-    ))
+    const row = (place: Place, add: () => void) => (
+      <MenuRow key={placeKey(place)} label={placeName(place)} onPress={pick(add)} />
+    )
+    return shape === "areas"
+      ? areasOn(outline).map((area) => row(area, () => map.shade([area])))
+      : listPlaces(outline).map((place) => row(place, () => map.add(place)))
   }
 
-  const { deletedNumber } = map
+  function remove(id: string) {
+    map.select(id)
+    map.remove(id)
+  }
   const rows = describePoints(map.points, deviceLocale().decimalMark).map((point, index) => (
     <View key={point.id} style={$row}>
       <View style={$fill}>
@@ -53,26 +57,28 @@ export const PointList = observer(function PointList({ map, products, onPicked }
       </View>
       <IconButton
         icon="delete-outline"
-        label={t("map.deleteNumbered", { number: index + 1 })}
-        onPress={() => map.remove(point.id)}
+        label={t("map.deleteNamed", { name: markNumber(point, index + 1).toLowerCase() })}
+        onPress={() => remove(point.id)}
       />
     </View>
   ))
   // It takes the deleted row's place, so that no other point's bin slides under the finger.
-  if (deletedNumber) rows.splice(deletedNumber - 1, 0, <DeletedNote key="deleted" map={map} />)
+  if (map.deleted) rows.splice(map.deleted.number - 1, 0, <DeletedNote key="deleted" map={map} />)
   return (
     <>
-      <ActionButton icon="add" label={t("map.addByPlace")} onPress={() => setAdding(true)} />
+      <ActionButton
+        icon="add"
+        label={t(shape === "areas" ? "map.shadeByName" : "map.addByPlace")}
+        onPress={() => setAdding(true)}
+      />
       {rows}
     </>
   )
 })
 
 export const DeletedNote = observer(function DeletedNote({ map }: { map: MapEditor }) {
-  return (
-    <UndoNote
-      text={t("map.deleted", { number: map.deletedNumber ?? 0 })}
-      onUndo={() => map.undo()}
-    />
-  )
+  if (!map.deleted) return null
+  const { marks, number } = map.deleted
+  const name = marks.length > 1 ? markCountText(countMarks(marks)) : markNumber(marks[0], number)
+  return <UndoNote text={t("map.deleted", { name })} onUndo={() => map.undo()} />
 })

@@ -9,11 +9,14 @@ import { Page } from "app/components/layout/page"
 import { MapCanvas } from "app/components/map/map-canvas"
 import { t } from "app/i18n/i18n"
 import { placeName, spotName } from "app/i18n/map-words"
+import { isOnFigure } from "app/rules/areas"
 import { pointsOn } from "app/rules/map-edits"
 import type { Position } from "app/rules/map-geometry"
-import { allPoints, productOrder } from "app/rules/map-totals"
+import { keyOf } from "app/rules/map-key"
+import { allPoints } from "app/rules/map-totals"
 import { listPlaces } from "app/rules/places"
 import type { Spot, TreatmentMap } from "app/rules/records"
+import { REACH } from "app/rules/touches"
 import { $fill, $row, colours } from "app/theme/tokens"
 import { OutlineBar } from "./outline-bar"
 
@@ -68,10 +71,11 @@ export function SpotPage({ maps, spot, onChange, onDone }: SpotPageProps): React
           <MapCanvas
             key={outline}
             {...{ frame, outline, points }}
-            order={productOrder(allPoints(maps))}
+            mapKey={keyOf(allPoints(maps))}
+            reach={REACH}
             pin={spot?.outline === outline ? spot : undefined}
-            onSelect={(id) => choose(points.find((point) => point.id === id)!)}
-            onPin={choose}
+            onPick={(id) => choose(points.find((point) => point.id === id)!)}
+            onTap={(at, pixel) => isOnFigure(outline, at, REACH * pixel) && choose(at)}
           />
         )}
       </Measured>

@@ -2,12 +2,9 @@ import { type ComponentProps, type ReactElement, useCallback, useState } from "r
 import { PixelRatio, type TextStyle, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { MapDrawing } from "app/components/map/map-drawing"
-import { MapLegend } from "app/components/map/map-legend"
 import { Snapshot } from "app/components/photos/snapshot"
 import { StoredPhoto } from "app/components/photos/stored-photo"
-import { dotted } from "app/i18n/format"
-import { t } from "app/i18n/i18n"
-import { markersShown } from "app/i18n/map-words"
+import type { MapKey } from "app/rules/map-key"
 import { Refusal } from "app/rules/problem"
 import type { Photo, Product, TreatmentMap } from "app/rules/records"
 import { pairSizes, SHARED_MAP_WIDTH } from "app/rules/share-layout"
@@ -16,7 +13,7 @@ type Outcome = Pick<ComponentProps<typeof Snapshot>, "onCapture" | "onError">
 
 interface MapImageProps extends Outcome {
   map: TreatmentMap
-  order: string[]
+  mapKey: MapKey
   products: Map<string, Product>
   numbered: boolean
 }
@@ -27,7 +24,7 @@ const MARGIN = 16
 
 export function MapImage({
   map,
-  order,
+  mapKey,
   products,
   numbered,
   ...outcome
@@ -41,19 +38,8 @@ export function MapImage({
         <MapDrawing
           outline={map.baseOutline}
           width={USUAL_WIDTH - 2 * MARGIN}
-          {...{ points, order, numbered, scale }}
+          {...{ points, mapKey, products, numbered, scale }}
         />
-        <MapLegend {...{ points, order, products, numbered, scale }} />
-        <AppText
-          preset="caption"
-          allowFontScaling={false}
-          style={{ fontSize: 12 * scale, lineHeight: 18 * scale }}
-        >
-          {dotted(
-            t(`outline.${map.baseOutline}`),
-            t("map.markersShow", { shown: markersShown(points, numbered) }),
-          )}
-        </AppText>
       </View>
     </Snapshot>
   )

@@ -14,7 +14,9 @@ import { readSharedPair } from "app/models/queries/photos"
 import { readSessionRecord } from "app/models/queries/session-record"
 import type { StackProps } from "app/navigators/routes"
 import { fittedSize } from "app/rules/map-geometry"
-import { allPoints, productOrder } from "app/rules/map-totals"
+import { keyOf } from "app/rules/map-key"
+import { allPoints } from "app/rules/map-totals"
+import { outlineName } from "app/rules/outlines"
 import { inPhotoOrder } from "app/rules/photo-order"
 import type { Size } from "app/rules/photos"
 import type { Product, Session, TreatmentMap } from "app/rules/records"
@@ -108,7 +110,7 @@ function MapShare({ header, maps, products }: MapShareProps): ReactElement {
       {outcome && (
         <MapImage
           key={choice}
-          order={productOrder(allPoints(maps))}
+          mapKey={keyOf(allPoints(maps))}
           {...{ map, products, numbered }}
           {...outcome}
         />
@@ -131,7 +133,7 @@ function MapShare({ header, maps, products }: MapShareProps): ReactElement {
                 label={t("map.outlines")}
                 choices={maps.map(({ baseOutline: value }) => ({
                   value,
-                  label: t(`outline.${value}`),
+                  label: outlineName(value),
                 }))}
                 value={map.baseOutline}
                 onChange={setOutline}

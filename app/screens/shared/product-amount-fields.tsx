@@ -80,14 +80,14 @@ export function ProductAmountFields(props: ProductAmountFieldsProps): ReactEleme
     <View ref={view} collapsable={false} style={$stack}>
       <View style={$fields}>
         <SelectField
-          compact
+          compact={forPoint ? "bare" : true}
           label={t("field.product")}
-          value={current ? markedName(current) : t("usage.choose")}
+          value={current && markedName(current)}
           onPress={chooseProduct}
           style={forPoint ? $product : $wholeLine}
         />
         <InputField
-          compact
+          compact={forPoint ? "bare" : true}
           label={t("field.amount")}
           inputMode="decimal"
           selectTextOnFocus
@@ -97,9 +97,9 @@ export function ProductAmountFields(props: ProductAmountFieldsProps): ReactEleme
           style={$amount}
         />
         <SelectField
-          compact
+          compact={forPoint ? "bare" : true}
           label={t("field.unit")}
-          value={value.unit ? t(`unit.${value.unit}`) : "–"}
+          value={value.unit ? t(`unit.${value.unit}`) : undefined}
           onPress={chooseUnit}
           style={$unit}
         />
@@ -112,5 +112,5 @@ export function ProductAmountFields(props: ProductAmountFieldsProps): ReactEleme
 const $fields: ViewStyle = { flexDirection: "row", flexWrap: "wrap", gap: space.xs }
 const $product: ViewStyle = { flex: 8 }
 const $wholeLine: ViewStyle = { width: "100%" }
-const $amount: ViewStyle = { flex: 5.5 }
+const $amount: ViewStyle = { flex: 6.2 }
 const $unit: ViewStyle = { flex: 5.5 }

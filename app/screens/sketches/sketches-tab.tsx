@@ -4,6 +4,7 @@ import { NothingHere, Pending } from "app/components/layout/feedback"
 import { Badge, RowCard } from "app/components/layout/surfaces"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
+import { markCountText } from "app/i18n/map-words"
 import { useQuery } from "app/models/hooks/use-query"
 import { readSketchesTab } from "app/models/queries/sketches"
 import type { TabProps } from "app/navigators/routes"
@@ -42,7 +43,7 @@ export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement 
             )}
           </>
         }
-        renderRow={({ id, status, treatmentId, plannedDate, pointCount }) => {
+        renderRow={({ id, status, treatmentId, plannedDate, markCounts }) => {
           const treatment = data?.treatments.get(treatmentId ?? "")
           const converted = status === "converted"
           // Its session is half written. A change to the sketch now would never reach it.
@@ -58,7 +59,7 @@ export function SketchesTab({ navigation }: TabProps<"Sketches">): ReactElement 
                 converted && t("sketch.converted"),
                 converting && t("sketch.converting"),
                 plannedText(plannedDate),
-                t("count.points", { count: pointCount }),
+                markCountText(markCounts),
               )}
               onPress={() =>
                 converting

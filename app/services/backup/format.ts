@@ -1,15 +1,10 @@
 import * as z from "zod/mini"
 import { FORMAT_VERSION } from "app/db/upgrades/steps"
+import { hasSoundAreas } from "app/rules/areas"
 import { checkClockTime, checkDay } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import {
-  CATEGORIES,
-  MOVE_REASONS,
-  OUTLINES,
-  PHOTO_TAGS,
-  SKETCH_STATUSES,
-  UNITS,
-} from "app/rules/records"
+import { OUTLINES } from "app/rules/outlines"
+import { CATEGORIES, MOVE_REASONS, PHOTO_TAGS, SKETCH_STATUSES, UNITS } from "app/rules/records"
 import { checkLength, checkName } from "app/rules/text"
 
 export const FORMAT = { format: "aesthetic-treatment-diary", version: FORMAT_VERSION } as const
@@ -50,6 +45,7 @@ const point = z.object({
   id,
   x: fraction,
   y: fraction,
+  area: maybe(z.string()),
   productId: maybe(id),
   amount: maybe(aboveZero),
   unit: maybe(unit),
@@ -59,11 +55,13 @@ const point = z.object({
 
 const maps = z
   .array(
-    z.object({
-      id,
-      baseOutline: z.enum(OUTLINES),
-      points: z.array(point).check(z.maxLength(LIMITS.pointsOnMap)),
-    }),
+    z
+      .object({
+        id,
+        baseOutline: z.enum(OUTLINES),
+        points: z.array(point).check(z.maxLength(LIMITS.pointsOnMap)),
+      })
+      .check(z.refine(({ baseOutline, points }) => hasSoundAreas(baseOutline, points))),
   )
   .check(z.refine((list) => new Set(list.map((map) => map.baseOutline)).size === list.length))
 

@@ -1,10 +1,11 @@
 import paths from "assets/outlines/paths.json"
 import { t } from "app/i18n/i18n"
-import { framedPlacement, frameFor } from "app/rules/map-framing"
-import { OUTLINE_BOX, toScreen } from "app/rules/map-geometry"
-import { placeLabels } from "app/rules/map-labels"
-import { SIDES_IN_VIEW } from "app/rules/places"
-import type { Outline, TreatmentMap } from "app/rules/records"
+import { readableView, rectanglePath, visiblePart } from "app/rules/map-framing"
+import { OUTLINE_BOX } from "app/rules/map-geometry"
+import { keyOf } from "app/rules/map-key"
+import { layOutMap } from "app/rules/map-layout"
+import { factsOf, type Outline, outlineName } from "app/rules/outlines"
+import type { TreatmentMap } from "app/rules/records"
 import { Markup, markup } from "./markup"
 
 /** Each outline once, in greys, for every map on the page to use. */
@@ -27,33 +28,45 @@ const WIDE = 780
 /** Past this many points a map takes the page's width, and its table follows it. */
 const MANY_POINTS = 40
 
-/** A map in black and white, framed to its numbered points. */
+/** Areas of one technique share a grey. The table names each. */
+const GREYS = [0.14, 0.36, 0.25, 0.47]
+
+/** A map in black and white, with its marks numbered. */
 export function numberedMap({ baseOutline: outline, points }: TreatmentMap): Markup {
   const isWide = points.length > MANY_POINTS
-  const frame = frameFor({ outline, points }, isWide ? WIDE : USUAL_WIDTH, isWide ? 900 : undefined)
-  const placement = framedPlacement({ outline, points }, frame)
-  const wishes = points.map((point, index) => ({
-    ...toScreen(point, placement),
-    text: String(index + 1),
-  }))
-  const labels = placeLabels(wishes, frame, Infinity)
+  const room = isWide
+    ? { width: WIDE, height: 900 }
+    : { width: USUAL_WIDTH, height: (USUAL_WIDTH * 4) / 3 }
+  const view = readableView({ outline, points }, room)
+  const { frame, placement } = view
+  const { markers, shades } = layOutMap(
+    { outline, points, mapKey: keyOf(points), numbered: true },
+    view,
+    ".",
+    Infinity,
+  )
   const round = (value: number) => value.toFixed(1)
 
-  const dots = wishes.map(({ x, y }, index) => {
-    const label = labels[index]
+  const dots = markers.map(({ x, y, label }) => {
     return markup`${label && markup`<path d="M${round(x)} ${round(y)}L${round(label.x)} ${round(label.y)}" stroke="#000"/>`}<circle cx="${round(x)}" cy="${round(y)}" r="3"/>`
   })
-  const tags = labels.map((label, index) => {
+  const tags = markers.map(({ label, point }, index) => {
     if (!label) return null
     const { x, y, width, height, onPoint } = label
-    const [ground, ink] = onPoint ? ["#000", "#fff"] : ["#fff", "#000"]
-    return markup`<rect x="${round(x - width / 2)}" y="${round(y - height / 2)}" width="${width}" height="${height}" rx="${height / 2}" fill="${ground}" stroke="${ink}"/><text x="${round(x)}" y="${round(y + 4.5)}" fill="${ink}">${index + 1}</text>`
+    const [ground, ink] = onPoint && !point.area ? ["#000", "#fff"] : ["#fff", "#000"]
+    return markup`<rect x="${round(x - width / 2)}" y="${round(y - height / 2)}" width="${width}" height="${height}" rx="${point.area ? 2 : height / 2}" fill="${ground}" stroke="${ink}"/><text x="${round(x)}" y="${round(y + 4.5)}" fill="${ink}">${index + 1}</text>`
   })
 
-  const [left, right] = SIDES_IN_VIEW[outline].map((side) => side && t(`record.${side}`))
+  const [left, right] = factsOf(outline).sides.map((side) => side && t(`record.${side}`))
+  const areas = shades.map(
+    ({ path, tone }) => markup`<path d="${path}" opacity="${GREYS.at(tone % GREYS.length)}"/>`,
+  )
+  const locator =
+    view.isCropped &&
+    markup`<svg class="locator" viewBox="0 0 600 800"><use href="#${outline}"/><path d="${rectanglePath(visiblePart(placement, frame))}" fill="none" stroke="#000" stroke-width="12"/></svg>`
   return markup`<figure class="${isWide ? "wide" : ""}" style="width:${frame.width * PRINT_SCALE}px">
-<figcaption><span>${left}</span><b>${t(`outline.${outline}`)}</b><span>${right}</span></figcaption>
-<svg viewBox="0 0 ${frame.width} ${frame.height}" role="img" aria-label="${t(`outline.${outline}`)}">
-<use href="#${outline}" transform="translate(${round(placement.left)} ${round(placement.top)}) scale(${placement.width / OUTLINE_BOX.width})"/>
+<figcaption><span>${left}</span><b>${outlineName(outline)}</b>${locator}<span>${right}</span></figcaption>
+<svg viewBox="0 0 ${frame.width} ${frame.height}" role="img" aria-label="${outlineName(outline)}">
+<g transform="translate(${round(placement.left)} ${round(placement.top)}) scale(${placement.width / OUTLINE_BOX.width})"><use href="#${outline}"/>${areas}</g>
 ${dots}${tags}</svg></figure>`
 }

@@ -28,9 +28,10 @@ th, td { padding: 0; text-align: start; vertical-align: top }
 .map figure { max-width: 100%; margin: 0 auto }
 .map .facts { font-size: 12px }
 .short { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 8px 16px }
-.short .facts { flex: 1 1 0; width: auto; margin: 0 }
-.map figcaption { display: flex; justify-content: space-between; font-size: 11px }
+.short .facts { flex: 1 1 auto; width: auto; margin: 0 }
+.map figcaption { display: flex; align-items: flex-end; justify-content: space-between; font-size: 11px }
 .map svg { display: block; width: 100%; border: 1px solid #bbb; font-size: 13px; font-weight: bold; text-anchor: middle }
+.map .locator { width: 60px; border: 0 }
 .photo { display: inline-block; width: 31%; margin: 8px 2% 0 0; font-size: 11px; vertical-align: top }
 .photo img { display: block; max-width: 100%; max-height: 280px }
 `
