@@ -1,5 +1,6 @@
 import { desc, eq, type SQL, sql as raw } from "drizzle-orm"
 import { type Draft, draftKey, mapsOf, sessionOfDraft } from "app/rules/drafts"
+import { deleteArrivalsOfDraft } from "./arrivals"
 import type { Sql } from "./database"
 import { draftMaps, drafts } from "./schema"
 
@@ -46,7 +47,10 @@ export async function putDraft(sql: Sql, draft: Draft, last?: Draft): Promise<vo
 }
 
 export async function deleteDraft(sql: Sql, key: string): Promise<void> {
-  await sql.delete(drafts).where(eq(drafts.key, key))
+  await Promise.all([
+    sql.delete(drafts).where(eq(drafts.key, key)),
+    deleteArrivalsOfDraft(sql, key),
+  ])
 }
 
 /** Those of its edit and of its follow-ups. */

@@ -1,10 +1,31 @@
-import { and, asc, desc, eq, getTableColumns, gt, inArray, type SQL, sql as raw } from "drizzle-orm"
-import type { DiaryPhoto, PhotoFilter } from "app/rules/records"
+import {
+  and,
+  asc,
+  between,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNull,
+  type SQL,
+  sql as raw,
+} from "drizzle-orm"
+import { TAG_ORDER } from "app/rules/photo-order"
+import type { Day, DiaryPhoto, PhotoFilter } from "app/rules/records"
 import type { Sql } from "./database"
 import { photos, sessions } from "./schema"
 
 const { position, ...photoColumns } = getTableColumns(photos)
-const PHOTO_ORDER = [photos.localDate, sessions.performedAt, sessions.id, position]
+export const TAG_RANK = raw.raw(`instr('${TAG_ORDER}', tag)`)
+/** As `inPhotoOrder`. */
+const PHOTO_ORDER = [
+  photos.localDate,
+  TAG_RANK,
+  photos.takenAt,
+  sessions.performedAt,
+  sessions.id,
+  position,
+]
 
 function selectPhotos(sql: Sql, ...conditions: (SQL | undefined)[]) {
   return (
@@ -26,14 +47,14 @@ export type Direction = "earlier" | "later"
 function beyond(photo: DiaryPhoto, direction: Direction): SQL {
   const sign = raw.raw(direction === "earlier" ? "<" : ">")
   return raw`${photos.localDate} ${sign}= ${photo.localDate} AND ${PHOTO_ORDER} ${sign} (
-    SELECT p.localDate, s.performedAt, s.id, p.position
-    FROM photos AS p JOIN sessions AS s ON s.id = p.sessionId WHERE p.id = ${photo.id})`
+    SELECT ${raw.join(PHOTO_ORDER, raw`, `)} FROM photos JOIN sessions ON sessions.id = sessionId
+    WHERE photos.id = ${photo.id})`
 }
 
 /** Walks the diary's photos one way, from its end or from past one of them. */
 export function listPhotoPage(
   sql: Sql,
-  { sessionId, treatmentId, view }: PhotoFilter,
+  { sessionId, treatmentId, view, upTo }: PhotoFilter,
   limit: number,
   after?: DiaryPhoto,
   direction: Direction = "earlier",
@@ -42,12 +63,17 @@ export function listPhotoPage(
     sql,
     sessionId ? eq(photos.sessionId, sessionId) : undefined,
     treatmentId ? eq(sessions.treatmentId, treatmentId) : undefined,
-    view ? eq(photos.view, view) : undefined,
+    view ? eq(photos.view, view) : view === "" ? isNull(photos.view) : undefined,
+    upTo ? raw`+${sessions.localDate} <= ${upTo}` : undefined,
     // Without a range of dates, SQLite answers a small limit by sorting every photo.
-    after ? beyond(after, direction) : gt(photos.localDate, ""),
+    after ? beyond(after, direction) : between(photos.localDate, "0", "9"),
   )
     .orderBy(...PHOTO_ORDER.map(direction === "earlier" ? desc : asc))
     .limit(limit)
+}
+
+export function listPhotosOn(sql: Sql, day: Day): Promise<DiaryPhoto[]> {
+  return selectPhotos(sql, eq(photos.localDate, day))
 }
 
 /** In the order of the ids. One that is gone is left out. */

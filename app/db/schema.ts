@@ -14,6 +14,7 @@ import { OUTLINES } from "app/rules/outlines"
 import type { PickedImage } from "app/rules/photos"
 import {
   CATEGORIES,
+  type Framing,
   MOVE_REASONS,
   PHOTO_TAGS,
   SKETCH_STATUSES,
@@ -219,6 +220,8 @@ export const photos = sqliteTable(
     width: integer().notNull(),
     height: integer().notNull(),
     view: text(),
+    ownDate: flag().default(true),
+    framing: text({ mode: "json" }).$type<Framing>(),
   },
   (table) => [
     index("photos_by_session").on(table.sessionId, table.position),

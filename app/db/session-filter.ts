@@ -47,8 +47,6 @@ export function hasOutline(outline: Outline): SQL {
   return raw`EXISTS (SELECT 1 FROM maps WHERE sessionId = sessions.id AND baseOutline = ${outline})`
 }
 
-export const HAS_PHOTOS = raw`EXISTS (SELECT 1 FROM photos WHERE sessionId = sessions.id)`
-
 function inStoryOf(id: string): SQL {
   const full = raw`(SELECT coalesce(touchUpOf, id) FROM sessions WHERE id = ${id})`
   return raw`(sessions.id = ${full} OR sessions.touchUpOf = ${full})`

@@ -12,6 +12,7 @@ import type {
 import { BATCH_SIZE } from "./bulk"
 import type { Sql } from "./database"
 import { markCountsOf } from "./maps"
+import { TAG_RANK } from "./photos"
 import { followUps, sessions } from "./schema"
 import { matchFilter } from "./session-filter"
 import { NEWEST_FIRST, olderThan } from "./session-order"
@@ -19,6 +20,8 @@ import { readSessions } from "./sessions"
 
 /** More dots than this are one blot at a row's size. */
 const COVER_POINTS = 40
+
+const PHOTO_COUNT = raw<number>`(SELECT count(*) FROM photos WHERE sessionId = sessions.id)`
 
 const parsed = <Value>(query: SQL) => query.mapWith((json: string): Value => JSON.parse(json))
 
@@ -34,10 +37,10 @@ export function selectSummaries(sql: Sql, condition: SQL | undefined) {
         SELECT json_group_array(json_object('name', name, 'amount', amount, 'unit', unit)) FROM (
           SELECT name, amount, line.unit FROM productUsages AS line
           JOIN products ON products.id = productId WHERE sessionId = sessions.id ORDER BY position))`),
-      photoCount: raw<number>`(SELECT count(*) FROM photos WHERE sessionId = sessions.id)`,
+      photoCount: PHOTO_COUNT,
       markCounts: markCountsOf("sessionId"),
       coverFileName: raw<string | null>`(
-        SELECT fileName FROM photos WHERE sessionId = sessions.id ORDER BY +localDate, position LIMIT 1)`,
+        SELECT fileName FROM photos WHERE sessionId = sessions.id ORDER BY +localDate, ${TAG_RANK}, takenAt, position LIMIT 1)`,
       coverMap: parsed<SessionSummary["coverMap"]>(raw`(
         SELECT json_object('baseOutline', baseOutline, 'points', json((
           SELECT json_group_array(json_object(
@@ -132,4 +135,13 @@ export function listFollowUpsOn(sql: Sql, day: Day): Promise<DayFollowUp[]> {
     .innerJoin(sessions, eq(sessions.id, followUps.sessionId))
     .where(eq(followUps.localDate, day))
     .orderBy(followUps.createdAt)
+}
+
+/** Every session, newest first, as little as says where a photo can go. */
+export function listPhotoHomes(sql: Sql) {
+  const { id, treatmentId, localDate, touchUpOf } = sessions
+  return sql
+    .select({ id, treatmentId, localDate, touchUpOf, photoCount: PHOTO_COUNT })
+    .from(sessions)
+    .orderBy(...NEWEST_FIRST)
 }

@@ -1,7 +1,6 @@
 import { groupBy } from "app/rules/collections"
 import { checkDay, daysBetween } from "app/rules/days"
-import type { DraftPhoto } from "app/rules/drafts"
-import type { Day, SessionName } from "app/rules/records"
+import type { Day, Photo, SessionName } from "app/rules/records"
 import { dotted, formatDay } from "./format"
 import { t } from "./i18n"
 
@@ -11,9 +10,8 @@ export function dayName(count: number): string {
 }
 
 /** "After · Front · Day 14" */
-export function photoCaption(photo: DraftPhoto, sessionDate: Day): string {
-  const count =
-    photo.localDate && !checkDay(sessionDate) ? daysBetween(sessionDate, photo.localDate) : 0
+export function photoCaption(photo: Photo, sessionDate: Day): string {
+  const count = checkDay(sessionDate) ? 0 : daysBetween(sessionDate, photo.localDate)
   return dotted(t(`photo.${photo.tag}`), photo.view, count !== 0 && dayName(count))
 }
 

@@ -11,8 +11,9 @@ import type {
 import type { FollowUpStart } from "app/models/editors/follow-up-editor"
 import type { SessionStart } from "app/models/editors/session-editor"
 import type { SketchStart } from "app/models/editors/sketch-editor"
+import type { PairOrigin } from "app/models/queries/photos"
 import type { Outline } from "app/rules/outlines"
-import type { Day, PhotoFilter, SessionFilter } from "app/rules/records"
+import type { Day, PhotoFilter, PhotoTag, SessionFilter } from "app/rules/records"
 
 export type TabRoutes = {
   Calendar: { day: Day } | undefined
@@ -33,11 +34,13 @@ export type StackRoutes = {
   PlaceHistory: { place: string }
   /** It swipes through what the filter selects. */
   PhotoViewer: { id: string; filter: PhotoFilter }
-  MatchPhoto: { id: string }
-  /** With one photo it opens on that, and with two on their pair. */
-  Share: { id: string; photoIds?: string[] }
+  /** The earlier photos, and where the shots go if that is known. */
+  MatchPhoto: { ids: string[]; sessionId?: string; tag?: PhotoTag }
+  /** With no session it shares Compare's pair. */
+  Share: PairOrigin
   ShareRecord: { filter: SessionFilter }
   ChoosePair: undefined
+  OldPhotos: { treatmentId?: string | null }
   SketchEditor: SketchStart
   ConvertedSketch: { id: string }
   Regimen: undefined

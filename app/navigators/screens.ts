@@ -11,6 +11,7 @@ import { InsightsTab } from "app/screens/insights/insights-tab"
 import { MapViewer } from "app/screens/map/map-viewer"
 import { PlaceHistory } from "app/screens/map/place-history"
 import { MatchPhotoPage } from "app/screens/photos/match-photo-page"
+import { OldPhotosPage } from "app/screens/photos/old-photos-page"
 import { PhotoViewer } from "app/screens/photos/photo-viewer"
 import { RegimenPage } from "app/screens/regimen/regimen-page"
 import { TreatmentEditor } from "app/screens/regimen/treatment-editor"
@@ -46,6 +47,7 @@ const stack: ScreenList<Omit<StackRoutes, "Welcome" | "Tabs">> = {
   PlaceHistory: () => PlaceHistory,
   PhotoViewer: () => PhotoViewer,
   MatchPhoto: () => MatchPhotoPage,
+  OldPhotos: () => OldPhotosPage,
   Share: () => SharePage,
   ShareRecord: () => ShareRecordPage,
   ChoosePair: () => ChoosePairPage,

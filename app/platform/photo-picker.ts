@@ -1,5 +1,8 @@
 import { Directory, File, Paths } from "expo-file-system"
 import * as Picker from "expo-image-picker"
+import { Platform } from "react-native"
+import { dayOf } from "app/rules/days"
+import { timeInStamp } from "app/rules/photo-dates"
 import type { PickedImage } from "app/rules/photos"
 import { showSystemPrompt } from "./system-prompts"
 
@@ -11,27 +14,31 @@ function pickedImage(
   asset: Pick<Picker.ImagePickerAsset, "uri" | "fileName" | "fileSize" | "exif">,
 ): PickedImage {
   // The rest, its GPS among it, must not reach the database.
-  const { DateTimeOriginal, OffsetTimeOriginal } = asset.exif ?? {}
+  const { DateTimeOriginal, OffsetTimeOriginal = "" } = asset.exif ?? {}
   return {
     uri: asset.uri,
     name: asset.fileName ?? null,
     bytes: asset.fileSize ?? new File(asset.uri).size,
-    exif: { DateTimeOriginal, OffsetTimeOriginal },
+    taken: timeInStamp(DateTimeOriginal + OffsetTimeOriginal, dayOf(Date.now())),
   }
 }
 
-export async function readExif(image: PickedImage): Promise<PickedImage["exif"]> {
-  return image.exif
+export function readImageBytes({ uri }: PickedImage): Promise<Uint8Array> {
+  return new File(uri).bytes()
 }
 
-/** Whether an image that was picked before the app ended can still be read. */
-export function imageSurvives({ uri }: PickedImage): boolean {
-  return new File(uri).exists
+/** Lets an image outlast this run. A picker's copy does so by itself. */
+export function preserveImage(_image: PickedImage): void {}
+
+/** An image that was picked in an earlier run. Null once it can no longer be read. */
+export async function reviveImage(image: PickedImage): Promise<PickedImage | null> {
+  return new File(image.uri).exists ? image : null
 }
 
 /** Removes the picker's copy, which still holds the original's metadata. */
-export function discardImage(image: PickedImage): void {
-  if (imageSurvives(image)) new File(image.uri).delete()
+export function discardImage({ uri }: PickedImage): void {
+  const file = new File(uri)
+  if (file.exists) file.delete()
 }
 
 export async function askForCamera(): Promise<boolean> {
@@ -42,7 +49,9 @@ export async function askForCamera(): Promise<boolean> {
 
 async function launch(source: PhotoSource, room: number) {
   if (source === "library") {
-    const several = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit: room }
+    // Android's picker throws on a higher limit.
+    const selectionLimit = Platform.OS === "android" ? Math.min(room, 100) : room
+    const several = { allowsMultipleSelection: true, orderedSelection: true, selectionLimit }
     return showSystemPrompt(() => Picker.launchImageLibraryAsync({ ...OPTIONS, ...several }))
   }
   if (!(await askForCamera())) return "denied"

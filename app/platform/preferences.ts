@@ -3,10 +3,16 @@ import type { PhotoDestination } from "app/rules/drafts"
 import type { Entitlement } from "app/rules/purchases"
 import type { Instant } from "app/rules/records"
 
+export interface CameraSetup {
+  facing: "front" | "back"
+  usesTimer: boolean
+}
+
 /** Everything kept outside the database. None of it is exported. */
 interface Preferences {
   noticeSeen: boolean
   lockEnabled: boolean
+  camera: CameraSetup
   /** Written by format 1 alone. Its upgrade moves this into the database. */
   lastExportAt: Instant
   /** Where an open picker's photos belong, should Android close the app behind it. */

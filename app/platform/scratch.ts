@@ -56,10 +56,12 @@ export async function sweepScratchBefore(instant: Instant): Promise<void> {
   }
 }
 
-/** Removes exports, share images and the pickers' copies. */
-export async function sweepScratch(): Promise<void> {
+/** Removes exports, share images and the pickers' copies, but for those at these addresses. */
+export async function sweepScratch(spared: string[] = []): Promise<void> {
+  const names = new Set(spared.map((uri) => new File(uri).name))
   for (const name of [OURS, ...LIBRARIES]) {
     const folder = new Directory(Paths.cache, name)
-    if (folder.exists) folder.delete()
+    for (const entry of folder.exists ? folder.list() : [])
+      if (!names.has(entry.name)) entry.delete()
   }
 }

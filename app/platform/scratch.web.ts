@@ -2,6 +2,9 @@ import { ifPresent, privateFolder } from "./diary-home.web"
 import type * as Phone from "./scratch"
 
 const FOLDER = "scratch"
+/** Copies of chosen images, until they are imported. */
+export const PICKED = "picked"
+export const copyNameOf = (uri: string): string => uri.split("/").at(-1)!
 
 export const writeScratchFile: typeof Phone.writeScratchFile = async (name, fill) => {
   const folder = await privateFolder(FOLDER)
@@ -21,7 +24,10 @@ export const writeScratchFile: typeof Phone.writeScratchFile = async (name, fill
 export const discardScratchFile: typeof Phone.discardScratchFile = async ({ name }) =>
   (await privateFolder(FOLDER)).removeEntry(name)
 
-export const sweepScratch: typeof Phone.sweepScratch = async () => {
+export const sweepScratch: typeof Phone.sweepScratch = async (spared = []) => {
+  const [picked, names] = [await privateFolder(PICKED), spared.map(copyNameOf)]
+  for (const name of await Array.fromAsync(picked.keys()))
+    if (!names.includes(name)) await picked.removeEntry(name)
   const root = await navigator.storage.getDirectory()
   await ifPresent(root.removeEntry(FOLDER, { recursive: true }))
 }

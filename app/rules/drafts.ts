@@ -1,6 +1,7 @@
 import type { CountAnswers } from "./counts"
 import type { Outline } from "./outlines"
-import type { ClockTime, Day, Instant, MapPoint, Photo, Spot, Unit } from "./records"
+import type { PhotoChange } from "./photos"
+import type { ClockTime, Day, MapPoint, Photo, Spot, Unit } from "./records"
 
 // A draft holds what was typed, valid or not. Drafts are stored, so a change here needs an upgrade.
 
@@ -22,10 +23,10 @@ export interface DraftLine {
   batch: string
 }
 
-export interface DraftPhoto extends Omit<Photo, "takenAt" | "localDate"> {
-  /** Both are null while the photo follows its session's date. */
-  takenAt: Instant | null
-  localDate: Day | null
+/** Its tag and date are settled by `placedPhoto`, for whatever session it joins. */
+export interface DraftPhoto extends Photo {
+  /** Set while its tag is only the one on offer. */
+  tagIsGuess?: boolean
 }
 
 export interface TreatmentChoice {
@@ -58,9 +59,10 @@ export interface SessionDraft extends UsageState {
   maps: DraftMap[]
   mirror: boolean
   countAnswers: CountAnswers
+  /** Those that it adds. */
   photos: DraftPhoto[]
-  /** The stored photos that this draft has seen. Any other was added in the meantime. */
-  seenPhotoIds: string[]
+  /** By the id of a saved photo. Null removes it. Whatever else happens to them meanwhile stays. */
+  photoEdits: Record<string, PhotoChange | null>
   sourceSketchId: string | null
 }
 
@@ -99,10 +101,25 @@ export type Draft = SessionDraft | SketchDraft | FollowUpDraft
 export type MapDraft = SessionDraft | SketchDraft
 export type PhotoDraft = SessionDraft | FollowUpDraft
 
-export type PhotoPlace = { draftKey: string } | { sessionId: string }
+/** A session that is made with its first photos, and holds nothing else. */
+export type PhotoSession = Pick<SessionFields, "treatmentId" | "treatmentName" | "date" | "time">
+
+export interface SessionTarget {
+  sessionId: string
+  makes?: PhotoSession
+}
+
+export type PhotoTarget = { draftKey: string } | SessionTarget
 
 /** Where a photo on its way in belongs. */
-export type PhotoDestination = PhotoPlace & Pick<Photo, "tag" | "view">
+export type PhotoDestination = PhotoTarget &
+  Pick<DraftPhoto, "tag" | "tagIsGuess" | "view"> & {
+    /** An old photo may have been added before. */
+    skipsDouble?: boolean
+  }
+
+export const targetKey = (target: PhotoTarget): string =>
+  "draftKey" in target ? target.draftKey : target.sessionId
 
 /** One key for a new record of each kind, and one for each record being edited. */
 export function draftKey(draft: {

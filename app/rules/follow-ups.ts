@@ -1,10 +1,11 @@
-import { checkDay, dayOf, instantOf } from "./days"
+import { checkDay, dayOf } from "./days"
 import type { FollowUpDraft, FollowUpFields } from "./drafts"
 import { LIMITS } from "./limits"
-import { checkPhotoCount, datedPhoto } from "./photos"
+import { placedPhoto } from "./photo-dates"
+import { checkPhotoCount } from "./photos"
 import { placesOf } from "./places"
 import { type FieldProblems, type Problem, refuseIf } from "./problem"
-import type { Day, FollowUp, Instant, Session } from "./records"
+import type { Day, FollowUp, Instant, Photo, Session } from "./records"
 import { canLogOn } from "./session-time"
 import { checkLength } from "./text"
 
@@ -42,6 +43,21 @@ export function followUpProblems(
   }
 }
 
+/** The photos that a draft adds to its session. */
+export function followUpPhotos(
+  { photos, fields: { date } }: FollowUpDraft,
+  session: Session,
+): Photo[] {
+  const setting = {
+    ...session,
+    formerDate: session.localDate,
+    followUpDate: checkDay(date) ? undefined : date,
+  }
+  return photos
+    .filter((photo) => !session.photos.some(({ id }) => id === photo.id))
+    .map((photo) => placedPhoto(photo, setting))
+}
+
 /** The session with a draft's follow-up and photos. Refuses a draft that breaks a rule. */
 export function withFollowUp(session: Session, draft: FollowUpDraft, now: Instant): Session {
   Object.values(followUpProblems(draft, session, dayOf(now))).forEach(refuseIf)
@@ -57,10 +73,7 @@ export function withFollowUp(session: Session, draft: FollowUpDraft, now: Instan
   const followUps = stored
     ? session.followUps.map((other) => (other === stored ? followUp : other))
     : [...session.followUps, ...(text.trim() || spot ? [followUp] : [])]
-  const added = draft.photos
-    .filter((photo) => !session.photos.some(({ id }) => id === photo.id))
-    .map((photo) => datedPhoto(photo, instantOf(date), date))
-  const photos = [...session.photos, ...added]
+  const photos = [...session.photos, ...followUpPhotos(draft, session)]
   refuseIf(checkFollowUpCount(followUps.length) ?? checkPhotoCount(photos.length))
   return { ...session, followUps, photos }
 }

@@ -6,6 +6,7 @@ export const LIMITS = {
   view: 30,
   pointsOnMap: 500,
   photosInSession: 20,
+  oldPhotos: 300,
   followUpsInSession: 200,
   sessionsInRecord: 200,
   photosInRecord: 100,

@@ -26,10 +26,13 @@ export function clamp(value: number, low: number, high: number): number {
 export interface Stage {
   picture: Size
   frame: Size
+  /** Unzoomed, the picture fills the frame instead of fitting into it. */
+  fills?: boolean
 }
 
-export function fittedSize({ picture, frame }: Stage): Size {
-  const scale = Math.min(frame.width / picture.width, frame.height / picture.height)
+export function fittedSize({ picture, frame, fills }: Stage): Size {
+  const [across, down] = [frame.width / picture.width, frame.height / picture.height]
+  const scale = fills ? Math.max(across, down) : Math.min(across, down)
   return { width: picture.width * scale, height: picture.height * scale }
 }
 
@@ -44,7 +47,7 @@ export function place(
   const fitted = fittedSize(stage)
   const [width, height] = [fitted.width * zoom, fitted.height * zoom]
   const edge = (wanted: number, slack: number) =>
-    zoom === 1 ? slack / 2 : clamp(wanted, Math.min(0, slack), Math.max(0, slack))
+    zoom === 1 && !stage.fills ? slack / 2 : clamp(wanted, Math.min(0, slack), Math.max(0, slack))
   return {
     zoom,
     width,

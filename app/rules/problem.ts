@@ -33,6 +33,7 @@ export type ProblemCode =
   | "backupPhotoTooLarge"
   | "photoInFuture"
   | "photoNotAdded"
+  | "libraryDenied"
   | "notAnImage"
   | "imageFormat"
   | "imageTooLarge"

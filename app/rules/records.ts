@@ -111,8 +111,18 @@ export interface Photo {
   view: string | null
   takenAt: Instant
   localDate: Day
+  /** False where the app dated it, by its session or by the day that it was added. */
+  ownDate: boolean
   width: number
   height: number
+  framing: Framing | null
+}
+
+/** How a photo sits in a pair's frame. x and y are the fraction of it that is in the middle. */
+export interface Framing {
+  zoom: number
+  x: number
+  y: number
 }
 
 /** A position on an outline. */
@@ -203,7 +213,10 @@ export interface SessionFilter {
 export interface PhotoFilter {
   sessionId?: string
   treatmentId?: string | null
+  /** Empty text asks for the photos that have none. */
   view?: string | null
+  /** The last day of their sessions. */
+  upTo?: Day
 }
 
 /** A photo, away from its session. */

@@ -3,9 +3,10 @@ import { checkClockTime, clockTimeOf, dayOf } from "./days"
 import { copyMaps, type DraftTools, draftTotals, toDraftMaps, toStoredMaps } from "./draft-maps"
 import type { SessionDraft, SessionFields } from "./drafts"
 import { LIMITS } from "./limits"
-import { checkPhotoCount, datedPhoto } from "./photos"
+import { placedPhoto } from "./photo-dates"
+import { changedPhoto, checkPhotoCount } from "./photos"
 import { type FieldProblems, refuseIf } from "./problem"
-import type { Day, Instant, Product, Session, Sketch } from "./records"
+import type { Day, Instant, Photo, Product, Session, SessionTime, Sketch } from "./records"
 import { checkSessionDay, sessionClockTime, toSessionTime } from "./session-time"
 import { checkLength } from "./text"
 import { checkTreatmentChoice } from "./treatment-form"
@@ -36,13 +37,13 @@ export function blankSessionDraft(
     countAnswers: {},
     mirror: false,
     photos: [],
-    seenPhotoIds: [],
+    photoEdits: {},
     sourceSketchId: null,
   }
 }
 
 export function draftOfSession(session: Session, { decimalMark }: DraftTools): SessionDraft {
-  const { id, localDate, photos, sourceSketchId } = session
+  const { id, localDate, sourceSketchId } = session
   const { treatmentId, touchUpOf, technique, notes } = session
   return {
     kind: "session",
@@ -61,13 +62,8 @@ export function draftOfSession(session: Session, { decimalMark }: DraftTools): S
     ...usageStateOf(session, decimalMark),
     countAnswers: {},
     mirror: false,
-    // A photo that took its date from the session goes on following it.
-    photos: photos.map((photo) =>
-      photo.takenAt === session.performedAt && photo.localDate === localDate
-        ? { ...photo, takenAt: null, localDate: null }
-        : photo,
-    ),
-    seenPhotoIds: photos.map((photo) => photo.id),
+    photos: [],
+    photoEdits: {},
     sourceSketchId,
   }
 }
@@ -98,15 +94,20 @@ export function conversionOfSketch(sketch: Sketch, now: Instant, tools: DraftToo
   }
 }
 
-/** Brings in the photos that were added to the session since the draft began. */
-export function withLatePhotos(draft: SessionDraft, stored: Session | null): SessionDraft {
-  const known = new Set([...draft.seenPhotoIds, ...draft.photos.map((photo) => photo.id)])
-  const late = stored?.photos.filter((photo) => !known.has(photo.id)) ?? []
-  return {
-    ...draft,
-    photos: [...draft.photos, ...late],
-    seenPhotoIds: [...draft.seenPhotoIds, ...late.map((photo) => photo.id)],
-  }
+/** The saved photos as the draft has changed them, and those that it adds, in the order of adding. */
+export function sessionPhotos(
+  { photos, photoEdits }: Pick<SessionDraft, "photos" | "photoEdits">,
+  stored: Session | null,
+  time: SessionTime,
+): Photo[] {
+  const saved = stored?.photos ?? []
+  const kept = saved.flatMap((photo) =>
+    photoEdits[photo.id] === null ? [] : changedPhoto(photo, photoEdits[photo.id] ?? {}),
+  )
+  const added = photos.filter((photo) => !saved.some(({ id }) => id === photo.id))
+  return [...kept, ...added].map((photo) =>
+    placedPhoto(photo, { ...time, formerDate: stored?.localDate ?? null }),
+  )
 }
 
 export interface DateOffer {
@@ -120,7 +121,7 @@ export function dateOnOffer(
   plannedDate: Day | null,
   today: Day,
 ): DateOffer | null {
-  const photoDay = isNew && photos.at(0)?.localDate
+  const photoDay = isNew && photos[0]?.ownDate && photos[0].localDate
   const day = photoDay || (plannedDate && plannedDate < today && plannedDate)
   return day && day !== fields.date ? { day, source: photoDay ? "photo" : "plan" } : null
 }
@@ -144,14 +145,12 @@ export function sessionFieldProblems(
 
 /** The session that a draft describes. Refuses a draft that breaks a rule. */
 export function toSession(
-  edited: SessionDraft,
+  draft: SessionDraft,
   { stored, products, now }: { stored: Session | null; products: Product[]; now: Instant },
   tools: DraftTools,
 ): Session {
-  const draft = withLatePhotos(edited, stored)
   const { fields } = draft
   Object.values(sessionFieldProblems(fields, dayOf(now), stored)).forEach(refuseIf)
-  refuseIf(checkPhotoCount(draft.photos.length))
 
   const mark = tools.decimalMark
   const maps = toStoredMaps(draft.maps, tools, stored?.maps)
@@ -161,6 +160,8 @@ export function toSession(
     ...usage,
   }))
   const time = toSessionTime(fields.date, fields.time, stored ?? undefined)
+  const photos = sessionPhotos(draft, stored, time)
+  refuseIf(checkPhotoCount(photos.length))
 
   return {
     id: draft.id,
@@ -175,7 +176,7 @@ export function toSession(
     updatedAt: now,
     maps,
     usages,
-    photos: draft.photos.map((photo) => datedPhoto(photo, time.performedAt, time.localDate)),
+    photos,
     // Follow-ups have their own writes, so they come from the stored session and never the draft.
     followUps: stored?.followUps ?? [],
   }

@@ -1,5 +1,6 @@
 import { unique } from "./collections"
 import { daysBetween } from "./days"
+import { inPhotoOrder } from "./photo-order"
 import type { Day, FollowUp, Photo, Session } from "./records"
 
 export interface TimelineDay<TouchUp> {
@@ -24,7 +25,7 @@ export function timelineOf<TouchUp extends { localDate: Day }>(
       return {
         date,
         number: daysBetween(session.localDate, date),
-        photos: session.photos.filter(isOnIt),
+        photos: inPhotoOrder(session.photos.filter(isOnIt)),
         followUps: session.followUps.filter(isOnIt),
         touchUps: touchUps.filter(isOnIt),
       }

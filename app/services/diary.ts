@@ -1,6 +1,7 @@
 import { Database } from "app/db/database"
 import type { UpgradeContext } from "app/db/upgrades/step"
-import { readPreference } from "app/platform/preferences"
+import { dismissShownNotifications } from "app/platform/notifications"
+import { readPreference, writePreference } from "app/platform/preferences"
 import { openConnection } from "app/platform/sqlite"
 
 export interface Diary {
@@ -9,9 +10,17 @@ export interface Diary {
   heldPhotos: Set<string>
 }
 
+async function convertOutside(): Promise<void> {
+  const destination = await readPreference("photoDestination")
+  if (destination)
+    await writePreference("photoDestination", { ...destination, view: destination.view ?? null })
+  // Nothing could match such a reminder to its treatment. The Calendar still shows what is due.
+  await dismissShownNotifications(({ treatmentId }) => !!treatmentId).catch(() => undefined)
+}
+
 /** `report` hears how far an upgrade has come. */
 export async function openDiary(report: UpgradeContext["report"] = () => {}): Promise<Diary> {
   const readLastExport = () => readPreference("lastExportAt")
-  const db = await Database.open(openConnection, { report, readLastExport })
+  const db = await Database.open(openConnection, { report, readLastExport, convertOutside })
   return { db, heldPhotos: new Set() }
 }

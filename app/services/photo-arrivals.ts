@@ -1,36 +1,37 @@
-import { type Arrival, deleteArrival, insertArrivals, listArrivals } from "app/db/arrivals"
-import { putDraft, readDraft } from "app/db/drafts"
+import { type Arrival, deleteArrivals, insertArrivals, listArrivals } from "app/db/arrivals"
+import { readDraft } from "app/db/drafts"
 import { readSession } from "app/db/sessions"
 import { newId } from "app/platform/ids"
 import {
   discardImage,
-  imageSurvives,
   type PhotoSource,
   pickImages,
+  preserveImage,
+  reviveImage,
   takeStrandedImages,
 } from "app/platform/photo-picker"
 import { readPreference, writePreference } from "app/platform/preferences"
-import type { DraftPhoto, PhotoDestination, PhotoDraft, PhotoPlace } from "app/rules/drafts"
-import { checkPhotoCount, type PickedImage, withPhoto } from "app/rules/photos"
-import { Refusal, refuseIf } from "app/rules/problem"
-import type { Day } from "app/rules/records"
+import { groupBy } from "app/rules/collections"
+import {
+  type PhotoDestination,
+  type PhotoDraft,
+  type PhotoTarget,
+  targetKey,
+} from "app/rules/drafts"
+import type { PickedImage } from "app/rules/photos"
+import type { Day, Photo } from "app/rules/records"
 import type { Diary } from "./diary"
-import { importPhoto } from "./photo-import"
-import { releasePhotos } from "./photo-sweep"
-import { addLatePhoto } from "./session-photos"
-import { inTurn } from "./turns"
 
 const ignore = () => undefined
 
+export function arrivalsOf(images: PickedImage[], destination: PhotoDestination): Arrival[] {
+  return images.map((image) => ({ id: newId(), image, destination }))
+}
+
 /** Notes where each image belongs. Without the note, only a rescue is lost. */
-export async function expectImages(
-  { db }: Diary,
-  images: PickedImage[],
-  destination: PhotoDestination,
-): Promise<Arrival[]> {
-  const arrivals = images.map((image) => ({ id: newId(), image, destination }))
+export async function noteArrivals({ db }: Diary, arrivals: Arrival[]): Promise<void> {
   if (arrivals.length) await db.writeQuietly((sql) => insertArrivals(sql, arrivals)).catch(ignore)
-  return arrivals
+  for (const { image } of arrivals) preserveImage(image)
 }
 
 export async function pickPhotos(
@@ -39,95 +40,71 @@ export async function pickPhotos(
   room: number,
   destination: PhotoDestination,
 ): Promise<Arrival[] | "denied"> {
-  await writePreference("photoDestination", destination)
+  await writePreference("photoDestination", destination).catch(ignore)
   try {
     const picked = await pickImages(source, room)
-    return picked === "denied" ? picked : await expectImages(diary, picked, destination)
+    if (picked === "denied") return picked
+    const arrivals = arrivalsOf(picked, destination)
+    await noteArrivals(diary, arrivals)
+    return arrivals
   } finally {
     await writePreference("photoDestination", null).catch(ignore)
   }
 }
 
-export async function dropArrival({ db }: Diary, { id, image }: Arrival): Promise<void> {
+/** The picker's copy goes only once the photo is safe, or the user has been told why not. */
+export async function dropArrivals({ db }: Diary, arrivals: Arrival[]): Promise<void> {
+  if (!arrivals.length) return
   await db
-    .writeQuietly((sql) => deleteArrival(sql, id))
-    .then(() => discardImage(image))
+    .writeQuietly((sql) => deleteArrivals(sql, arrivals))
+    .then(() => arrivals.forEach(({ image }) => discardImage(image)))
     // The next start finishes this.
     .catch(ignore)
 }
 
-/** The picker's copy goes only once the photo is safe, or the user has been told why not. */
-export function takeIn(
-  diary: Diary,
-  arrival: Arrival,
-  receive: (photo: DraftPhoto) => Promise<void>,
-): Promise<void> {
-  return inTurn(() =>
-    importPhoto(diary, arrival)
-      .then(receive)
-      .finally(() => dropArrival(diary, arrival)),
-  )
-}
-
-/** What a destination holds now. Null once it is gone. */
-export function readDestination(
+/** What a target holds now. Null once it is gone. */
+export function readTarget(
   { db }: Diary,
-  destination: PhotoPlace,
-): Promise<{ day: Day; photos: DraftPhoto[] } | null> {
+  target: PhotoTarget,
+): Promise<{ day: Day; photos: Photo[] } | null> {
   return db.read(async (sql) => {
-    if ("sessionId" in destination) {
-      const session = await readSession(sql, destination.sessionId)
-      return session && { day: session.localDate, photos: session.photos }
+    if ("sessionId" in target) {
+      const session = await readSession(sql, target.sessionId)
+      const day = session?.localDate ?? target.makes?.date
+      return day ? { day, photos: session?.photos ?? [] } : null
     }
-    const draft = await readDraft<PhotoDraft>(sql, destination.draftKey)
+    const draft = await readDraft<PhotoDraft>(sql, target.draftKey)
     return draft && { day: draft.fields.date, photos: draft.photos }
   })
 }
 
-/** Into a saved session, or a draft that no editor has open. */
-export async function deliverPhoto(
-  diary: Diary,
-  destination: PhotoPlace,
-  photo: DraftPhoto,
-): Promise<void> {
-  if ("sessionId" in destination) return addLatePhoto(diary, destination.sessionId, photo)
-  try {
-    await diary.db.write(async (sql) => {
-      const draft = await readDraft<PhotoDraft>(sql, destination.draftKey)
-      if (!draft) throw new Refusal({ code: "recordGone" })
-      refuseIf(checkPhotoCount(draft.photos.length + 1))
-      await putDraft(sql, withPhoto(draft, photo, Date.now()), draft)
-    })
-  } finally {
-    await releasePhotos(diary, [photo.fileName])
-  }
-}
-
 /** The images of a picker that was open when the app ended, as Android ends it behind a camera. */
-async function expectStrandedImages(diary: Diary): Promise<void> {
+export async function noteStrandedImages(diary: Diary): Promise<void> {
   const destination = await readPreference("photoDestination")
   if (!destination) return
   const known = (await diary.db.read(listArrivals)).map(({ image }) => image.uri)
   const stranded = (await takeStrandedImages()).filter(({ uri }) => !known.includes(uri))
-  await expectImages(diary, stranded, { ...destination, view: destination.view ?? null })
+  await noteArrivals(diary, arrivalsOf(stranded, destination))
   await writePreference("photoDestination", null)
 }
 
-/** Finishes the last run's imports. Gives, for each photo that was lost, its record's day. */
-export async function rescuePhotos(diary: Diary): Promise<Day[]> {
-  await expectStrandedImages(diary)
-  const lost: Day[] = []
-  for (const arrival of await diary.db.read(listArrivals)) {
-    const { id, image, destination } = arrival
-    const record = await readDestination(diary, destination)
-    const isOwed = record && !record.photos.some((photo) => photo.id === id)
-    if (isOwed && imageSurvives(image)) {
-      const deliver = (photo: DraftPhoto) => deliverPhoto(diary, destination, photo)
-      await takeIn(diary, arrival, deliver).catch(() => lost.push(record.day))
-      continue
+/** The imports that were cut short, of all or of one draft, and the record's day of each lost one. */
+export async function takeOwedArrivals(
+  diary: Diary,
+  draftKey?: string,
+): Promise<{ owed: Arrival[]; lost: Day[] }> {
+  const [owed, ended, lost]: [Arrival[], Arrival[], Day[]] = [[], [], []]
+  const noted = await diary.db.read((sql) => listArrivals(sql, draftKey))
+  for (const arrivals of groupBy(noted, ({ destination }) => targetKey(destination)).values()) {
+    const record = await readTarget(diary, arrivals[0].destination)
+    for (const arrival of arrivals) {
+      const isOwed = record && !record.photos.some(({ id }) => id === arrival.id)
+      const image = isOwed && (await reviveImage(arrival.image))
+      if (image) owed.push({ ...arrival, image })
+      else ended.push(arrival)
+      if (isOwed && !image) lost.push(record.day)
     }
-    if (isOwed) lost.push(record.day)
-    await dropArrival(diary, arrival)
   }
-  return lost
+  await dropArrivals(diary, ended)
+  return { owed, lost }
 }

@@ -2,20 +2,12 @@ import type { Arrival } from "app/db/arrivals"
 import { t } from "app/i18n/i18n"
 import { type DecodedImage, decodeImage } from "app/platform/image-codec"
 import { openPhotoUri, releasePhotoUri, writePhotoFile } from "app/platform/photo-files"
-import { readExif } from "app/platform/photo-picker"
 import { dayOf } from "app/rules/days"
 import type { DraftPhoto } from "app/rules/drafts"
 import { LIMITS, MEGABYTE } from "app/rules/limits"
-import {
-  type CaptureTime,
-  centreCrop,
-  type Crop,
-  type PickedImage,
-  readCaptureTime,
-  shrinkTo,
-  thumbnailName,
-} from "app/rules/photos"
+import { centreCrop, type Crop, type PickedImage, shrinkTo, thumbnailName } from "app/rules/photos"
 import { Refusal } from "app/rules/problem"
+import { readCaptureTime } from "./capture-time"
 import type { Diary } from "./diary"
 import { releasePhotos, reservePhotoNames } from "./photo-sweep"
 
@@ -65,15 +57,9 @@ async function storeImage(picked: PickedImage, fileName: string) {
   }
 }
 
-async function captureTimeOf(image: PickedImage): Promise<CaptureTime | undefined> {
-  if (image.shot) return { takenAt: image.shot.at, localDate: dayOf(image.shot.at) }
-  // Broken metadata is no reason to refuse good pixels.
-  return readCaptureTime(await readExif(image).catch(() => null), dayOf(Date.now()))
-}
-
 /**
  * Copies a picked image into private storage, cleaned. Its name stays held until the caller
- * releases it. A photo without a capture time comes back undated.
+ * releases it.
  */
 export async function importPhoto(diary: Diary, arrival: Arrival): Promise<DraftPhoto> {
   const { id, image, destination } = arrival
@@ -82,9 +68,20 @@ export async function importPhoto(diary: Diary, arrival: Arrival): Promise<Draft
     reserved.push(...(await reservePhotoNames(diary, 1)))
     const [fileName] = reserved
     const size = await storeImage(image, fileName)
-    const { takenAt = null, localDate = null } = (await captureTimeOf(image)) ?? {}
-    const { tag, view } = destination
-    return { id, fileName, tag, view, ...size, takenAt, localDate }
+    const taken = await readCaptureTime(image)
+    const when = taken ?? { takenAt: Date.now(), localDate: dayOf(Date.now()) }
+    const { tag, tagIsGuess, view } = destination
+    return {
+      id,
+      fileName,
+      tag,
+      tagIsGuess,
+      view,
+      ...when,
+      ownDate: !!taken,
+      ...size,
+      framing: null,
+    }
   } catch (error) {
     await releasePhotos(diary, reserved)
     throw error

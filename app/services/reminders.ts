@@ -54,9 +54,7 @@ async function mend(diary: Diary): Promise<void> {
 
   const due = dueItems(treatments)
   await dismissShownNotifications(({ day, treatmentId }) =>
-    due.some(
-      (item) => item.day === day && item.treatment.id === (treatmentId ?? item.treatment.id),
-    ),
+    due.some((item) => item.day === day && item.treatment.id === treatmentId),
   )
 }
 

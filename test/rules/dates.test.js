@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { checkDay, daysBetween, shiftDay } from "app/rules/days"
 import { monthWeeks, shiftMonth } from "app/rules/month-grid"
-import { readCaptureTime } from "app/rules/photos"
+import { timeInStamp } from "app/rules/photo-dates"
 import { sessionClockTime, toSessionTime } from "app/rules/session-time"
 
 const ZONES = [
@@ -88,7 +88,10 @@ test.each([
   ],
   [{ DateTimeOriginal: "2011:05:06 09:59:48" }, "2011-05-06T08:59:48Z", "2011-05-06"],
 ])("EXIF %j gives its instant and its own local date", (exif, instant, localDate) => {
-  expect(readCaptureTime(exif, "2027-03-03")).toEqual({ takenAt: Date.parse(instant), localDate })
+  expect(timeInStamp(Object.values(exif ?? {}).join(""), "2027-03-03")).toEqual({
+    takenAt: Date.parse(instant),
+    localDate,
+  })
 })
 
 test.each([
@@ -97,11 +100,11 @@ test.each([
   { DateTimeOriginal: "0000:00:00 00:00:00" },
   { DateTimeOriginal: "    :  :     :  :  " },
 ])("EXIF %j has no capture time", (exif) => {
-  expect(readCaptureTime(exif, "2027-03-03")).toBeUndefined()
+  expect(timeInStamp(Object.values(exif ?? {}).join(""), "2027-03-03")).toBeUndefined()
 })
 
 test("a capture time after tomorrow is ignored", () => {
-  const read = (day) => readCaptureTime({ DateTimeOriginal: `${day} 10:00:00` }, "2027-03-03")
+  const read = (day) => timeInStamp(`${day} 10:00:00`, "2027-03-03")
   expect([read("2027:03:04")?.localDate, read("2027:03:05"), read("2037:03:01")]).toEqual([
     "2027-03-04",
     undefined,

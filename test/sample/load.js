@@ -20,7 +20,10 @@ function asFormat1(current) {
     .all()) {
     const columns = old.pragma(`table_info(${table})`).map(({ name }) => name)
     const insert = old.prepare(`INSERT INTO ${table} VALUES (${columns.map(() => "?")})`)
-    for (const row of current.prepare(`SELECT ${columns} FROM ${table}`).raw().iterate())
+    for (const row of current
+      .prepare(`SELECT ${columns} FROM (SELECT *, '[]' AS removedLines FROM ${table})`)
+      .raw()
+      .iterate())
       insert.run(row)
   }
   return old.exec("COMMIT")
@@ -32,7 +35,7 @@ async function databaseBytes(records, format) {
     query: async (source, params) => runStatement(sqlite.prepare(source), params),
     execute: async (script) => sqlite.exec(script),
   }
-  const upgrading = { report() {}, readLastExport: async () => null }
+  const upgrading = { report() {}, convertOutside() {}, readLastExport: async () => null }
   const database = await Database.open(async () => connection, upgrading)
   await database.write((sql) => replaceAllRecords(sql, records))
   return (format === 1 ? asFormat1(sqlite) : sqlite).serialize()

@@ -1,13 +1,14 @@
 import { utimesSync } from "node:fs"
 import { join } from "node:path"
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { selectionAsync } from "expo-haptics"
 import { launchCameraAsync } from "expo-image-picker"
 import { Platform } from "react-native"
-import { writePreference } from "app/platform/preferences"
+import { readPreference, writePreference } from "app/platform/preferences"
 import { sessionClockTime } from "app/rules/session-time"
 import { openDiary } from "app/services/diary"
 import { keepDraft } from "app/services/drafts"
-import { expectImages } from "app/services/photo-arrivals"
+import { arrivalsOf, noteArrivals } from "app/services/photo-arrivals"
 import { inTurn } from "app/services/turns"
 import {
   find,
@@ -219,7 +220,10 @@ describe("a photo from before the app was killed", () => {
     prepare(async (diary) => {
       await keepDraft(diary, newDraft({ treatmentId: await addTreatment(diary) }))
       const image = { ...(await pickerAsset()), name: "a.jpg", bytes: 1, ...more }
-      await expectImages(diary, [image], { draftKey: "session:new", tag: "before", view: null })
+      await noteArrivals(
+        diary,
+        arrivalsOf([image], { draftKey: "session:new", tag: "before", view: null }),
+      )
     })
 
   test("is in the draft, even if its editor is opened at once", async () => {
@@ -279,7 +283,7 @@ describe("Match this photo", () => {
 
   test("names the session, stops behind the lock, and stores the preview's crop with the old view", async () => {
     await openCamera({ locked: true })
-    await see("The photo goes into Needling, Mar 3, 2027.")
+    await see("Goes into Needling · Mar 3, 2027")
     expect(phone.liveCamera).toMatchObject({
       facing: "front",
       mirror: false,
@@ -295,7 +299,7 @@ describe("Match this photo", () => {
     await see(/storage is full/)
     await shoot(90, 160)
     await press("Keep")
-    await see("Added to Needling, Mar 3, 2027")
+    await see("Added to Needling · Mar 3, 2027")
     const [{ photos }] = (await allRecords(await openDiary())).sessions
     expect([photos[1], cachedFiles()]).toMatchObject([
       { view: "Left", tag: "after", width: 90, height: 120 },
@@ -314,6 +318,32 @@ describe("Match this photo", () => {
     const [{ photos }] = (await allRecords(await openDiary())).sessions
     const { width, at } = await inspectImage(photoBytes(photos[1].fileName))
     expect([width, colourName(at(0.95, 0.05))]).toEqual([120, "black"])
+  })
+
+  test("keeps a shot through a full disk until it is stored, in the session that was chosen", async () => {
+    await openCamera()
+    await press(/Goes into/)
+    await press(/New session/)
+    await shoot(90, 160)
+    phone.fault = { at: /file write/, message: "ENOSPC" }
+    await press("Keep")
+    await see(/storage is full/)
+    phone.fault = null
+    await press("Back")
+    await press("Try again")
+    await waitFor(() => expect(cachedFiles()).toEqual([]))
+    const { sessions } = await allRecords(await openDiary())
+    expect(sessions).toMatchObject(Array(2).fill({ photos: [{ view: "Left", tag: "before" }] }))
+  })
+
+  test("takes no shot once the app has paused in the timer, and remembers the timer", async () => {
+    await openCamera()
+    await press("Timer", "switch")
+    await shoot(90, 160)
+    await setAppState("background", "active")
+    await settle(1200)
+    expect([screen.queryByRole("timer"), selectionAsync.mock.calls.length]).toEqual([null, 1])
+    expect(await readPreference("camera")).toEqual({ facing: "front", usesTimer: true })
   })
 
   test("is ready again after Flip, and keeps no shot that arrives after leaving", async () => {

@@ -3,12 +3,12 @@ import fc from "fast-check"
 import { listDrafts } from "app/db/drafts"
 import { readSketch } from "app/db/sketches"
 import { MapEditor } from "app/models/editors/map-editor"
-import { readPreviousPoints, standingOf } from "app/models/queries/editor-context"
 import { SessionEditor } from "app/models/editors/session-editor"
 import { SketchEditor } from "app/models/editors/sketch-editor"
+import { readPreviousPoints, standingOf } from "app/models/queries/editor-context"
 import { openDiary } from "app/services/diary"
 import { sweepPhotos } from "app/services/photo-sweep"
-import { addLatePhoto } from "app/services/session-photos"
+import { addPhotos } from "app/services/session-photos"
 import { deleteSession } from "app/services/sessions"
 import { setClock } from "test/support/clock"
 import {
@@ -24,6 +24,7 @@ import {
   newDraft,
   photoFiles,
   pickerAsset,
+  pickInto,
   point,
   quantities,
   refusal,
@@ -41,9 +42,9 @@ beforeEach(async () => {
 const drafts = () => diary.db.read(listDrafts)
 const write = (editor, notes) => editor.setFields({ notes })
 const measured = (more) => point({ productId, unit: "ml", amount: "0.5", ...more })
-async function pickInto(editor) {
+async function pickOne(editor) {
   phone.pickerAssets.push(await pickerAsset())
-  await editor.intake.add("library")
+  await pickInto(editor)
 }
 
 describe("the map editor", () => {
@@ -123,7 +124,7 @@ describe("drafts", () => {
   test("an untouched form leaves none, even after a picker was opened and cancelled", async () => {
     const editor = await SessionEditor.open(diary, {})
     expect(editor.draft.fields.treatmentId).toBe(treatmentId)
-    await editor.intake.add("camera")
+    await pickInto(editor, { source: "camera" })
     write(editor, "x")
     await editor.keep()
     write(editor, "")
@@ -135,7 +136,7 @@ describe("drafts", () => {
     const first = await SessionEditor.open(diary, {})
     first.update({ maps: faceMap(measured(), measured({ amount: "0." })) })
     write(first, "half a thought")
-    await pickInto(first)
+    await pickOne(first)
     await first.settle()
     phone.kill()
 
@@ -156,7 +157,7 @@ describe("drafts", () => {
 
   test("saving waits for photos that are still being imported", async () => {
     const editor = await SessionEditor.open(diary, { date: "2027-02-01" })
-    await pickInto(editor)
+    await pickOne(editor)
     expect(editor.busy).toBe(true)
     expect((await editor.save()).photos).toMatchObject([{ tag: "before", localDate: "2027-02-01" }])
   })
@@ -165,7 +166,7 @@ describe("drafts", () => {
     const editor = await SessionEditor.open(diary, {})
     phone.pickerAssets.push(await pickerAsset())
     phone.whilePrompting = () => new Promise((answer) => setTimeout(answer, 100))
-    void editor.intake.add("library")
+    void pickInto(editor)
     expect((await editor.save()).photos).toHaveLength(1)
     await editor.close()
     expect(await drafts()).toEqual([])
@@ -174,10 +175,13 @@ describe("drafts", () => {
   test("a photo that fails while a save waits for it keeps the form open", async () => {
     const editor = await SessionEditor.open(diary, {})
     phone.fault = { at: /file write/, message: "No space left on device" }
-    await pickInto(editor)
+    await pickOne(editor)
     await expect(editor.save()).rejects.toMatchObject(refusal("photoNotAdded"))
-    expect(editor.intake.messages[0]).toMatch(/storage is full/)
-    expect((await editor.save()).photos).toEqual([])
+    expect(editor.intake.failure).toMatch(/storage is full/)
+    await expect(editor.save()).rejects.toMatchObject(refusal("photoNotAdded"))
+    await editor.close()
+    phone.fault = null
+    expect((await (await SessionEditor.open(diary, {})).save()).photos).toHaveLength(1)
   })
 
   test("a corrected date takes along the photos that had no date of their own", async () => {
@@ -196,8 +200,8 @@ describe("drafts", () => {
     })
     const files = photoFiles()
     const editor = await SessionEditor.open(diary, { id: stored.id })
-    editor.removePhoto(editor.draft.photos[0])
-    await pickInto(editor)
+    editor.removePhoto(editor.photos[0])
+    await pickOne(editor)
     await editor.discard()
     await editor.close()
     expect([await loadSession(diary, stored.id), photoFiles(), await drafts()]).toEqual([
@@ -210,10 +214,10 @@ describe("drafts", () => {
   test("an old draft keeps a photo added in the meantime, and still removes the one it removed", async () => {
     const stored = await logSession(diary, { treatmentId, photos: [await importedPhoto(diary)] })
     const editor = await SessionEditor.open(diary, { id: stored.id })
-    editor.removePhoto(editor.draft.photos[0])
+    editor.removePhoto(editor.photos[0])
     setClock("2027-03-17T08:00")
     const late = await importedPhoto(diary, "after")
-    await addLatePhoto(diary, stored.id, late)
+    await addPhotos(diary, { sessionId: stored.id }, [late])
     expect((await editor.save()).photos).toMatchObject([{ id: late.id, localDate: "2027-03-17" }])
     await editor.close()
     expect(photoFiles()).toHaveLength(2)
@@ -223,7 +227,7 @@ describe("drafts", () => {
     const other = await logSession(diary, { treatmentId })
     const editor = await SessionEditor.open(diary, {})
     phone.fault = { at: /update "drafts"/, message: "database or disk is full" }
-    await pickInto(editor)
+    await pickOne(editor)
     await editor.settle()
     expect(editor.keepError).toMatch(/storage is full/)
     await deleteSession(diary, other.id)
@@ -234,8 +238,8 @@ describe("drafts", () => {
 describe("a removed photo", () => {
   test("can come back in its place, also in a draft from an earlier run", async () => {
     const first = await SessionEditor.open(diary, {})
-    await pickInto(first)
-    await pickInto(first)
+    await pickOne(first)
+    await pickOne(first)
     await first.close()
     const editor = await SessionEditor.open(diary, {})
     const { photos } = editor
@@ -265,7 +269,7 @@ test("a keystroke writes the draft's text, and not its points again", async () =
 test("a new session offers the day of its first photo, until it has that date", async () => {
   const editor = await SessionEditor.open(diary, {})
   phone.pickerAssets.push(await pickerAsset({ exif: { DateTimeOriginal: "2026:05:14 10:00:00" } }))
-  await editor.intake.add("library")
+  await pickInto(editor)
   await editor.settle()
   expect(editor.dateOnOffer.day).toBe("2026-05-14")
   editor.setFields({ date: "2026-05-14" })

@@ -8,12 +8,10 @@ import { deleteAllData } from "app/services/delete-all"
 import { openDiary } from "app/services/diary"
 import { keepDraft } from "app/services/drafts"
 import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
-import { tidyAfterStart } from "app/services/housekeeping"
-import { sweepPhotos } from "app/services/photo-sweep"
-import { addLatePhoto, changeSavedPhoto } from "app/services/session-photos"
+import { addPhotos, changeSavedPhotos } from "app/services/session-photos"
 import { deleteSession, saveSession } from "app/services/sessions"
-import { setClock } from "test/support/clock"
 import { contents, exportBytes, restoreBytes } from "test/support/backups"
+import { setClock } from "test/support/clock"
 import {
   addProduct,
   addTreatment,
@@ -29,18 +27,11 @@ import {
   photoFiles,
   point,
   refusal,
+  restart,
 } from "test/support/diary"
 import { phone } from "test/support/phone"
 
 const inPhone = (path) => join(phone.root, path)
-
-async function restart() {
-  phone.kill()
-  const diary = await openDiary()
-  await tidyAfterStart(diary)
-  await sweepPhotos(diary)
-  return diary
-}
 
 /** Ids differ from run to run, so they are left out. */
 async function fingerprint(diary) {
@@ -70,12 +61,12 @@ const ACTS = {
     editSession(diary, session.id, { photos: [], maps: [], lines: [line(productId, "3")] }),
   delete: (diary, { session }) => deleteSession(diary, session.id),
   "photo import": async (diary, { session }) =>
-    addLatePhoto(diary, session.id, await importedPhoto(diary, "after")),
+    addPhotos(diary, { sessionId: session.id }, [await importedPhoto(diary, "after")]),
   "follow-up": async (diary, { session }) =>
     saveFollowUp(diary, followUpDraft(session, { text: "Bruise" }, [await importedPhoto(diary)])),
   "follow-up's delete": (diary, { session }) => deleteFollowUp(diary, session.id, "first"),
   "photo removal": (diary, { session }) =>
-    changeSavedPhoto(diary, { id: session.photos[0].id, sessionId: session.id }, null),
+    changeSavedPhotos(diary, [session.photos[0].id], null).then(({ end }) => end()),
   restore: (diary, { backup }) => restoreBytes(diary, backup),
   "delete-all": (diary) => deleteAllData(diary),
 }

@@ -1,9 +1,10 @@
 import { listPhotoPage } from "app/db/photos"
 import { replaceAllRecords } from "app/db/whole-diary"
-import { readComparedPair, readSharedPair } from "app/models/queries/photos"
-import { withChoice } from "app/rules/photo-order"
+import { dotted } from "app/i18n/format"
+import { readComparedPairs, readPairs, readPhotosToMatch } from "app/models/queries/photos"
+import { inPhotoOrder } from "app/rules/photo-order"
 import { openDiary } from "app/services/diary"
-import { changeSavedPhoto, keepComparedPair } from "app/services/session-photos"
+import { changeSavedPhotos, keepComparedPair } from "app/services/session-photos"
 import { sampleRecords } from "test/sample/records"
 import { setClock } from "test/support/clock"
 import { addTreatment, importedPhoto, logSession } from "test/support/diary"
@@ -24,69 +25,91 @@ describe("photos", () => {
     localDate,
     view,
     takenAt: 0,
+    ownDate: true,
   })
-  const days = (photos) =>
-    photos.map(({ localDate, view }) => [localDate.slice(5), view].join(" ").trim())
+  const named = (pair) =>
+    pair.map((one) => one && dotted(one.localDate.slice(5), one.tag, one.view))
+  const start = async (origin) => named((await read(readPairs, origin)).start)
+
+  async function logPhotos(list, more) {
+    const photos = []
+    for (const [tag, day, view] of list.map((text) => text.split(" ")))
+      photos.push(await photo(tag, `2027-${day}`, view))
+    return log({ date: photos.map(({ localDate }) => localDate).sort()[0], photos, ...more })
+  }
 
   test.each([
     [
-      [
-        ["before", "03-01"],
-        ["after", "03-15"],
-        ["after", "03-04"],
-      ],
-      ["03-01", "03-15"],
+      ["before 03-01", "after 03-15", "after 03-04"],
+      ["03-01 · before", "03-15 · after"],
     ],
     [
-      [
-        ["other", "03-15"],
-        ["other", "03-01"],
-        ["other", "03-04"],
-      ],
-      ["03-01", "03-15"],
+      ["after 03-01", "before 03-01"],
+      ["03-01 · before", "03-01 · after"],
     ],
     [
-      [
-        ["after", "03-01"],
-        ["before", "03-04"],
-      ],
-      ["03-01", "03-04"],
+      ["other 03-15", "other 03-01", "other 03-04"],
+      ["03-01 · other", "03-15 · other"],
     ],
     [
-      [
-        ["before", "03-01", "Top"],
-        ["before", "03-01", "Front"],
-        ["after", "03-08", "Front"],
-        ["after", "03-09", "Left"],
-      ],
-      ["03-01 Front", "03-08 Front"],
+      ["before 03-01 Top", "before 03-01 Front", "after 03-08 Front", "after 03-09 Left"],
+      ["03-01 · before · Front", "03-08 · after · Front"],
     ],
-  ])("%j has the default pair %j, in Share and Compare alike", async (list, pair) => {
-    const photos = []
-    for (const [tag, day, view] of list) photos.push(await photo(tag, `2027-${day}`, view))
-    const { id } = await log({ date: "2027-03-01", photos })
-    expect([days(await read(readSharedPair, id, [])), days(await read(readComparedPair))]).toEqual([
-      pair,
-      pair,
-    ])
+    [
+      ["before 03-01", "before 03-01"],
+      ["03-01 · before", null],
+    ],
+    [["after 03-01"], [null, "03-01 · after"]],
+  ])(
+    "%j starts as %j, in Share and Compare alike, whatever other treatments hold",
+    async (list, pair) => {
+      await logPhotos(["before 01-01", "after 01-02"], {
+        treatmentId: await addTreatment(diary, { name: "Peel" }),
+      })
+      const { id: sessionId } = await logPhotos(list)
+      expect([await start({ sessionId }), await start({})]).toEqual([pair, pair])
+    },
+  )
+
+  test("two Befores in each of seven sessions give the first session's and the last's", async () => {
+    let sessionId
+    for (const month of "1234576")
+      sessionId = (await logPhotos(Array(2).fill(`before 0${month}-01`))).id
+    expect(await start({ sessionId })).toEqual(["01-01 · before", "07-01 · before"])
   })
 
-  test("a photo with a view is paired with that view's earliest, and Compare keeps a choice while it exists", async () => {
-    const [first, second, third] = [
-      await photo("before", "2027-01-05", "Left"),
-      await photo("before", "2027-07-05", "Left"),
-      await photo("after", "2027-07-09", "Top"),
-    ]
-    await log({ date: "2027-01-05", photos: [first] })
-    const { id: sessionId } = await log({ date: "2027-07-05", photos: [second, third] })
-    expect(days(await read(readSharedPair, sessionId, [second.id]))).toEqual([
-      "01-05 Left",
-      "07-05 Left",
+  test("an opened photo sets the view and takes its own place, and Compare keeps a choice while it exists", async () => {
+    await logPhotos(["before 01-05 Left"])
+    const { id: sessionId, photos } = await logPhotos([
+      "before 07-05 Left",
+      "after 07-07 Left",
+      "after 07-09 Left",
+      "after 07-09 Top",
     ])
-    await keepComparedPair(diary, [third.id, second.id])
-    expect(days(await read(readComparedPair))).toEqual(["07-05 Left", "07-09 Top"])
-    await changeSavedPhoto(diary, { sessionId, id: third.id }, null)
-    expect(days(await read(readComparedPair))).toEqual(["01-05 Left", "07-05 Left"])
+    const photoId = photos[1].id
+    expect(await start({ sessionId, photoId })).toEqual([
+      "07-05 · before · Left",
+      "07-07 · after · Left",
+    ])
+    expect(await start({ sessionId, photoId, grid: {} })).toEqual([
+      "01-05 · before · Left",
+      "07-07 · after · Left",
+    ])
+
+    const compared = async () => named((await read(readComparedPairs)).start)
+    await keepComparedPair(diary, [photos[3].id, photoId])
+    expect(await compared()).toEqual(["07-09 · after · Top", "07-07 · after · Left"])
+    await changeSavedPhotos(diary, [photos[3].id], null)
+    expect(await compared()).toEqual(["01-05 · before · Left", "07-09 · after · Left"])
+  })
+
+  test("Match offers each view's latest photo, past a touch-up", async () => {
+    const { id } = await logPhotos(["before 03-01 Front", "before 03-01 Left"])
+    await logPhotos(["before 03-15 Left"], { touchUpOf: id })
+    expect(named(await read(readPhotosToMatch, treatmentId, "2027-04-01"))).toEqual([
+      "03-01 · before · Front",
+      "03-15 · before · Left",
+    ])
   })
 
   test.each([{}, { view: "Left" }])(
@@ -103,23 +126,11 @@ describe("photos", () => {
           seen.push(...page)
         return seen.map(({ id }) => id)
       }
-      const expected = records.sessions
-        .flatMap(({ photos }) => photos)
+      const expected = inPhotoOrder(records.sessions.flatMap(({ photos }) => photos))
         .filter(({ view }) => view === (filter.view ?? view))
-        .sort((a, b) => a.localDate.localeCompare(b.localDate))
+
         .map(({ id }) => id)
       expect([await walk("later"), (await walk("earlier")).reverse()]).toEqual([expected, expected])
     },
   )
-})
-
-test.each([
-  [0, "06-22", ["01-05", "06-22"]],
-  [0, "01-06", ["01-06", "01-08"]],
-  [1, "06-22", ["01-05", "06-22"]],
-  [1, "01-01", ["01-01", "01-08"]],
-  [0, "01-08", ["01-05", "01-08"]],
-])("place %d of a pair of 5 and 8 January, given %s, makes %j", (slot, day, days) => {
-  const photoOf = (id) => ({ id, localDate: `2027-${id}` })
-  expect(withChoice(["01-05", "01-08"].map(photoOf), slot, photoOf(day))).toEqual(days.map(photoOf))
 })

@@ -1,25 +1,28 @@
 import { readFileSync, rmSync } from "node:fs"
 import { join } from "node:path"
 import { launchImageLibraryAsync } from "expo-image-picker"
-import { Platform } from "react-native"
 import { when } from "mobx"
+import { Platform } from "react-native"
 import { photoCaption } from "app/i18n/photo-words"
-import { storedIntake } from "app/models/editors/photo-intake"
+import { diaryIntake } from "app/models/editors/photo-intake"
 import { SessionEditor } from "app/models/editors/session-editor"
+import { clockTimeOf } from "app/rules/days"
 import { thumbnailName } from "app/rules/photos"
+import { readCaptureTime } from "app/services/capture-time"
 import { deleteAllData } from "app/services/delete-all"
 import { openDiary } from "app/services/diary"
 import { keepDraft } from "app/services/drafts"
 import { saveFollowUp } from "app/services/follow-ups"
-import { tidyAfterStart } from "app/services/housekeeping"
-import { deliverPhoto, pickPhotos } from "app/services/photo-arrivals"
+import { pickPhotos } from "app/services/photo-arrivals"
 import { importPhoto } from "app/services/photo-import"
-import { changeSavedPhoto } from "app/services/session-photos"
+import { sweepPhotos } from "app/services/photo-sweep"
+import { addPhotos, changeSavedPhotos } from "app/services/session-photos"
 import { deleteSession } from "app/services/sessions"
 import { setClock } from "test/support/clock"
 import {
   addTreatment,
   cachedFiles,
+  choosePhotos,
   faceMap,
   followUpDraft,
   importedPhoto,
@@ -28,13 +31,13 @@ import {
   photoBytes,
   photoFiles,
   pickerAsset,
+  pickInto,
   point,
+  restart,
 } from "test/support/diary"
 import { requests, unreleased } from "test/support/fakes/image-manipulator"
 import { inspectImage, makeImage, TAKEN_WITH_GPS } from "test/support/images"
 import { phone } from "test/support/phone"
-
-const lateIntake = (from, sessionId) => storedIntake(from, { sessionId })
 
 let diary, treatmentId
 beforeEach(async () => {
@@ -68,19 +71,13 @@ test("one that needs no shrinking is encoded afresh too", async () => {
   expect(requests.filter((request) => request.startsWith("save"))).toHaveLength(2)
 })
 
-async function choose(intake, assets) {
-  phone.pickerAssets.push(...(await Promise.all(assets.map(pickerAsset))))
-  await intake.add("library")
-  await when(() => !intake.waiting)
-}
-
 test("a file that is not an image is named, and the others are added", async () => {
   const editor = await SessionEditor.open(diary, {})
   phone.pickerAssets.push({
     ...(await pickerAsset({ fileName: "huge.jpg" })),
     fileSize: 101 * 2 ** 20,
   })
-  await choose(editor.intake, [
+  await choosePhotos(editor, [
     {},
     { fileName: "notes.txt", bytes: "hello" },
     { fileName: "a.HEIC", bytes: "?" },
@@ -96,8 +93,8 @@ test("a file that is not an image is named, and the others are added", async () 
 
 test("a choice past 20 adds what fits and counts the rest, and a full session opens no picker", async () => {
   const { id } = await logSession(diary, { treatmentId, photos: [await importedPhoto(diary)] })
-  const intake = lateIntake(diary, id)
-  await choose(intake, [{ bytes: "broken" }, ...Array(22).fill({})])
+  const intake = diaryIntake(diary)
+  await choosePhotos(diary, [{ bytes: "broken" }, ...Array(22).fill({})], { sessionId: id })
   expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ selectionLimit: 19 }),
   )
@@ -105,7 +102,7 @@ test("a choice past 20 adds what fits and counts the rest, and a full session op
   expect([(await loadSession(diary, id)).photos.length, cachedFiles()]).toEqual([20, []])
 
   launchImageLibraryAsync.mockClear()
-  await intake.add("library")
+  await pickInto(diary, { sessionId: id })
   expect([...intake.messages]).toEqual(["A session holds at most 20 photos."])
   expect(launchImageLibraryAsync).not.toHaveBeenCalled()
 })
@@ -113,31 +110,32 @@ test("a choice past 20 adds what fits and counts the rest, and a full session op
 test("a late photo is dated today, and shows its day", async () => {
   const { id, localDate } = await logSession(diary, { treatmentId })
   setClock("2027-03-17T23:50")
-  await choose(lateIntake(diary, id), [{}, { exif: { DateTimeOriginal: "2027:03:02 10:00:00" } }])
+  await choosePhotos(diary, [{}, { exif: { DateTimeOriginal: "2027:03:02 10:00:00" } }], {
+    sessionId: id,
+  })
   const captions = (await loadSession(diary, id)).photos.map((photo) =>
     photoCaption(photo, localDate),
   )
-  expect(captions).toEqual(["After · Day 14", "After · 1 day before"])
+  expect(captions).toEqual(["After · Day 14", "Before · 1 day before"])
 })
 
 describe.each(["screen", "process"])(
   "when Android ends the app's %s behind its camera",
   (ended) => {
-    async function closeBehindCamera(intake) {
+    async function closeBehindCamera(owner, sessionId) {
       await new Promise((opened) => {
         phone.whilePrompting = () => new Promise(opened)
-        void intake.add("camera")
+        void pickInto(owner, { source: "camera", sessionId })
       })
       phone.kill()
       const shot = await pickerAsset()
       if (ended === "screen") phone.strandedAssets.push(shot)
       else await pickerAsset({ bytes: "" })
-      diary = await openDiary()
-      await tidyAfterStart(diary)
+      diary = await restart()
     }
 
     test("the photo reaches the draft, even of an untouched form", async () => {
-      await closeBehindCamera((await SessionEditor.open(diary, { date: "2027-03-01" })).intake)
+      await closeBehindCamera(await SessionEditor.open(diary, { date: "2027-03-01" }))
       const { draft } = await SessionEditor.open(diary, {})
       expect(draft).toMatchObject({ fields: { date: "2027-03-01" }, photos: [{ tag: "before" }] })
       expect([photoFiles().length, cachedFiles()]).toEqual([2, []])
@@ -145,7 +143,7 @@ describe.each(["screen", "process"])(
 
     test("a late photo reaches its session", async () => {
       const { id } = await logSession(diary, { treatmentId })
-      await closeBehindCamera(lateIntake(diary, id))
+      await closeBehindCamera(diary, id)
       expect((await loadSession(diary, id)).photos).toMatchObject([{ tag: "after" }])
     })
   },
@@ -178,23 +176,83 @@ describe("when the app is killed in mid-import", () => {
     expect(readFileSync(join(phone.root, "documents/SQLite/diary.db"), "latin1")).not.toContain(
       "GPS",
     )
-    expect(await tidyAfterStart(diary)).toEqual([])
+    expect((diary = await restart()).lost).toEqual([])
     expect([await photoIds(), cachedFiles()]).toEqual([arrivals.map(({ id }) => [id]), []])
   })
 
   test("one whose copy is gone is reported once, and one that was stored is not added twice", async () => {
     const { arrivals, photoIds } = await chooseAndKill()
     rmSync(arrivals[0].image.uri.replace("file://", ""))
-    await deliverPhoto(diary, arrivals[1].destination, await importPhoto(diary, arrivals[1]))
-    expect([await tidyAfterStart(diary), await tidyAfterStart(diary)]).toEqual([["2027-03-01"], []])
+    await addPhotos(diary, arrivals[1].destination, [await importPhoto(diary, arrivals[1])])
+    expect([(await restart()).lost, (diary = await restart()).lost]).toEqual([["2027-03-01"], []])
     expect(await photoIds()).toEqual([[], [arrivals[1].id]])
   })
 })
 
-test("a late photo that is tagged Before takes its session's date", async () => {
-  const { id } = await logSession(diary, { treatmentId, date: "2027-02-01" })
-  await choose(storedIntake(diary, { sessionId: id }, "before"), [{}])
-  expect((await loadSession(diary, id)).photos).toMatchObject([{ localDate: "2027-02-01" }])
+test("a photo with no date of its own takes its session's when it is, or becomes, a Before", async () => {
+  const { id: sessionId } = await logSession(diary, { treatmentId, date: "2027-02-01" })
+  await choosePhotos(diary, [{}], { sessionId, tag: "before" })
+  await choosePhotos(diary, [{}, { fileName: "20270210_101500.jpg" }], { sessionId })
+  const photos = async () => (await loadSession(diary, sessionId)).photos
+  await changeSavedPhotos(
+    diary,
+    (await photos()).map(({ id }) => id),
+    { tag: "before" },
+  )
+  expect((await photos()).map(({ localDate }) => localDate)).toEqual([
+    "2027-02-01",
+    "2027-02-01",
+    "2027-02-10",
+  ])
+})
+
+test.each([
+  [undefined, "After · Day 50"],
+  ["before", "Before · Day 50"],
+])("in a new session, a photo of day 50 whose chosen tag is %p reads %p", async (tag, caption) => {
+  const editor = await SessionEditor.open(diary, { date: "2027-01-01" })
+  await choosePhotos(editor, [{ exif: { DateTimeOriginal: "2027:02:20 10:00:00" } }], { tag })
+  const shown = editor.photos
+  expect([photoCaption(shown[0], "2027-01-01"), (await editor.save()).photos]).toEqual([
+    caption,
+    shown,
+  ])
+})
+
+const xmp = `<x:xmpmeta xmlns:x="adobe:ns:meta/"><rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"><rdf:Description xmlns:photoshop="http://ns.adobe.com/photoshop/1.0/"><photoshop:DateCreated>2023-05-06T07:08:09</photoshop:DateCreated></rdf:Description></rdf:RDF></x:xmpmeta>`
+const takenOn = (day) => ({ IFD2: { DateTimeOriginal: `${day} 00:00:10` } })
+
+test.each([
+  ["IMG-20240310-WA0004.jpg", { exif: takenOn("2022:08:14"), xmp }, "2022-08-14 00:00"],
+  ["IMG-20240310-WA0004.png", { format: "png", xmp }, "2023-05-06 07:08"],
+  ["IMG-20240310-WA0004.jpg", { exif: takenOn("2000:01:01") }, "2024-03-10 12:00"],
+  ["PXL_20240310_091500123.jpg", {}, "2024-03-10 09:15"],
+  ["Screenshot 2024-03-10 at 9.41.png", {}, "2024-03-10 12:00"],
+  ["IMG_2024.jpg", { exif: takenOn("2031:01:01") }, undefined],
+  ["20240310-0000-4000-8000-000000000000.jpg", {}, undefined],
+  ["IMG_20241399.jpg", {}, undefined],
+])(
+  "%s (%#) was taken at the first time that EXIF, XMP or its name gives",
+  async (fileName, image, expected) => {
+    const { uri } = await pickerAsset({ bytes: await makeImage({ width: 8, height: 8, ...image }) })
+    const taken = await readCaptureTime({ uri, name: fileName })
+    expect(taken && `${taken.localDate} ${clockTimeOf(taken.takenAt)}`).toBe(expected)
+  },
+)
+
+test("moving and removing photos can be undone, and a removed file goes once Undo has", async () => {
+  const photos = [await importedPhoto(diary), await importedPhoto(diary)]
+  const first = await logSession(diary, { treatmentId, photos })
+  const second = await logSession(diary, { treatmentId, date: "2027-02-01" })
+  for (const change of [{ moveTo: second.id }, null]) {
+    const { undo, end } = await changeSavedPhotos(diary, [photos[0].id], change)
+    expect((await loadSession(diary, second.id)).photos).toHaveLength(change ? 1 : 0)
+    await sweepPhotos(diary)
+    await undo().then(end)
+    expect([await loadSession(diary, first.id), photoFiles().length]).toEqual([first, 4])
+  }
+  await (await changeSavedPhotos(diary, [photos[0].id], null)).end()
+  expect(photoFiles()).toHaveLength(2)
 })
 
 test("a change in the viewer survives the saving of an older edit", async () => {
@@ -203,12 +261,8 @@ test("a change in the viewer survives the saving of an older edit", async () => 
   const first = await SessionEditor.open(diary, { id: sessionId })
   first.setFields({ notes: "Later" })
   await first.close()
-  await changeSavedPhoto(
-    diary,
-    { sessionId, id: photos[0].id },
-    { view: "Top", localDate: "2027-03-01" },
-  )
-  await changeSavedPhoto(diary, { sessionId, id: photos[1].id }, null)
+  await changeSavedPhotos(diary, [photos[0].id], { view: "Top", localDate: "2027-03-01" })
+  await changeSavedPhotos(diary, [photos[1].id], null).then(({ end }) => end())
   const saved = await (await SessionEditor.open(diary, { id: sessionId })).save()
   expect(saved).toMatchObject({
     notes: "Later",
@@ -218,9 +272,9 @@ test("a change in the viewer survives the saving of an older edit", async () => 
 })
 
 test("a photo in mid-import does not outlive the deletion of all data", async () => {
-  const intake = lateIntake(diary, (await logSession(diary, { treatmentId })).id)
+  const [intake, { id: sessionId }] = [diaryIntake(diary), await logSession(diary, { treatmentId })]
   phone.pickerAssets.push(await pickerAsset({ width: 2000, height: 2000 }), await pickerAsset())
-  await intake.add("library")
+  await pickInto(diary, { sessionId })
   await deleteAllData(diary)
   await when(() => !intake.busy)
   expect([photoFiles(), cachedFiles()]).toEqual([[], []])

@@ -31,6 +31,7 @@ import {
   loadSession,
   logSession,
   pickerAsset,
+  pickInto,
   point,
   quantities,
   refusal,
@@ -124,7 +125,7 @@ describe("a follow-up", () => {
     expect(first.draft.fields.date).toBe("2027-04-20")
     first.setFields({ date: "2027-04-19", text: "A bruise" })
     phone.pickerAssets.push(await pickerAsset())
-    await first.intake.add("library")
+    await pickInto(first)
     await first.settle()
     phone.kill()
 

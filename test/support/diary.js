@@ -1,11 +1,14 @@
 import { randomUUID } from "node:crypto"
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from "node:fs"
 import { join, relative } from "node:path"
+import { when } from "mobx"
 import { listProducts } from "app/db/products"
 import { readSession } from "app/db/sessions"
 import { listTreatments } from "app/db/treatments"
 import { readAllRecords } from "app/db/whole-diary"
+import { diaryIntake } from "app/models/editors/photo-intake"
 import { readDeletion } from "app/models/queries/editor-context"
+import { finishLastRun } from "app/models/stores/last-run"
 import { discardImage, pickImages } from "app/platform/photo-picker"
 import { answersTo, openQuestions } from "app/rules/counts"
 import { dayOf } from "app/rules/days"
@@ -14,8 +17,10 @@ import { newFollowUpDraft } from "app/rules/follow-ups"
 import { blankProduct } from "app/rules/product-form"
 import { blankSessionDraft, draftOfSession } from "app/rules/session-drafts"
 import { keptAsTyped } from "app/rules/usage-edits"
+import { openDiary } from "app/services/diary"
 import { draftTools } from "app/services/draft-tools"
 import { importPhoto } from "app/services/photo-import"
+import { sweepPhotos } from "app/services/photo-sweep"
 import { deleteSession, saveSession } from "app/services/sessions"
 import { saveProduct } from "app/services/shelf"
 import { saveTreatment } from "app/services/treatments"
@@ -164,3 +169,29 @@ export async function importedPhoto(diary, tag = "before", asset) {
 }
 
 export const refusal = (code, values) => ({ problem: { code, ...(values && { values }) } })
+
+/** As the photo buttons do: into an open editor, or into the saved session of this id. */
+export function pickInto(owner, { source = "library", tag, sessionId } = {}) {
+  const [intake, target] = sessionId
+    ? [diaryIntake(owner), { sessionId }]
+    : [owner.intake, owner.photoTarget]
+  const usual = owner.isNew && owner.draft.kind === "session" ? "before" : "after"
+  return intake.pick(source, { ...target, tag: tag ?? usual, tagIsGuess: !tag, view: null })
+}
+
+/** Chooses these files, and waits for their import. */
+export async function choosePhotos(owner, assets, options) {
+  phone.pickerAssets.push(...(await Promise.all(assets.map(pickerAsset))))
+  await pickInto(owner, options)
+  await when(() => !(owner.intake ?? diaryIntake(owner)).busy)
+}
+
+/** A new process, once it has finished what the last one left. */
+export async function restart() {
+  phone.kill()
+  const diary = await openDiary()
+  const lost = await finishLastRun(diary)
+  await when(() => !diaryIntake(diary).busy)
+  await sweepPhotos(diary)
+  return Object.assign(diary, { lost })
+}

@@ -7,6 +7,7 @@ export function makeImage({
   colour = "#d03020",
   format = "jpeg",
   exif,
+  xmp,
   orientation,
 } = {}) {
   const side = Math.ceil(Math.min(width, height) / 4)
@@ -15,6 +16,7 @@ export function makeImage({
     { input: corner, left: 0, top: 0 },
   ])
   if (orientation) image.withMetadata({ orientation })
+  if (xmp) image.withXmp(xmp)
   if (exif) image.withExifMerge(exif)
   return image.toFormat(format).toBuffer()
 }

@@ -26,6 +26,8 @@ export interface Dialogs extends DialogHandles {
   tell(title: string, body: string): Promise<unknown>
   /** Asks before something that cannot be undone. */
   confirm(question: Confirmation): Promise<boolean>
+  /** Asks before leaving what was entered and is kept nowhere. */
+  confirmDiscard(): Promise<boolean>
   choose<Value>(
     title: string,
     choices: MenuChoice<Value>[],
@@ -52,6 +54,14 @@ export function createDialogs({ show, toast }: DialogHandles): Dialogs {
           <ActionButton preset="plain" label={cancel} onPress={() => close()} />
         </>
       )).then(Boolean),
+    confirmDiscard() {
+      return this.confirm({
+        title: t("unsaved.title"),
+        body: t("unsaved.body"),
+        verb: t("action.discard"),
+        cancel: t("action.keepEditing"),
+      })
+    },
     choose: (title, choices, current) =>
       show(title, (close) => <ChoiceList {...{ choices, current }} onChoose={close} />),
   }

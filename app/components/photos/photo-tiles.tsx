@@ -6,18 +6,19 @@ import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
 import { t } from "app/i18n/i18n"
 import { photoCaption } from "app/i18n/photo-words"
-import type { DraftPhoto } from "app/rules/drafts"
-import type { Day } from "app/rules/records"
+import type { Day, Photo } from "app/rules/records"
 import { $row, $wrapRow, colours, radius, space } from "app/theme/tokens"
 import { StoredPhoto } from "./stored-photo"
 
 interface PhotoTileProps {
-  photo: DraftPhoto
+  photo: Photo
   caption: string
   /** What a screen reader says. */
   name: string
   /** Makes the tile a choice. */
   chosen?: boolean
+  /** It is one choice of several that can be made. */
+  several?: boolean
   style?: ViewStyle
   onPress(): void
 }
@@ -27,13 +28,14 @@ export function PhotoTile({
   caption,
   name,
   chosen,
+  several,
   style,
   onPress,
 }: PhotoTileProps): ReactElement {
   return (
     <Tappable
       testID="photo"
-      role={chosen === undefined ? "button" : "radio"}
+      role={chosen === undefined ? "button" : several ? "checkbox" : "radio"}
       aria-checked={chosen}
       aria-label={name}
       onPress={onPress}
@@ -59,7 +61,7 @@ interface PhotoTilesProps<Picture> {
   onPress(photo: Picture): void
 }
 
-export function PhotoTiles<Picture extends DraftPhoto>(
+export function PhotoTiles<Picture extends Photo>(
   props: PhotoTilesProps<Picture>,
 ): ReactElement | null {
   const { photos, sessionDate, choice, strip, onPress } = props
@@ -72,7 +74,7 @@ export function PhotoTiles<Picture extends DraftPhoto>(
           <PhotoTile
             key={photo.id}
             photo={photo}
-            caption={strip ? photoCaption(photo, photo.localDate ?? sessionDate) : caption}
+            caption={strip ? photoCaption(photo, photo.localDate) : caption}
             name={t("photo.name", { number: index + 1, caption })}
             chosen={choice && choice.chosenId === photo.id}
             style={strip ? $inStrip : $inTiles}

@@ -23,6 +23,8 @@ ALTER TABLE `followUps` ADD `spot` text;--> statement-breakpoint
 CREATE INDEX `followUps_by_date` ON `followUps` (`localDate`);--> statement-breakpoint
 ALTER TABLE `followUps` DROP COLUMN `pointId`;--> statement-breakpoint
 ALTER TABLE `mapPoints` ADD `area` text;--> statement-breakpoint
+ALTER TABLE `photos` ADD `ownDate` integer DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE `photos` ADD `framing` text;--> statement-breakpoint
 ALTER TABLE `products` ADD `counted` integer DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE `sessions` ADD `touchUpOf` text REFERENCES sessions(id);--> statement-breakpoint
 CREATE INDEX `touchUps_by_session` ON `sessions` (`touchUpOf`) WHERE touchUpOf IS NOT NULL;--> statement-breakpoint

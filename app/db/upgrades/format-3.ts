@@ -1,6 +1,7 @@
 import { sql as raw } from "drizzle-orm"
 import type { Sql } from "app/db/database"
 import { compareText } from "app/rules/collections"
+import { dayOf } from "app/rules/days"
 import { draftTotals } from "app/rules/draft-maps"
 import type { DraftMap } from "app/rules/drafts"
 import type { MeasuredPoint } from "app/rules/map-totals"
@@ -55,6 +56,40 @@ async function giveFollowUpsSpots(sql: Sql): Promise<void> {
   await sql.run(raw`DROP TABLE aboutPoints`)
 }
 
+async function upgradePhotos(sql: Sql): Promise<void> {
+  await sql.run(raw`UPDATE photos SET ownDate = 0 FROM sessions
+    WHERE sessions.id = sessionId AND takenAt = performedAt AND photos.localDate = sessions.localDate`)
+  await sql.run(raw`UPDATE arrivals SET image = json_remove(image, '$.exif')`)
+  await sql.run(
+    raw`UPDATE arrivals SET image = json_set(image, '$.shot.turn', 0) WHERE image ->> 'shot' IS NOT NULL`,
+  )
+}
+
+/** An edit's draft held all its session's photos. Now it holds what it adds, and what it changes. */
+function splitDraftPhotos(draft: Older): void {
+  const [photos, seen] = [listed([draft], "photos"), (draft.seenPhotoIds ?? []) as unknown[]]
+  const editOf = ({ tag, view, localDate }: Older) => ({
+    tag,
+    view,
+    ...(!!localDate && { localDate }),
+  })
+  const edits = seen.map((id) => [
+    id,
+    photos.filter((photo) => photo.id === id).map(editOf)[0] ?? null,
+  ])
+  if (draft.kind === "session") draft.photoEdits = Object.fromEntries(edits)
+  delete draft.seenPhotoIds
+  const undated = { takenAt: Date.now(), localDate: dayOf(Date.now()) }
+  draft.photos = photos
+    .filter(({ id }) => !seen.includes(id))
+    .map((photo) => ({
+      ...photo,
+      ...(!photo.localDate && undated),
+      ownDate: !!photo.localDate,
+      framing: null,
+    }))
+}
+
 function spotIn(session: Older, pointId: unknown): Older | null {
   for (const map of listed([session], "maps")) {
     const point = listed([map], "points").find(({ id }) => id === pointId)
@@ -92,7 +127,9 @@ export const toFormat3: Step = {
   before: `CREATE TEMP TABLE switchedOn AS SELECT id FROM sessions WHERE touchUp;
     CREATE TEMP TABLE aboutPoints AS SELECT id, pointId FROM followUps WHERE pointId IS NOT NULL;`,
 
-  async rows(sql) {
+  async rows(sql, { convertOutside }) {
+    await convertOutside()
+    await upgradePhotos(sql)
     await linkTouchUpRows(sql)
     await giveFollowUpsSpots(sql)
     // Format 1 wrote no move for an opening of zero. A restock after another move is no opening.
@@ -106,6 +143,7 @@ export const toFormat3: Step = {
     makePointsOf([draft])
     delete (draft.fields as Older).pointId
     if (draft.maps) draft.mirror = false
+    if (draft.photos) splitDraftPhotos(draft)
     if (draft.kind !== "session") return
     const { touchUp, ...fields } = draft.fields as Older
     draft.fields = { touchUpOf: null, treatmentName: "", ...fields }
@@ -136,6 +174,11 @@ export const toFormat3: Step = {
     const links = linkTouchUps(sessions as unknown as Switched[])
     for (const session of sessions) {
       session.touchUpOf = links.get(`${session.id}`) ?? null
+      for (const photo of listed([session], "photos")) {
+        const isSessions =
+          photo.takenAt === session.performedAt && photo.localDate === session.localDate
+        Object.assign(photo, { ownDate: !isSessions, framing: null })
+      }
       for (const followUp of listed([session], "followUps"))
         followUp.spot = spotIn(session, followUp.pointId)
     }

@@ -8,6 +8,8 @@ export interface UpgradeContext {
   report(done: number, total: number): void
   /** Format 1 kept this outside the database. */
   readLastExport(): Promise<Instant | null>
+  /** Converts what else it kept outside: an open picker's destination, and shown reminders. */
+  convertOutside(): Promise<void>
 }
 
 /** What a format needs beyond its SQL script. */

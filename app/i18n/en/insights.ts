@@ -24,10 +24,8 @@ export const insights = {
     noProducts: "No products used.",
   },
   compare: {
-    first: "First photo",
-    second: "Second photo",
     layout: "Layout",
-    slot: "Photo to change",
+
     sideBySide: "Side by side",
     slider: "Slider",
     choose: "Choose photos",

@@ -41,8 +41,8 @@ export const problem = {
   backupStale: "The checked backup is no longer on this device. Choose its file again.",
   backupPhotoTooLarge: "A photo in this backup is larger than the limit of %{limit} MB.",
   photoInFuture: "A photo can be dated at most one day ahead.",
-  photoNotAdded:
-    "Not saved yet, because a photo could not be added. Save again to go on without it.",
+  photoNotAdded: "Not saved yet, because a photo could not be added. See Photos.",
+  libraryDenied: "Photo access is switched off for this app. Allow it in the system's settings.",
   notAnImage: "“%{name}” is not an image that can be read.",
   imageFormat: "“%{name}” is in the %{format} format, which this device cannot read.",
   imageTooLarge: "“%{name}” is larger than %{limit} MB.",

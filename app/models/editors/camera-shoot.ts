@@ -3,43 +3,44 @@ import { describeError } from "app/i18n/describe"
 import { hapticTick } from "app/platform/haptics"
 import type { Shutter } from "app/platform/live-camera"
 import { askForCamera, discardImage } from "app/platform/photo-picker"
+import { type CameraSetup, readPreference, writePreference } from "app/platform/preferences"
+import { dayOf } from "app/rules/days"
+import type { PhotoDestination } from "app/rules/drafts"
 import type { PickedImage } from "app/rules/photos"
+import { arrivalsOf } from "app/services/photo-arrivals"
 import { PhotoIntake } from "./photo-intake"
 
 const TIMER_SECONDS = 5
 
-export type Obstacle = "denied" | "missing" | "full"
-
-/** Views are matched one after another, so the camera opens as it was left. */
-let lastSetup = { facing: "front" as "front" | "back", usesTimer: false }
+export type Obstacle = "denied" | "missing"
 
 /** The camera of "Match this photo", from asking for it to a shot that is kept or dropped. */
 export class CameraShoot {
-  facing = lastSetup.facing
-  usesTimer = lastSetup.usesTimer
+  facing: CameraSetup["facing"] = "front"
+  usesTimer = false
   /** Whether the camera may open. Undefined until that is known. */
   obstacle: Obstacle | null | undefined = undefined
   isReady = false
   secondsLeft: number | null = null
   shot: PickedImage | null = null
   error: string | undefined = undefined
-  private isShooting = false
+  isShooting = false
   private isClosed = false
   private timer?: ReturnType<typeof setTimeout>
 
-  constructor(private readonly intake: PhotoIntake) {
-    makeAutoObservable<CameraShoot, "intake" | "timer">(
+  constructor() {
+    makeAutoObservable<CameraShoot, "timer">(
       this,
-      { intake: false, timer: false, shot: observableRef },
+      { timer: false, shot: observableRef },
       { autoBind: true },
     )
   }
 
   /** Each obstacle is explained before a shot is taken. */
   async check(): Promise<void> {
-    const isFull = (await this.intake.room()) === 0
-    const allowed = isFull || (await askForCamera().catch(() => false))
-    this.block(isFull ? "full" : allowed ? null : "denied")
+    const setup = await readPreference("camera").catch(() => null)
+    runInAction(() => Object.assign(this, setup))
+    this.block((await askForCamera().catch(() => false)) ? null : "denied")
   }
 
   block(obstacle: Obstacle | null): void {
@@ -52,23 +53,29 @@ export class CameraShoot {
 
   /** Call when the live picture goes. */
   pause(): void {
+    this.stopTimer()
+    this.isReady = false
+  }
+
+  stopTimer(): void {
     clearTimeout(this.timer)
-    Object.assign(this, { isReady: false, secondsLeft: null })
+    this.secondsLeft = null
   }
 
   flip(): void {
     this.pause()
     this.facing = this.facing === "front" ? "back" : "front"
+    this.keepSetup()
   }
 
   toggleTimer(): void {
     this.usesTimer = !this.usesTimer
+    this.keepSetup()
   }
 
   /** A second press stops the timer. */
   press(shutter: Shutter, aspect: number): void {
-    clearTimeout(this.timer)
-    if (this.secondsLeft !== null) this.secondsLeft = null
+    if (this.secondsLeft !== null) this.stopTimer()
     else this.countDown(this.usesTimer ? TIMER_SECONDS : 0, shutter, aspect)
   }
 
@@ -78,17 +85,21 @@ export class CameraShoot {
   }
 
   close(): void {
-    lastSetup = { facing: this.facing, usesTimer: this.usesTimer }
     this.isClosed = true
     this.drop()
   }
 
-  async keep(view: string | null): Promise<void> {
-    const { shot } = this
-    if (!shot) return
+  /** Hands the shot over. From then on the intake holds it until it is stored. */
+  keep(intake: PhotoIntake, destination: PhotoDestination): void {
+    if (this.shot) void intake.add(arrivalsOf([this.shot], destination))
     this.shot = null
-    await this.intake.addShot(shot, view)
-    if ((await this.intake.room()) === 0) this.block("full")
+  }
+
+  private keepSetup(): void {
+    // If this is not stored, the camera only opens as it did before.
+    writePreference("camera", { facing: this.facing, usesTimer: this.usesTimer }).catch(
+      () => undefined,
+    )
   }
 
   private countDown(seconds: number, shutter: Shutter, aspect: number): void {
@@ -104,8 +115,8 @@ export class CameraShoot {
     Object.assign(this, { isShooting: true, error: undefined })
     try {
       const { uri, turn } = await shutter.shoot()
-      const shot = { at: Date.now(), aspect, turn }
-      runInAction(() => (this.shot = { uri, name: null, bytes: 0, shot }))
+      const taken = { takenAt: Date.now(), localDate: dayOf(Date.now()) }
+      runInAction(() => (this.shot = { uri, name: null, bytes: 0, taken, shot: { aspect, turn } }))
       if (this.isClosed) this.drop()
     } catch (error) {
       runInAction(() => (this.error = describeError(error)))

@@ -89,6 +89,11 @@ export abstract class DraftKeeper<Content extends Draft> {
     return false
   }
 
+  /** While photos are on their way, even an untouched draft must be there for a rescue to find. */
+  protected get isAwaited(): boolean {
+    return false
+  }
+
   setFields(change: Partial<Content["fields"]>): void {
     for (const [name, value] of Object.entries(change) as [Path<Content["fields"]>, never][]) {
       // This takes an error away, and leaves new ones to Save.
@@ -105,8 +110,7 @@ export abstract class DraftKeeper<Content extends Draft> {
   readonly keep = coalesce(async () => {
     if (this.ending) return
     const { draft, untouched, lastKept } = this
-    // While photos are on their way, even an untouched draft must be there for a rescue to find.
-    const wanted = this.busy || !untouched || differ(draft, untouched)
+    const wanted = this.isAwaited || !untouched || differ(draft, untouched)
     try {
       if (wanted && (!lastKept || differ(draft, lastKept)))
         await keepDraft(this.diary, draft, lastKept)

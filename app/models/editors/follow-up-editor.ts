@@ -6,11 +6,12 @@ import { draftKey, type FollowUpDraft, type FollowUpFields } from "app/rules/dra
 import {
   checkFollowUpCount,
   draftOfFollowUp,
+  followUpPhotos,
   followUpProblems,
   newFollowUpDraft,
 } from "app/rules/follow-ups"
 import { type FieldProblems, Refusal, refuseIf } from "app/rules/problem"
-import type { Day, Session, Spot } from "app/rules/records"
+import type { Day, Photo, Session, Spot } from "app/rules/records"
 import type { Diary } from "app/services/diary"
 import { deleteFollowUp, saveFollowUp } from "app/services/follow-ups"
 import { PhotoDraftKeeper } from "./photo-draft-keeper"
@@ -30,31 +31,37 @@ export class FollowUpEditor extends PhotoDraftKeeper<FollowUpDraft> {
     resumed: boolean,
     readonly session: Session,
   ) {
-    super(diary, draft, resumed, "after", session.photos.length)
+    super(diary, draft, resumed)
   }
 
   static open(diary: Diary, start: FollowUpStart): Promise<FollowUpEditor> {
     const { sessionId, id, date = dayOf(Date.now()), spot = null } = start
-    return diary.db.read(async (sql) => {
-      const session = await readSession(sql, sessionId)
-      const stored = session?.followUps.find((followUp) => followUp.id === id)
-      if (!session || (id && !stored)) throw new Refusal({ code: "recordGone" })
-      const kept = await readDraft<FollowUpDraft>(
-        sql,
-        draftKey({ kind: "followUp", sessionId, id }),
-      )
-      if (!kept && !stored) refuseIf(checkFollowUpCount(session.followUps.length + 1))
-      const draft =
-        kept ??
-        (stored
-          ? draftOfFollowUp(stored, sessionId)
-          : newFollowUpDraft(newId(), session, { date, spot }))
-      return new FollowUpEditor(diary, draft, !!kept, session)
-    })
+    return diary.db
+      .read(async (sql) => {
+        const session = await readSession(sql, sessionId)
+        const stored = session?.followUps.find((followUp) => followUp.id === id)
+        if (!session || (id && !stored)) throw new Refusal({ code: "recordGone" })
+        const kept = await readDraft<FollowUpDraft>(
+          sql,
+          draftKey({ kind: "followUp", sessionId, id }),
+        )
+        if (!kept && !stored) refuseIf(checkFollowUpCount(session.followUps.length + 1))
+        const draft =
+          kept ??
+          (stored
+            ? draftOfFollowUp(stored, sessionId)
+            : newFollowUpDraft(newId(), session, { date, spot }))
+        return new FollowUpEditor(diary, draft, !!kept, session)
+      })
+      .then((editor) => editor.withOwedPhotos())
   }
 
-  override get sessionDate(): Day {
-    return this.session.localDate
+  protected placePhotos(): Photo[] {
+    return followUpPhotos(this.draft, this.session)
+  }
+
+  protected sessionFacts() {
+    return { localDate: this.session.localDate, otherPhotos: this.session.photos.length }
   }
 
   problemsOf(fields: FollowUpFields): FieldProblems<FollowUpFields> {

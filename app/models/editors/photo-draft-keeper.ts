@@ -1,88 +1,94 @@
-import { action, computed, makeObservable, observableRef, when } from "mobx"
-import { draftKey, type DraftPhoto, type PhotoDraft } from "app/rules/drafts"
-import { changedPhoto, checkPhotoCount, type PhotoChange, withPhoto } from "app/rules/photos"
+import { action, computed, computedStruct, makeObservable, observableRef, when } from "mobx"
+import { draftKey, type DraftPhoto, type PhotoDraft, type SessionDraft } from "app/rules/drafts"
+import { inPhotoOrder } from "app/rules/photo-order"
+import { changedPhoto, checkPhotoCount, type PhotoChange } from "app/rules/photos"
 import { Refusal } from "app/rules/problem"
-import type { Day, PhotoTag } from "app/rules/records"
+import type { Day, Photo } from "app/rules/records"
 import type { Diary } from "app/services/diary"
+import { takeOwedArrivals } from "app/services/photo-arrivals"
 import { releasePhotos } from "app/services/photo-sweep"
 import { fileNamesOf } from "app/services/session-store"
 import { DraftKeeper } from "./draft-keeper"
 import { PhotoIntake } from "./photo-intake"
 
-/** An open editor whose draft holds photos. */
+/** An open editor whose draft holds photos. Nothing else writes to that draft. */
 export abstract class PhotoDraftKeeper<Content extends PhotoDraft> extends DraftKeeper<Content> {
   readonly intake: PhotoIntake
+  readonly photoTarget: { draftKey: string }
   /** They can come back for as long as the editor is open. */
   removedPhotos: { photo: DraftPhoto; index: number }[] = []
 
-  /** `otherPhotos` counts the session's photos that are not in the draft. */
-  constructor(
-    diary: Diary,
-    draft: Content,
-    resumed: boolean,
-    tag: PhotoTag,
-    private readonly otherPhotos = 0,
-  ) {
+  constructor(diary: Diary, draft: Content, resumed: boolean) {
     super(diary, draft, resumed)
     makeObservable(this, {
       removedPhotos: observableRef,
-      photos: computed,
+      photos: computedStruct,
       photoCount: computed,
-      date: computed,
+      sessionDate: computed,
       removePhoto: action,
       bringBackPhoto: action,
     })
-    const receive = (photo: DraftPhoto) => {
-      this.setPhotos(withPhoto(this.draft, photo, Date.now()).photos)
-      return this.keep()
-    }
-    const place = { draftKey: draftKey(draft) }
-    const count = async () => this.photoCount
-    this.intake = new PhotoIntake(diary, { place, count, receive, sync: this.keep }, tag)
+    this.photoTarget = { draftKey: draftKey(draft) }
+    this.intake = new PhotoIntake(diary, {
+      count: async () => this.photoCount,
+      receive: async (photos) => {
+        this.setAdded([...this.draft.photos, ...photos])
+        await this.keep()
+        return !this.keepError
+      },
+      sync: this.keep,
+    })
   }
 
-  get photos(): DraftPhoto[] {
-    return this.draft.photos
+  /** As Save would store them. */
+  protected abstract placePhotos(): Photo[]
+  /** The session's day, and how many photos it has that this form does not show. */
+  protected abstract sessionFacts(): { localDate: Day; otherPhotos: number }
+
+  get photos(): Photo[] {
+    return inPhotoOrder(this.placePhotos())
   }
 
   get photoCount(): number {
-    return this.photos.length + this.otherPhotos
+    return this.photos.length + this.sessionFacts().otherPhotos
   }
 
-  get date(): Day {
-    return this.draft.fields.date
-  }
-
-  /** What "Day 3" is counted from. */
   get sessionDate(): Day {
-    return this.date
+    return this.sessionFacts().localDate
   }
 
   override get busy(): boolean {
     return this.intake.busy
   }
 
-  changePhoto(id: string, change: PhotoChange): void {
-    this.setPhotos(this.photos.map((one) => (one.id === id ? changedPhoto(one, change) : one)))
+  protected override get isAwaited(): boolean {
+    return this.busy || this.intake.queue.length > 0
   }
 
-  removePhoto(photo: DraftPhoto): void {
-    const index = this.photos.findIndex(({ id }) => id === photo.id)
-    if (index < 0) return
-    this.diary.heldPhotos.add(photo.fileName)
-    this.removedPhotos = [...this.removedPhotos, { photo: this.photos[index], index }]
-    this.setPhotos(this.photos.filter(({ id }) => id !== photo.id))
+  changePhoto(id: string, change: PhotoChange): void {
+    const { photos } = this.draft
+    if (photos.some((photo) => photo.id === id))
+      this.setAdded(photos.map((one) => (one.id === id ? changedPhoto(one, change) : one)))
+    else this.editSaved(id, (earlier) => ({ ...earlier, ...change }))
+  }
+
+  removePhoto(shown: Photo): void {
+    const { photos } = this.draft
+    const index = photos.findIndex(({ id }) => id === shown.id)
+    this.diary.heldPhotos.add(shown.fileName)
+    this.removedPhotos = [...this.removedPhotos, { photo: photos[index] ?? shown, index }]
+    if (index < 0) this.editSaved(shown.id, () => null)
+    else this.setAdded(photos.filter(({ id }) => id !== shown.id))
   }
 
   bringBackPhoto(): void {
     const last = this.removedPhotos.at(-1)
     if (!last || checkPhotoCount(this.photoCount + 1)) return
     this.removedPhotos = this.removedPhotos.slice(0, -1)
-    this.setPhotos([
-      ...this.photos.slice(0, last.index),
-      last.photo,
-      ...this.photos.slice(last.index),
-    ])
+    const [{ photos }, { photo, index }] = [this.draft, last]
+    const { id, tag, view, localDate, ownDate } = photo
+    if (index < 0) this.editSaved(id, () => ({ tag, view, ...(ownDate && { localDate }) }))
+    else this.setAdded([...photos.slice(0, index), photo, ...photos.slice(index)])
   }
 
   override async settle(): Promise<void> {
@@ -90,22 +96,45 @@ export abstract class PhotoDraftKeeper<Content extends PhotoDraft> extends Draft
     await super.settle()
   }
 
+  override async discard(): Promise<void> {
+    await this.intake.cancel()
+    await super.discard()
+  }
+
   override async close(): Promise<void> {
     await super.close()
-    const photos = [...this.photos, ...this.removedPhotos.map(({ photo }) => photo)]
+    const photos = [...this.draft.photos, ...this.removedPhotos.map(({ photo }) => photo)]
     await releasePhotos(this.diary, fileNamesOf({ photos }))
   }
 
-  /** Waits for photos. If one of them then fails, the form stays, so that the user hears of it. */
+  /** Goes on with the imports that a kill or a full disk cut short. */
+  protected async withOwedPhotos(): Promise<this> {
+    if (this.resumed)
+      this.intake.resume((await takeOwedArrivals(this.diary, this.photoTarget.draftKey)).owed)
+    return this
+  }
+
+  /** Waits for photos. If one is refused meanwhile, or cannot be stored, the form stays. */
   protected endWithPhotos<Result>(save: () => Promise<Result>): Promise<Result> {
-    const known = this.intake.messages.length
+    const { intake } = this
+    const missed = () => intake.refusals.length + intake.tally.leftOut
+    const known = missed()
+    intake.resume()
     return this.end(async () => {
-      if (this.intake.messages.length > known) throw new Refusal({ code: "photoNotAdded" })
+      if (missed() > known || intake.failure) throw new Refusal({ code: "photoNotAdded" })
       return save()
     })
   }
 
-  private setPhotos(photos: DraftPhoto[]): void {
+  private setAdded(photos: DraftPhoto[]): void {
     this.update({ photos } as Partial<Content>)
+  }
+
+  /** Only a session's editor shows saved photos. */
+  private editSaved(id: string, edit: (earlier?: PhotoChange | null) => PhotoChange | null): void {
+    const { photoEdits } = this.draft as SessionDraft
+    this.update({
+      photoEdits: { ...photoEdits, [id]: edit(photoEdits[id]) },
+    } as Partial<PhotoDraft> as Partial<Content>)
   }
 }

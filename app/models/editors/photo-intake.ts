@@ -1,148 +1,233 @@
-import { makeAutoObservable, runInAction } from "mobx"
+import { makeAutoObservable, observableRef, runInAction, when } from "mobx"
 import type { Arrival } from "app/db/arrivals"
 import { describeError, describeProblem } from "app/i18n/describe"
+import { whileAwake } from "app/platform/awake"
 import type { PhotoSource } from "app/platform/photo-picker"
-import type { DraftPhoto, PhotoDestination, PhotoPlace } from "app/rules/drafts"
-import { LIMITS } from "app/rules/limits"
-import { checkPhotoCount, type PickedImage } from "app/rules/photos"
-import { refuseIf } from "app/rules/problem"
-import type { PhotoTag } from "app/rules/records"
-import type { Diary } from "app/services/diary"
+import { unique } from "app/rules/collections"
 import {
-  deliverPhoto,
-  dropArrival,
-  expectImages,
-  pickPhotos,
-  readDestination,
-  takeIn,
-} from "app/services/photo-arrivals"
+  type DraftPhoto,
+  type PhotoDestination,
+  type PhotoTarget,
+  type SessionTarget,
+  targetKey,
+} from "app/rules/drafts"
+import { LIMITS } from "app/rules/limits"
+import { SESSION_IS_FULL } from "app/rules/photos"
+import { Refusal } from "app/rules/problem"
+import type { Diary } from "app/services/diary"
+import { dropArrivals, noteArrivals, pickPhotos, readTarget } from "app/services/photo-arrivals"
+import { importPhoto } from "app/services/photo-import"
+import { releasePhotos } from "app/services/photo-sweep"
+import { addPhotos, isDouble } from "app/services/session-photos"
+import { fileNamesOf } from "app/services/session-store"
+import { inTurn } from "app/services/turns"
 
-interface Receiver {
-  place: PhotoPlace
-  count(): Promise<number>
-  receive(photo: DraftPhoto): Promise<void>
+export interface PhotoReceiver {
+  /** How many photos the target holds. */
+  count(target: PhotoTarget): Promise<number>
+  /** False where they are not on disk yet, and their images must stay for a rescue. */
+  receive(photos: DraftPhoto[], target: PhotoTarget): Promise<boolean | void>
   /** Runs before photos can arrive, and when none is on its way any more. */
   sync?(): Promise<void>
 }
 
 const limit = LIMITS.photosInSession
 
-/** Picks photos and imports them in the background, for the editors and the saved session. */
+/** Every photo comes in through one of these: an editor's own, or the one for saved sessions. */
 export class PhotoIntake {
-  done = 0
-  total = 0
+  /** Waiting, or being imported. */
+  queue: Arrival[] = []
+  /** What became of the others, since the last choice. */
+  tally = { done: 0, added: 0, doubles: 0, leftOut: 0 }
+  /** Why each refused file was refused. */
+  refusals: string[] = []
+  /** Why the queue has stopped. Its images stay until the user tries again or leaves them out. */
+  failure: string | null = null
   denied: PhotoSource | null = null
-  messages: string[] = []
   /** iOS closes its picker well before it hands the photos over. */
-  picking = false
+  private collecting = 0
+  private running = false
 
   constructor(
     private readonly diary: Diary,
-    private readonly receiver: Receiver,
-    public tag: PhotoTag,
+    private readonly receiver: PhotoReceiver,
   ) {
-    makeAutoObservable<PhotoIntake, "diary" | "receiver">(this, { diary: false, receiver: false })
-  }
-
-  get waiting(): number {
-    return this.total - this.done
+    makeAutoObservable<PhotoIntake, "diary" | "receiver">(this, {
+      diary: false,
+      receiver: false,
+      queue: observableRef,
+    })
   }
 
   get busy(): boolean {
-    return this.picking || this.waiting > 0
+    return this.collecting > 0 || this.running
   }
 
-  setTag(tag: PhotoTag): void {
-    this.tag = tag
+  get messages(): string[] {
+    const { leftOut: count } = this.tally
+    return unique([
+      ...this.refusals,
+      ...(count ? [describeProblem({ code: "photosLeftOut", values: { count, limit } })] : []),
+    ])
   }
 
   /** Drops what was said about the last choice. */
   forget(): void {
-    Object.assign(this, { denied: null, messages: [] })
+    if (this.busy || this.failure) return
+    Object.assign(this, {
+      denied: null,
+      refusals: [],
+      tally: { done: 0, added: 0, doubles: 0, leftOut: 0 },
+    })
   }
 
-  async room(): Promise<number> {
-    return Math.max(0, limit - (await this.receiver.count()) - this.waiting)
+  async room(target: PhotoTarget): Promise<number> {
+    const count = await this.receiver.count(target)
+    return Math.max(0, limit - count - this.queuedFor(target).length)
   }
 
-  add(source: PhotoSource): Promise<void> {
-    if (this.picking) return Promise.resolve()
-    this.forget()
-    return this.admit(null, async (destination, room) => {
+  pick(source: PhotoSource, destination: PhotoDestination): Promise<void> {
+    if (this.collecting) return Promise.resolve()
+    return this.collect(async () => {
+      const room = await this.room(destination)
+      if (!room) throw new Refusal(SESSION_IS_FULL)
       const picked = await pickPhotos(this.diary, source, room, destination)
       if (picked === "denied") runInAction(() => (this.denied = source))
       return picked === "denied" ? [] : picked
     })
   }
 
-  addShot(image: PickedImage, view: string | null): Promise<void> {
-    return this.admit(view, (destination) => expectImages(this.diary, [image], destination))
+  /** Images that the app holds already: a shot, or old photos. */
+  add(arrivals: Arrival[]): Promise<void> {
+    return this.collect(() => noteArrivals(this.diary, arrivals).then(() => arrivals))
   }
 
-  private async admit(
-    view: string | null,
-    collect: (destination: PhotoDestination, room: number) => Promise<Arrival[]>,
-  ): Promise<void> {
-    const { tag, receiver } = this
-    this.picking = true
+  /** Takes on arrivals that are noted, and tries again after a failure. */
+  resume(arrivals: Arrival[] = []): void {
+    Object.assign(this, { queue: [...this.queue, ...arrivals], failure: null })
+    if (this.running || !this.queue.length) return
+    this.running = true
+    void whileAwake(() => this.drain())
+  }
+
+  /** What has been added stays. */
+  async cancel(): Promise<void> {
+    const { queue } = this
+    Object.assign(this, { queue: [], failure: null })
+    await when(() => !this.running)
+    await dropArrivals(this.diary, queue)
+    await this.receiver.sync?.()
+  }
+
+  private queuedFor(target: PhotoTarget): Arrival[] {
+    return this.queue.filter(({ destination }) => targetKey(destination) === targetKey(target))
+  }
+
+  private async collect(gather: () => Promise<Arrival[]>): Promise<void> {
+    this.forget()
+    this.collecting += 1
     try {
-      const room = await this.room()
-      refuseIf(checkPhotoCount(limit - room + 1))
-      await receiver.sync?.()
-      const arrivals = await collect({ ...receiver.place, tag, view }, room)
-      void this.importAll(arrivals, await this.room())
+      await this.receiver.sync?.()
+      this.resume(await gather())
     } catch (error) {
-      this.say(describeError(error))
-    } finally {
-      runInAction(() => (this.picking = false))
-      void receiver.sync?.()
+      this.refuse(error)
     }
-  }
-
-  /** A file that is refused leaves its place to the next one. */
-  private async importAll(arrivals: Arrival[], room: number): Promise<void> {
-    const spare = arrivals.splice(room)
-    this.total += arrivals.length
-    for (const arrival of arrivals) {
-      try {
-        await takeIn(this.diary, arrival, this.receiver.receive)
-      } catch (error) {
-        this.say(describeError(error))
-        const next = spare.splice(0, 1)
-        arrivals.push(...next)
-        runInAction(() => (this.total += next.length))
-      }
-      if (arrival === arrivals.at(-1)) await this.leaveOut(spare.splice(0))
-      runInAction(() => {
-        this.done += 1
-        if (!this.waiting) this.done = this.total = 0
-      })
-    }
-    await this.leaveOut(spare)
+    runInAction(() => (this.collecting -= 1))
     void this.receiver.sync?.()
   }
 
-  private async leaveOut(arrivals: Arrival[]): Promise<void> {
-    if (!arrivals.length) return
-    this.say(describeProblem({ code: "photosLeftOut", values: { count: arrivals.length, limit } }))
-    for (const arrival of arrivals) await dropArrival(this.diary, arrival)
+  private async drain(): Promise<void> {
+    try {
+      while (this.queue.length) await this.takeIn(this.nextBatch())
+    } catch (error) {
+      runInAction(() => (this.failure = this.queue.length ? describeError(error) : null))
+    }
+    runInAction(() => (this.running = false))
+    void this.receiver.sync?.()
   }
 
-  private say(message: string): void {
-    if (!this.messages.includes(message)) this.messages.push(message)
+  /** A day of old photos is stored whole. Any other goes ahead of them, and by itself. */
+  private nextBatch(): Arrival[] {
+    const urgent = this.queue.find(({ destination }) => !destination.skipsDouble)
+    if (urgent) return [urgent]
+    const [{ image: first, destination }] = this.queue
+    return this.queuedFor(destination).filter(
+      ({ image }) => image.taken?.localDate === first.taken?.localDate,
+    )
+  }
+
+  private async takeIn(batch: Arrival[]): Promise<void> {
+    const { destination } = batch[0]
+    const room = limit - (await this.receiver.count(destination))
+    if (room <= 0) {
+      const rest = this.queuedFor(destination)
+      await dropArrivals(this.diary, rest)
+      return this.finish(rest, { leftOut: rest.length })
+    }
+    const arrivals = batch.slice(0, room)
+    const [photos, doubles]: DraftPhoto[][] = [[], []]
+    try {
+      for (const arrival of arrivals) {
+        const photo = await inTurn(() => importPhoto(this.diary, arrival)).catch((error) =>
+          this.unlessFailure(error),
+        )
+        if (photo)
+          (destination.skipsDouble && (await isDouble(this.diary, photo, photos))
+            ? doubles
+            : photos
+          ).push(photo)
+        if (!this.queue.includes(arrival)) return
+      }
+      const outcome = photos.length
+        ? await this.receiver
+            .receive(photos, destination)
+            .catch((error) => this.unlessFailure(error))
+        : null
+      if (outcome !== false) await dropArrivals(this.diary, arrivals)
+      this.finish(arrivals, {
+        added: outcome === null ? 0 : photos.length,
+        doubles: doubles.length,
+      })
+      // The editor lets go of what it could not write.
+      if (outcome === false) photos.length = 0
+    } finally {
+      await releasePhotos(this.diary, fileNamesOf({ photos: [...photos, ...doubles] }))
+    }
+  }
+
+  /** A refusal costs one file. Any other error, such as a full disk, stops the queue. */
+  private unlessFailure(error: unknown): null {
+    if (!(error instanceof Refusal)) throw error
+    this.refuse(error)
+    return null
+  }
+
+  private refuse(error: unknown): void {
+    this.refusals.push(describeError(error))
+  }
+
+  private finish(arrivals: Arrival[], { added = 0, doubles = 0, leftOut = 0 }): void {
+    const { tally } = this
+    this.queue = this.queue.filter((arrival) => !arrivals.includes(arrival))
+    this.tally = {
+      done: tally.done + arrivals.length,
+      added: tally.added + added,
+      doubles: tally.doubles + doubles,
+      leftOut: tally.leftOut + leftOut,
+    }
   }
 }
 
-/** Adds photos straight to a saved session or a stored draft, each in a transaction of its own. */
-export function storedIntake(
-  diary: Diary,
-  place: PhotoPlace,
-  tag: PhotoTag = "after",
-): PhotoIntake {
-  const receiver: Receiver = {
-    place,
-    count: async () => (await readDestination(diary, place))?.photos.length ?? 0,
-    receive: (photo) => deliverPhoto(diary, place, photo),
-  }
-  return new PhotoIntake(diary, receiver, tag)
+const diaryIntakes = new WeakMap<Diary, PhotoIntake>()
+
+/** The one for saved sessions. It outlasts every screen. */
+export function diaryIntake(diary: Diary): PhotoIntake {
+  const intake =
+    diaryIntakes.get(diary) ??
+    new PhotoIntake(diary, {
+      count: async (target) => (await readTarget(diary, target))?.photos.length ?? 0,
+      receive: (photos, target) => addPhotos(diary, target as SessionTarget, photos),
+    })
+  diaryIntakes.set(diary, intake)
+  return intake
 }

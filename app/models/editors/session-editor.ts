@@ -22,7 +22,7 @@ import type { CountAnswers } from "app/rules/counts"
 import { checkClockTime, checkDay, dayOf } from "app/rules/days"
 import { draftKey, type SessionDraft, type SessionFields } from "app/rules/drafts"
 import { type FieldProblems, Refusal } from "app/rules/problem"
-import type { Day, Session, SessionSummary, SessionTime } from "app/rules/records"
+import type { Day, Photo, Session, SessionSummary, SessionTime } from "app/rules/records"
 import {
   blankSessionDraft,
   conversionOfSketch,
@@ -31,7 +31,7 @@ import {
   draftOfSession,
   repeatOfSession,
   sessionFieldProblems,
-  withLatePhotos,
+  sessionPhotos,
 } from "app/rules/session-drafts"
 import { toSessionTime } from "app/rules/session-time"
 import { canTouchUp } from "app/rules/touch-ups"
@@ -76,7 +76,7 @@ export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
     resumed: boolean,
     public context: SessionContext,
   ) {
-    super(diary, draft, resumed, draft.isNew ? "before" : "after")
+    super(diary, draft, resumed)
     makeObservable(this, {
       context: observableRef,
       time: computedStruct,
@@ -90,20 +90,30 @@ export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
   }
 
   static open(diary: Diary, start: SessionStart): Promise<SessionEditor> {
-    return diary.db.read(async (sql) => {
-      const stored = start.id ? await readSession(sql, start.id) : null
-      if (start.id && !stored) throw new Refusal({ code: "recordGone" })
-      const kept = await readDraft<SessionDraft>(sql, draftKey({ kind: "session", id: start.id }))
-      const draft =
-        kept ?? (stored ? draftOfSession(stored, draftTools()) : await firstDraft(sql, start))
-      // Read with the draft, so that nothing appears under a thumb just after the form has.
-      return new SessionEditor(
-        diary,
-        withLatePhotos(draft, stored),
-        !!kept,
-        await readSessionContext(sql, draft),
-      )
-    })
+    return diary.db
+      .read(async (sql) => {
+        const stored = start.id ? await readSession(sql, start.id) : null
+        if (start.id && !stored) throw new Refusal({ code: "recordGone" })
+        const kept = await readDraft<SessionDraft>(sql, draftKey({ kind: "session", id: start.id }))
+        const draft =
+          kept ?? (stored ? draftOfSession(stored, draftTools()) : await firstDraft(sql, start))
+        // Read with the draft, so that nothing appears under a thumb just after the form has.
+        return new SessionEditor(diary, draft, !!kept, await readSessionContext(sql, draft))
+      })
+      .then((editor) => editor.withOwedPhotos())
+  }
+
+  protected placePhotos(): Photo[] {
+    const { stored } = this.context
+    return sessionPhotos(
+      this.rest,
+      stored,
+      this.time ?? stored ?? toSessionTime(dayOf(Date.now()), "12:00"),
+    )
+  }
+
+  protected sessionFacts() {
+    return { localDate: this.fields.date, otherPhotos: 0 }
   }
 
   /** Reads the context again. If that fails the last one stays, and Save checks everything afresh. */

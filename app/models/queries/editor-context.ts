@@ -1,9 +1,8 @@
 import type { Sql } from "app/db/database"
 import { readDraft } from "app/db/drafts"
 import { readMaps } from "app/db/maps"
-import { listPhotoPage } from "app/db/photos"
 import { readLastBatch } from "app/db/products"
-import { HAS_MAP, HAS_PHOTOS, hasOutline } from "app/db/session-filter"
+import { HAS_MAP, hasOutline } from "app/db/session-filter"
 import { findEarlier, listTouchUps, readSummary, type Standing } from "app/db/session-neighbours"
 import { IS_FULL } from "app/db/session-order"
 import { readSession } from "app/db/sessions"
@@ -14,14 +13,13 @@ import { byId } from "app/rules/collections"
 import { type Count, openQuestions, settleStock } from "app/rules/counts"
 import { checkClockTime, checkDay, dayOf } from "app/rules/days"
 import type { MapDraft, SessionDraft } from "app/rules/drafts"
-import { LIMITS } from "app/rules/limits"
 import { type MarkSpot, pointsOn } from "app/rules/map-edits"
 import type { Outline } from "app/rules/outlines"
-import { photosToMatch } from "app/rules/photo-order"
 import type { Day, MapPoint, Photo, Session, SessionSummary } from "app/rules/records"
 import { toSessionTime } from "app/rules/session-time"
 import { canTouchUp } from "app/rules/touch-ups"
 import { type Catalogue, readCatalogue } from "./catalogue"
+import { readPhotosToMatch } from "./photos"
 
 /** Where a draft stands among its treatment's sessions. A sketch stands after all that are past. */
 export function standingOf(draft: MapDraft, stored: Session | null): Standing | null {
@@ -96,15 +94,6 @@ async function readLastTime(
   return { session: session!, touchUps }
 }
 
-async function readPhotosToMatch(sql: Sql, standing: Standing): Promise<Photo[]> {
-  const last = await findEarlier(sql, standing, HAS_PHOTOS)
-  return last
-    ? photosToMatch(
-        (await listPhotoPage(sql, { sessionId: last.id }, LIMITS.photosInSession)).reverse(),
-      )
-    : []
-}
-
 export async function readSessionContext(sql: Sql, draft: SessionDraft): Promise<SessionContext> {
   const { id, isNew, sourceSketchId, fields } = draft
   const stored = isNew ? null : await readSession(sql, id)
@@ -114,7 +103,7 @@ export async function readSessionContext(sql: Sql, draft: SessionDraft): Promise
     listCounts(sql, id),
     isNew ? [] : listTouchUps(sql, id),
     standing && readLastTime(sql, standing, fields.touchUpOf ?? stored?.touchUpOf ?? null),
-    standing ? readPhotosToMatch(sql, standing) : [],
+    standing ? readPhotosToMatch(sql, standing.treatmentId, standing.localDate) : [],
     isNew && sourceSketchId ? readSketch(sql, sourceSketchId) : null,
   ])
   return {

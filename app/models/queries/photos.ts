@@ -1,14 +1,15 @@
 import type { Sql } from "app/db/database"
-import { readDraft } from "app/db/drafts"
 import { readFact } from "app/db/facts"
 import { listPhotoPage, listViews, readPhotos } from "app/db/photos"
-import { listSessionPage } from "app/db/session-list"
+import { listPhotoHomes, listSessionPage } from "app/db/session-list"
+import { readSummary } from "app/db/session-neighbours"
 import { listTreatments } from "app/db/treatments"
-import { byId } from "app/rules/collections"
-import { draftKey, type PhotoPlace, type SessionDraft } from "app/rules/drafts"
+import { byId, unique } from "app/rules/collections"
+import { dayOf } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import { defaultPair, inPhotoOrder, inViewOrder } from "app/rules/photo-order"
-import type { Day, DiaryPhoto, PhotoFilter, Treatment } from "app/rules/records"
+import { sessionForDay } from "app/rules/old-photos"
+import { inViewOrder, type Pair, sessionPair } from "app/rules/photo-order"
+import type { Day, DiaryPhoto, PhotoFilter, SessionSummary, Treatment } from "app/rules/records"
 
 export { listPhotoPage as readPhotoPage, listViews as readViews } from "app/db/photos"
 
@@ -31,71 +32,132 @@ export async function readPhotoInSequence(sql: Sql, id: string, filter: PhotoFil
   return { photo, previousId: previous?.id, nextId: next?.id, treatment }
 }
 
-/** Enough photos from each end of a selection to hold its default pair. */
-const PHOTOS_AT_EACH_END = 2 * LIMITS.photosInSession
-
-async function readDefaultPair(sql: Sql, filter: PhotoFilter): Promise<DiaryPhoto[] | null> {
-  const earliest = await listPhotoPage(sql, filter, PHOTOS_AT_EACH_END, undefined, "later")
-  const latest = await listPhotoPage(sql, filter, PHOTOS_AT_EACH_END)
-  return defaultPair([...byId([...earliest, ...latest.reverse()]).values()])
-}
-
-/** The chosen photos while both exist, or else the default pair of the latest treatment. */
-export async function readComparedPair(sql: Sql): Promise<DiaryPhoto[] | null> {
-  const chosen = await readPhotos(sql, (await readFact(sql, "comparedPair")) ?? [])
-  if (chosen.length === 2) return inPhotoOrder(chosen)
-  const [latest] = await listPhotoPage(sql, {}, 1)
-  const treatmentId = latest?.treatmentId
-  return (await readDefaultPair(sql, { treatmentId })) ?? readDefaultPair(sql, {})
-}
-
-/** The farthest photo in time that the filter holds, beside the given one. */
-async function pairWith(sql: Sql, photo: DiaryPhoto, filter: PhotoFilter) {
-  const [earliest] = await listPhotoPage(sql, filter, 1, undefined, "later")
-  const [latest] = await listPhotoPage(sql, filter, 1)
-  if (earliest.id === latest.id) return null
-  return earliest.id === photo.id ? [photo, latest] : [earliest, photo]
-}
-
-/** What Share starts from: two given photos, one photo's view over time, or a session's own pair. */
-export async function readSharedPair(
+/** The latest photo of each view. Where none has one, those of the latest day and tag. */
+export async function readPhotosToMatch(
   sql: Sql,
-  sessionId: string,
-  photoIds: string[],
-): Promise<DiaryPhoto[] | null> {
-  const given = await readPhotos(sql, photoIds)
-  if (given.length === 2) return given
-  const [photo] = given.length ? given : await listPhotoPage(sql, { sessionId }, 1)
-  if (!photo) return null
-  const { treatmentId, view } = photo
-  const own = await readDefaultPair(sql, { sessionId })
-  const overTime =
-    view && (given.length || !own) && (await pairWith(sql, photo, { treatmentId, view }))
-  return (
-    overTime || (own ?? (await pairWith(sql, photo, { treatmentId })) ?? pairWith(sql, photo, {}))
-  )
+  treatmentId: string,
+  upTo: Day,
+): Promise<DiaryPhoto[]> {
+  const filter = { treatmentId, upTo }
+  const recent = await listPhotoPage(sql, filter, LIMITS.photosInSession)
+  const latestOf = async (view: string) =>
+    recent.find((photo) => photo.view === view) ??
+    (recent.length < LIMITS.photosInSession ? [] : listPhotoPage(sql, { ...filter, view }, 1))
+  const viewed = (await Promise.all(inViewOrder(await listViews(sql)).map(latestOf))).flat()
+  return viewed.length
+    ? viewed
+    : recent
+        .filter(({ tag, localDate }) => tag === recent[0].tag && localDate === recent[0].localDate)
+        .reverse()
 }
 
-export interface MatchTarget {
-  photo: DiaryPhoto
-  treatment: Treatment
-  /** The treatment's open draft, or else its latest session. */
-  destination: PhotoPlace
-  day: Day
-  isNewSession: boolean
+/** Where a pair is asked for: a session, one of its photos, or the grid under a filter. */
+export interface PairOrigin {
+  sessionId?: string
+  photoId?: string
+  grid?: PhotoFilter
 }
 
-/** Null once the photo is removed. */
-export async function readMatchTarget(sql: Sql, id: string): Promise<MatchTarget | null> {
-  const [photo] = await readPhotos(sql, [id])
-  if (!photo) return null
-  const { treatmentId } = photo
-  const treatment = byId(await listTreatments(sql)).get(treatmentId)!
-  const draft = await readDraft<SessionDraft>(sql, draftKey({ kind: "session" }))
-  if (draft?.fields.treatmentId === treatmentId) {
-    const destination = { draftKey: draftKey(draft) }
-    return { photo, treatment, destination, day: draft.fields.date, isNewSession: true }
+export interface Pairs {
+  thisSession: Pair | null
+  firstAndLatest: Pair | null
+  start: Pair
+}
+
+async function readFirstAndLatest(
+  sql: Sql,
+  filter: PhotoFilter,
+  views: string[],
+): Promise<Pair | null> {
+  for (const view of unique(views)) {
+    const [[first], [latest]] = await Promise.all([
+      listPhotoPage(sql, { ...filter, view }, 1, undefined, "later"),
+      listPhotoPage(sql, { ...filter, view }, 1),
+    ])
+    if (first && first.localDate < latest.localDate) return [first, latest]
   }
-  const [{ id: sessionId, localDate: day }] = await listSessionPage(sql, { treatmentId }, 1)
-  return { photo, treatment, destination: { sessionId }, day, isNewSession: false }
+  return null
+}
+
+/** The two named pairs. With no origin, as in Compare, they are those of the latest photo's session. */
+export async function readPairs(
+  sql: Sql,
+  { sessionId, photoId, grid }: PairOrigin,
+): Promise<Pairs> {
+  const id = sessionId ?? (await listPhotoPage(sql, {}, 1)).at(0)?.sessionId
+  const own = id
+    ? (await listPhotoPage(sql, { sessionId: id }, LIMITS.photosInSession)).reverse()
+    : []
+  const treatmentId = grid ? grid.treatmentId : (await readSummary(sql, id ?? null))?.treatmentId
+  const opened = own.find((photo) => photo.id === photoId)
+  const views = opened
+    ? [opened.view ?? ""]
+    : [...own.map(({ view }) => view ?? ""), ...(await listViews(sql)), ""]
+  const thisSession = sessionPair(own, opened?.view)
+  const firstAndLatest = await readFirstAndLatest(
+    sql,
+    { treatmentId: treatmentId ?? opened?.treatmentId },
+    views,
+  )
+
+  const named =
+    sessionId && !grid ? (thisSession ?? firstAndLatest) : (firstAndLatest ?? thisSession)
+  const start: Pair = named ? [...named] : [null, null]
+  const placed = opened ?? (named ? undefined : own[0])
+  if (placed && !start.some((photo) => photo?.id === placed.id)) {
+    const isSecond =
+      named && named === firstAndLatest
+        ? placed.localDate > named[0]!.localDate
+        : placed.tag === "after"
+    start[Number(isSecond)] = placed
+  }
+  return { thisSession, firstAndLatest, start }
+}
+
+/** The pair that was chosen for Compare while both photos exist, or else its starting one. */
+export async function readComparedPairs(sql: Sql): Promise<Pairs> {
+  const [pairs, chosen] = await Promise.all([
+    readPairs(sql, {}),
+    readFact(sql, "comparedPair").then((ids) => (ids ? readPhotos(sql, ids) : [])),
+  ])
+  return chosen.length === 2 ? { ...pairs, start: chosen as Pair } : pairs
+}
+
+const SESSIONS_OFFERED = 8
+
+export interface Match {
+  photos: DiaryPhoto[]
+  /** Where a shot can go. */
+  sessions: SessionSummary[]
+  /** Where it goes at first. Undefined for a new session. */
+  startId: string | undefined
+  treatments: Map<string, Treatment>
+}
+
+/** Null once the photos are removed. */
+export async function readMatch(
+  sql: Sql,
+  ids: string[],
+  sessionId: string | null,
+): Promise<Match | null> {
+  const [photos, treatments, given] = await Promise.all([
+    readPhotos(sql, ids),
+    listTreatments(sql).then(byId),
+    readSummary(sql, sessionId),
+  ])
+  if (!photos.length) return null
+  const [treatment, upTo] = [treatments.get(photos[0].treatmentId)!, dayOf(Date.now())]
+  const latest = await listSessionPage(sql, { treatmentId: treatment.id, upTo }, SESSIONS_OFFERED)
+  const sessions = [...byId([...latest, ...(given ? [given] : [])]).values()]
+  return {
+    photos,
+    sessions,
+    treatments,
+    startId: (given ?? sessionForDay(upTo, latest, treatment.frequencyDays))?.id,
+  }
+}
+
+export async function readPhotoHomes(sql: Sql) {
+  const [sessions, treatments] = await Promise.all([listPhotoHomes(sql), listTreatments(sql)])
+  return { sessions, treatments: byId(treatments) }
 }

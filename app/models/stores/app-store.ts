@@ -12,7 +12,6 @@ import { readTrueZone } from "app/platform/time-zone"
 import { adoptZone, dayOf, instantOf, monthOf, shiftDay } from "app/rules/days"
 import type { Day } from "app/rules/records"
 import { type Diary, openDiary } from "app/services/diary"
-import { tidyAfterStart } from "app/services/housekeeping"
 import { once } from "app/utils/once"
 import { PurchaseStore } from "./purchase-store"
 
@@ -39,7 +38,7 @@ export class AppStore {
   private midnight?: ReturnType<typeof setTimeout>
 
   /** Finishes the last run's work. Gives the day of each photo that it could not keep. */
-  readonly tidied = once(() => tidyAfterStart(this.diary))
+  readonly tidied = once(async () => (await import("./last-run")).finishLastRun(this.diary))
   readonly purchases = once(async () => new PurchaseStore(await openShop()))
 
   private constructor(

@@ -11,6 +11,7 @@ import { dayName } from "app/i18n/photo-words"
 import { FollowUpEditor } from "app/models/editors/follow-up-editor"
 import { useOnce, useQuery } from "app/models/hooks/use-query"
 import { type Catalogue, readCatalogue } from "app/models/queries/catalogue"
+import { readPhotosToMatch } from "app/models/queries/photos"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
 import { checkDay, daysBetween } from "app/rules/days"
@@ -18,7 +19,7 @@ import { SpotPage } from "app/screens/map/spot-page"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { DraftPage } from "./draft-page"
-import { PhotoSection } from "./photo-section"
+import { usePhotos } from "./photo-section"
 
 export function FollowUpEditorPage({ route }: StackProps<"FollowUpEditor">): ReactElement {
   const store = useAppStore()
@@ -41,6 +42,8 @@ function FollowUpForm({ title, editor, treatments }: FollowUpFormProps): ReactEl
   const { control } = form
   const [date, spot] = useWatch({ control, name: ["date", "spot"] })
   const [mapState, setMapState] = useState<"open" | "closed">()
+  const { data: earlier = [] } = useQuery(readPhotosToMatch, session.treatmentId, session.localDate)
+  const photos = usePhotos(editor, earlier)
   const close = () => setMapState("closed")
   const map = (
     <SpotPage
@@ -53,7 +56,7 @@ function FollowUpForm({ title, editor, treatments }: FollowUpFormProps): ReactEl
 
   return (
     <DraftPage
-      cover={mapState === "open" ? { page: map, close } : null}
+      cover={mapState === "open" ? { page: map, close } : photos.cover}
       {...{ title, editor }}
       onSave={() => editor.save().then(() => navigation.goBack())}
     >
@@ -89,11 +92,11 @@ function FollowUpForm({ title, editor, treatments }: FollowUpFormProps): ReactEl
           />
         </QuietLines>
       )}
-      <PhotoSection editor={editor}>
-        {!isNew && session.photos.length > 0 && (
-          <AppText preset="quiet">{t("followUp.photosStay")}</AppText>
-        )}
-      </PhotoSection>
+      {photos.section}
+      {!isNew && session.photos.length > 0 && (
+        <AppText preset="quiet">{t("followUp.photosStay")}</AppText>
+      )}
+
       {!isNew && <DeleteButton kind="followUp" id={editor.id} remove={() => editor.delete()} />}
     </DraftPage>
   )

@@ -13,15 +13,13 @@ import { useLaterRevisions, useOnce } from "app/models/hooks/use-query"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
 import { openQuestions } from "app/rules/counts"
-import type { Photo } from "app/rules/records"
-import { MatchCamera } from "app/screens/photos/match-camera"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { useCountQuestion } from "app/screens/shared/use-count-question"
 import { space } from "app/theme/tokens"
 import { DraftPage } from "./draft-page"
 import { LastTime } from "./last-time"
-import { PhotoSection } from "./photo-section"
+import { usePhotos } from "./photo-section"
 import { SessionTreatment } from "./treatment-field"
 import { UsageSection } from "./usage-section"
 import { useMapCover } from "./use-map-cover"
@@ -49,10 +47,11 @@ const SessionForm = observer(function SessionForm({ title, editor, start }: Sess
   const { toast } = useDialogs()
   const askAboutCounts = useCountQuestion()
   const [triedSaving, setTriedSaving] = useState(false)
-  const [toMatch, setToMatch] = useState<Photo[] | null>(null)
+
   const { id, isNew, usage, context, dateOnOffer } = editor
   const { control } = editor.form
   const map = useMapCover(editor, context.products)
+  const photos = usePhotos(editor, context.toMatch)
   useLaterRevisions(editor.refresh)
 
   // "Log again", on a session that was opened from here, comes back as new params.
@@ -79,28 +78,8 @@ const SessionForm = observer(function SessionForm({ title, editor, start }: Sess
     toast(names ? t("session.savedBelowZero", { names }) : t("session.saved"))
   }
 
-  function match(photos: Photo[]) {
-    const missing = photos.filter(
-      ({ view }) =>
-        !view || !editor.photos.some((own) => own.view === view && own.tag === editor.intake.tag),
-    )
-    setToMatch(missing.length ? missing : photos)
-  }
-  const closeCamera = () => setToMatch(null)
-  const camera = toMatch && {
-    close: closeCamera,
-    page: (
-      <MatchCamera
-        photos={toMatch}
-        intake={editor.intake}
-        destination={t("match.goesToEditor")}
-        onDone={closeCamera}
-      />
-    ),
-  }
-
   return (
-    <DraftPage {...{ title, editor, checkRest }} cover={camera ?? map.cover} onSave={save}>
+    <DraftPage {...{ title, editor, checkRest }} cover={photos.cover ?? map.cover} onSave={save}>
       <SessionTreatment editor={editor} treatments={context.treatments} />
       <View style={$when}>
         <FormMoment
@@ -129,15 +108,7 @@ const SessionForm = observer(function SessionForm({ title, editor, start }: Sess
       )}
       <LastTime editor={editor} />
       {map.button}
-      <PhotoSection editor={editor}>
-        {context.toMatch.length > 0 && (
-          <ActionButton
-            icon="filter-center-focus"
-            label={t("match.open")}
-            onPress={() => match(context.toMatch)}
-          />
-        )}
-      </PhotoSection>
+      {photos.section}
       <FormInput control={control} name="notes" label={t("field.notes")} multiline />
       <UsageSection editor={editor} showProblems={triedSaving} />
       <QuietLines>

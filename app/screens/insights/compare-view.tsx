@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from "react"
-import { type TextStyle, View, type ViewStyle } from "react-native"
+import { reaction } from "mobx"
+import { type ReactElement, useEffect, useState } from "react"
+import { type TextStyle, View } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Segments } from "app/components/basics/chips"
@@ -7,21 +8,22 @@ import { Measured } from "app/components/basics/measured"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { Scrubber } from "app/components/gestures/scrubber"
 import { NothingHere, Pending } from "app/components/layout/feedback"
-import { StoredPhoto } from "app/components/photos/stored-photo"
+import { FramedPhoto } from "app/components/photos/framed-photo"
 import { describeError } from "app/i18n/describe"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { useQuery } from "app/models/hooks/use-query"
-import { readComparedPair } from "app/models/queries/photos"
+import { useQuery, useQueryOnce } from "app/models/hooks/use-query"
+import { type Pairs, readComparedPairs } from "app/models/queries/photos"
 import { useAppStore } from "app/models/stores/app-store"
-import { type StackProps, useStack } from "app/navigators/routes"
+import { useStack } from "app/navigators/routes"
 import { fittedSize } from "app/rules/map-geometry"
 import type { Size } from "app/rules/photos"
 import type { Photo } from "app/rules/records"
-import { PairChooser } from "app/screens/photos/pair-chooser"
-import { StackPage, WaitingPage } from "app/screens/shared/pages"
+import { sharedFrame, UNFRAMED } from "app/rules/share-layout"
+import { BoardPage, useBoard } from "app/screens/share/board-page"
+import { WaitingPage } from "app/screens/shared/pages"
 import { keepComparedPair } from "app/services/session-photos"
-import { $centred, $grow, $row, $stack, $wrapRow, colours, space } from "app/theme/tokens"
+import { $centred, $grow, $row, $stack, $wrapRow, space } from "app/theme/tokens"
 import { usePictureHeight } from "./use-picture-height"
 
 const LAYOUTS = ["sideBySide", "slider"] as const
@@ -33,9 +35,23 @@ export function CompareView(): ReactElement {
   const navigation = useStack()
   const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>("sideBySide")
   const height = usePictureHeight(AROUND_PICTURE)
-  const { data: pair, ...pending } = useQuery(readComparedPair)
-  if (pair === undefined) return <Pending {...pending} />
-  if (!pair) return <NothingHere icon="compare" body={t("compare.empty")} />
+  const { data, ...pending } = useQuery(readComparedPairs)
+  if (!data) return <Pending {...pending} />
+  const pair = data.start.flatMap((photo) => photo ?? [])
+  const choose = (
+    <ActionButton
+      icon="photo-library"
+      label={t("compare.choose")}
+      style={$grow}
+      onPress={() => navigation.navigate("ChoosePair")}
+    />
+  )
+  if (pair.length < 2)
+    return (
+      <NothingHere icon="compare" body={t("compare.empty")}>
+        {pair.length > 0 && choose}
+      </NothingHere>
+    )
 
   const Layout = layout === "slider" ? UnderSlider : SideBySide
   return (
@@ -47,7 +63,9 @@ export function CompareView(): ReactElement {
         onChange={setLayout}
       />
       <View style={$stack}>
-        <Measured>{({ width }) => <Layout pair={pair} room={{ width, height }} />}</Measured>
+        <Measured style={$centred}>
+          {({ width }) => <Layout pair={pair} room={{ width, height }} />}
+        </Measured>
         <View style={$row}>
           {pair.map((photo, index) => (
             <AppText key={index} preset="quiet" style={$caption}>
@@ -57,74 +75,60 @@ export function CompareView(): ReactElement {
         </View>
       </View>
       <View style={$wrapRow}>
-        <ActionButton
-          icon="photo-library"
-          label={t("compare.choose")}
-          style={$grow}
-          onPress={() => navigation.navigate("ChoosePair")}
-        />
+        {choose}
         <ActionButton
           icon="ios-share"
           label={t("action.share")}
           style={$grow}
-          onPress={() =>
-            navigation.navigate("Share", {
-              id: pair[1].sessionId,
-              photoIds: pair.map(({ id }) => id),
-            })
-          }
+          onPress={() => navigation.navigate("Share", {})}
         />
       </View>
     </>
   )
 }
 
-export function ChoosePairPage({ navigation }: StackProps<"ChoosePair">): ReactElement {
+export function ChoosePairPage(): ReactElement {
+  const loading = useQueryOnce(readComparedPairs)
+  return loading.data ? (
+    <ChoosePair pairs={loading.data} />
+  ) : (
+    <WaitingPage title={t("compare.choose")} loading={loading} />
+  )
+}
+
+function ChoosePair({ pairs }: { pairs: Pairs }): ReactElement {
+  const navigation = useStack()
   const { diary } = useAppStore()
   const { toast } = useDialogs()
-  const title = t("compare.choose")
-  const loading = useQuery(readComparedPair)
-  const pair = loading.data
-  if (!pair) return <WaitingPage title={title} loading={loading} />
-  return (
-    <StackPage
-      fixed
-      title={title}
-      footer={
-        <ActionButton
-          preset="primary"
-          label={t("action.done")}
-          onPress={() => navigation.goBack()}
-        />
-      }
-    >
-      <PairChooser
-        pair={pair}
-        slotNames={[t("compare.first"), t("compare.second")]}
-        preview={(room) => <SideBySide {...{ pair, room }} />}
-        onChange={(next) =>
-          keepComparedPair(
-            diary,
-            next.map(({ id }) => id),
-          ).catch((error) => toast(describeError(error)))
-        }
-      />
-    </StackPage>
+  const board = useBoard(pairs.start)
+  useEffect(
+    () =>
+      reaction(
+        () => board.slots,
+        (slots) => {
+          // First and latest is not kept, so that it goes on to later photos.
+          const ids =
+            slots === pairs.firstAndLatest ? [] : slots.flatMap((photo) => photo?.id ?? [])
+          keepComparedPair(diary, ids).catch((error) => toast(describeError(error)))
+        },
+      ),
+    [board, pairs, diary, toast],
   )
+  const done = (
+    <ActionButton preset="primary" label={t("action.done")} onPress={() => navigation.goBack()} />
+  )
+  return <BoardPage title={t("compare.choose")} {...{ board, pairs }} footer={done} />
 }
 
 const captionOf = (photo: Photo) => dotted(t(`photo.${photo.tag}`), formatDay(photo.localDate))
 
 function Fitted({ photo, frame }: { photo: Photo; frame: Size }): ReactElement {
   return (
-    <View style={[$mat, frame]}>
-      <StoredPhoto
-        full
-        fileName={photo.fileName}
-        label={captionOf(photo)}
-        style={fittedSize({ picture: photo, frame })}
-      />
-    </View>
+    <FramedPhoto
+      {...{ photo, frame }}
+      framing={photo.framing ?? UNFRAMED}
+      label={captionOf(photo)}
+    />
   )
 }
 
@@ -133,9 +137,8 @@ interface LayoutProps {
   room: Size
 }
 
-function frameOf(pair: Photo[], { width, height }: Size): Size {
-  const tallest = Math.max(...pair.map((photo) => photo.height / photo.width))
-  return { width, height: Math.min(height, width * tallest) }
+function frameOf(pair: Photo[], room: Size): Size {
+  return fittedSize({ picture: sharedFrame(pair), frame: room })
 }
 
 function SideBySide({ pair, room }: LayoutProps): ReactElement {
@@ -166,5 +169,4 @@ function UnderSlider({ pair, room }: LayoutProps): ReactElement {
   )
 }
 
-const $mat: ViewStyle = { ...$centred, backgroundColor: colours.text }
 const $caption: TextStyle = { flex: 1, textAlign: "center" }

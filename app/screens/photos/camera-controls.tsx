@@ -7,10 +7,8 @@ import { Glyph } from "app/components/basics/glyph"
 import { IconButton } from "app/components/basics/icon-button"
 import { Tappable } from "app/components/basics/tappable"
 import { Callout } from "app/components/layout/feedback"
-import { describeProblem } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
 import type { CameraShoot, Obstacle } from "app/models/editors/camera-shoot"
-import { checkPhotoCount } from "app/rules/photos"
 import { SettingsLink } from "app/screens/shared/settings-link"
 import { $centred, $row, colours, radius } from "app/theme/tokens"
 
@@ -68,14 +66,9 @@ interface CameraObstacleProps {
 /** Why there is no live picture, and what can be done about it. */
 export function CameraObstacle({ camera, obstacle }: CameraObstacleProps): ReactElement {
   return (
-    <Callout
-      tone="warning"
-      text={
-        obstacle === "full" ? describeProblem(checkPhotoCount(Infinity)) : t(`match.${obstacle}`)
-      }
-    >
+    <Callout tone="warning" text={t(`match.${obstacle}`)}>
       {obstacle === "denied" && <SettingsLink />}
-      {obstacle !== "full" && <ActionButton label={t("action.retry")} onPress={camera.check} />}
+      <ActionButton label={t("action.retry")} onPress={camera.check} />
       {obstacle === "missing" && (
         <ActionButton
           label={t("match.flip")}

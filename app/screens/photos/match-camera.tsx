@@ -1,6 +1,6 @@
 import { Image } from "expo-image"
 import { observer } from "mobx-react-lite"
-import { useEffect, useRef, useState } from "react"
+import { type ReactNode, useEffect, useRef, useState } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { ActionButton } from "app/components/basics/action-button"
@@ -10,14 +10,16 @@ import { Slider } from "app/components/gestures/slider"
 import { Callout } from "app/components/layout/feedback"
 import { Page } from "app/components/layout/page"
 import { StoredPhoto } from "app/components/photos/stored-photo"
+import { describeProblem } from "app/i18n/describe"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { CameraShoot } from "app/models/editors/camera-shoot"
 import { PhotoIntake } from "app/models/editors/photo-intake"
 import { useAppLock } from "app/models/stores/app-lock"
 import { LiveCamera, type Shutter } from "app/platform/live-camera"
+import type { PhotoDestination } from "app/rules/drafts"
 import { fittedSize } from "app/rules/map-geometry"
-import type { Size } from "app/rules/photos"
+import { SESSION_IS_FULL, type Size } from "app/rules/photos"
 import type { Photo } from "app/rules/records"
 import {
   $centred,
@@ -35,8 +37,11 @@ interface MatchCameraProps {
   /** The earlier photos, offered one after another. */
   photos: Photo[]
   intake: PhotoIntake
-  /** Says where a kept photo goes. */
-  destination: string
+  destination: PhotoDestination
+  /** How many more photos that holds. */
+  room: number
+  /** Says where a kept photo goes, where the screen beneath does not. */
+  children?: ReactNode
   onDone(): void
 }
 
@@ -47,10 +52,13 @@ export const MatchCamera = observer(function MatchCamera({
   photos,
   intake,
   destination,
+  room,
+  children,
   onDone,
 }: MatchCameraProps) {
-  const [camera] = useState(() => new CameraShoot(intake))
-  const [[photo, ...later], setQueue] = useState(photos)
+  const [camera] = useState(() => new CameraShoot())
+  const [{ passed, roomLeft }, setProgress] = useState({ passed: 0, roomLeft: room })
+  const [photo, ...later] = photos.slice(passed)
   const [opacity, setOpacity] = useState(4)
   const shutter = useRef<Shutter>(null)
   const { inSight } = useAppLock()
@@ -63,13 +71,15 @@ export const MatchCamera = observer(function MatchCamera({
   }, [camera])
   useEffect(() => (isLive ? camera.pause : undefined), [camera, isLive])
 
-  function advance() {
-    if (later.length) setQueue(later)
+  function advance(kept: number) {
+    camera.stopTimer()
+    if (later.length) setProgress({ passed: passed + 1, roomLeft: roomLeft - kept })
     else onDone()
   }
+
   function keep() {
-    void camera.keep(photo.view)
-    advance()
+    camera.keep(intake, { ...destination, view: photo.view })
+    advance(1)
   }
 
   const title = dotted(
@@ -95,14 +105,15 @@ export const MatchCamera = observer(function MatchCamera({
         onBack={onDone}
         actions={
           later.length > 0 &&
-          !shot && <ActionButton preset="plain" label={t("match.skip")} onPress={advance} />
+          !shot &&
+          !camera.isShooting && (
+            <ActionButton preset="plain" label={t("match.skip")} onPress={() => advance(0)} />
+          )
         }
         footer={
           <TextGrowth value={1.3}>
             <Callout text={camera.error} />
-            <AppText preset="quiet" numberOfLines={2} style={$centredText}>
-              {destination}
-            </AppText>
+            {children}
             <View aria-hidden={!!shot} style={[$row, shot && $invisible]}>
               <AppText preset="small">{t("match.opacity")}</AppText>
               <View style={$fill}>
@@ -115,17 +126,21 @@ export const MatchCamera = observer(function MatchCamera({
                 />
               </View>
             </View>
-            <CameraButtons
-              camera={camera}
-              onShutter={() => camera.press(shutter.current!, photo.width / photo.height)}
-              onKeep={keep}
-            />
+            {(passed ? roomLeft : room) > 0 ? (
+              <CameraButtons
+                camera={camera}
+                onShutter={() => camera.press(shutter.current!, photo.width / photo.height)}
+                onKeep={keep}
+              />
+            ) : (
+              <Callout tone="warning" text={describeProblem(SESSION_IS_FULL)} />
+            )}
           </TextGrowth>
         }
       >
         <Measured style={$stage}>
-          {(room) => {
-            const frame = fittedSize({ picture: photo, frame: room })
+          {(stage) => {
+            const frame = fittedSize({ picture: photo, frame: stage })
             return (
               <View testID="viewfinder" style={[$finder, frame]}>
                 {isLive && (
@@ -181,4 +196,3 @@ const $seconds: TextStyle = {
   borderRadius: radius.bar,
   backgroundColor: colours.scrim,
 }
-const $centredText: TextStyle = { textAlign: "center" }

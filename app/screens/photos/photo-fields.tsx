@@ -74,9 +74,11 @@ interface PhotoFieldsProps {
 /** A date that cannot be kept stays in its field, with the reason. */
 export function PhotoFields({ tag, date, onChange }: PhotoFieldsProps): ReactElement {
   const { today } = useAppStore()
-  const [day, setDay] = useState(date)
+  // What is typed stands until the photo's own date changes, as a new tag can make it.
+  const [typed, setTyped] = useState({ over: date, day: date })
+  const day = typed.over === date ? typed.day : date
   function correctDate(localDate: string) {
-    setDay(localDate)
+    setTyped({ over: date, day: localDate })
     if (!checkPhotoDay(localDate, today)) onChange({ localDate })
   }
   return (

@@ -24,6 +24,7 @@ interface PhotoGridProps {
   filter: PhotoFilter
   /** Makes the grid a choice. */
   chosenIds?: string[]
+  several?: boolean
   header?: ReactNode
   stacked?: boolean
   onPress(photo: DiaryPhoto): void
@@ -52,7 +53,7 @@ function gridCaption(photo: DiaryPhoto, { view }: PhotoFilter): string {
 
 /** Every photo that the filter selects, newest first, by month. */
 export const PhotoGrid = observer(function PhotoGrid(props: PhotoGridProps) {
-  const { filter, chosenIds, header, stacked, onPress } = props
+  const { filter, chosenIds, several, header, stacked, onPress } = props
   const store = useAppStore()
   const { rows: photos, shownFilter, error, loadMore } = usePages(readPhotoPage, filter, PAGE_SIZE)
   const rows = useMemo(() => gridRows(photos), [photos])
@@ -80,7 +81,7 @@ export const PhotoGrid = observer(function PhotoGrid(props: PhotoGridProps) {
               return (
                 <PhotoTile
                   key={column}
-                  {...{ photo, name }}
+                  {...{ photo, name, several }}
                   caption={gridCaption(photo, filter)}
                   chosen={chosenIds?.includes(photo.id)}
                   style={$fill}

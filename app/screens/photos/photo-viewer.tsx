@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native"
 import { type ReactElement, useEffect, useState } from "react"
 import { type TextStyle, View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
@@ -5,62 +6,71 @@ import { AppText, TextGrowth } from "app/components/basics/app-text"
 import { IconButton } from "app/components/basics/icon-button"
 import { Measured } from "app/components/basics/measured"
 import { useDialogs } from "app/components/dialogs/dialogs"
+import { UndoNote } from "app/components/layout/feedback"
 import { ZoomablePhoto } from "app/components/photos/zoomable-photo"
 import { describeError } from "app/i18n/describe"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { photoCaption } from "app/i18n/photo-words"
-import { useQuery } from "app/models/hooks/use-query"
+import { usePhotoUndo } from "app/models/hooks/use-photo-undo"
+import { useQuery, useReader } from "app/models/hooks/use-query"
 import { readPhotoInSequence, readViews } from "app/models/queries/photos"
 import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
 import type { PhotoChange } from "app/rules/photos"
 import type { Photo } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
-import { changeSavedPhoto } from "app/services/session-photos"
+import { changeSavedPhotos } from "app/services/session-photos"
 import { $row, colours, space, TOUCH_TARGET } from "app/theme/tokens"
 import { PhotoFields, ViewChips } from "./photo-fields"
 
 export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): ReactElement {
   const { diary } = useAppStore()
   const dialogs = useDialogs()
+  const { filter } = route.params
   const [id, setId] = useState(route.params.id)
-  const loading = useQuery(readPhotoInSequence, id, route.params.filter)
+  const loading = useQuery(readPhotoInSequence, id, filter)
   const { data: views = [] } = useQuery(readViews)
+  const removal = usePhotoUndo()
+  const [removedId, setRemovedId] = useState<string>()
+  const isFocused = useIsFocused()
   // Removed on a screen above this one.
-  const isGone = loading.data === null
+  const isGone = loading.data === null && id !== removedId
   useEffect(() => {
-    if (isGone && navigation.isFocused()) navigation.goBack()
-  }, [isGone, navigation])
+    if (isGone && isFocused) navigation.goBack()
+  }, [isGone, isFocused, navigation])
+
+  const tell = (error: unknown) => dialogs.toast(describeError(error))
+  const undoNote = removal.text && (
+    <UndoNote
+      text={removal.text}
+      onUndo={() => removal.undo().then(() => setId(removedId!), tell)}
+    />
+  )
+  if (loading.data === null) return <StackPage title={t("photo.single")}>{undoNote}</StackPage>
   if (!loading.data) return <WaitingPage title={t("photo.single")} loading={loading} />
 
   const { photo, previousId, nextId, treatment } = loading.data
   const caption = photoCaption(photo, photo.sessionDate)
-  const tell = (error: unknown) => dialogs.toast(describeError(error))
-  const change = (edit: PhotoChange) => changeSavedPhoto(diary, photo, edit).catch(tell)
+  const change = (edit: PhotoChange) => changeSavedPhotos(diary, [photo.id], edit).catch(tell)
   const turn = (step: number) => setId((step < 0 ? previousId : nextId) ?? photo.id)
 
-  async function remove() {
-    const verb = t("photo.remove")
-    if (
-      !(await dialogs.confirm({ title: t("photo.removeTitle"), body: t("photo.removeBody"), verb }))
-    )
-      return
-    // It moves on first, so that it never shows a photo that is gone.
-    const neighbour = nextId ?? previousId
-    if (neighbour) setId(neighbour)
-    else navigation.goBack()
-    await changeSavedPhoto(diary, photo, null).catch(tell)
+  function remove() {
+    setRemovedId(photo.id)
+    setId(nextId ?? previousId ?? photo.id)
+    removal.change(t("photo.removed", { count: 1 }), [photo.id], null).catch(tell)
   }
 
   const edit = () =>
-    dialogs.show(t("photo.single"), (close) => (
-      <>
-        <SavedPhotoFields photo={photo} onChange={change} />
-        <ActionButton preset="primary" label={t("action.done")} onPress={() => close()} />
-        <ActionButton preset="danger" label={t("photo.remove")} onPress={remove} />
-      </>
-    ))
+    dialogs
+      .show<"remove">(t("photo.single"), (close) => (
+        <>
+          <SavedPhotoFields first={photo} onChange={change} />
+          <ActionButton preset="primary" label={t("action.done")} onPress={() => close()} />
+          <ActionButton preset="danger" label={t("photo.remove")} onPress={() => close("remove")} />
+        </>
+      ))
+      .then((answer) => answer && remove())
 
   return (
     <StackPage
@@ -72,12 +82,19 @@ export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): R
           <IconButton
             icon="ios-share"
             label={t("action.share")}
-            onPress={() => navigation.push("Share", { id: photo.sessionId, photoIds: [photo.id] })}
+            onPress={() =>
+              navigation.push("Share", {
+                sessionId: photo.sessionId,
+                photoId: photo.id,
+                grid: filter.sessionId ? undefined : filter,
+              })
+            }
           />
         </>
       }
       footer={
         <TextGrowth value={1.3}>
+          {undoNote}
           <View style={$row}>
             <IconButton
               repeatable
@@ -98,7 +115,8 @@ export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): R
             />
           </View>
           <ViewChips
-            key={photo.id}
+            // Leaving for another screen keeps a typed word too.
+            key={`${photo.id} ${isFocused}`}
             oneLine
             value={photo.view}
             known={views}
@@ -109,7 +127,7 @@ export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): R
               label={t("photo.openSession")}
               style={$action}
               onPress={() =>
-                route.params.filter.sessionId
+                filter.sessionId
                   ? navigation.goBack()
                   : navigation.push("SessionDetail", { id: photo.sessionId })
               }
@@ -117,7 +135,7 @@ export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): R
             <ActionButton
               label={t("match.open")}
               style={$action}
-              onPress={() => navigation.navigate("MatchPhoto", { id: photo.id })}
+              onPress={() => navigation.navigate("MatchPhoto", { ids: [photo.id] })}
             />
           </View>
         </TextGrowth>
@@ -132,25 +150,23 @@ export function PhotoViewer({ route, navigation }: StackProps<"PhotoViewer">): R
   )
 }
 
-/** A sheet is drawn once, so it keeps the tag that was last chosen in it. */
-function SavedPhotoFields({
-  photo,
-  onChange,
-}: {
-  photo: Photo
-  onChange(change: PhotoChange): void
-}): ReactElement {
-  const [tag, setTag] = useState(photo.tag)
-  return (
-    <PhotoFields
-      tag={tag}
-      date={photo.localDate}
-      onChange={(change) => {
-        setTag(change.tag ?? tag)
-        onChange(change)
-      }}
-    />
-  )
+interface SavedPhotoFieldsProps {
+  first: Photo
+  onChange(change: PhotoChange): Promise<unknown>
+}
+
+/** A sheet is drawn once, so it reads the photo again itself, and shows only what was stored. */
+function SavedPhotoFields({ first, onChange }: SavedPhotoFieldsProps): ReactElement {
+  const read = useReader()
+  const [photo, setPhoto] = useState(first)
+
+  async function change(edit: PhotoChange) {
+    await onChange(edit)
+    const found = await read((sql) => readPhotoInSequence(sql, first.id, {})).catch(() => null)
+    if (found) setPhoto(found.photo)
+  }
+
+  return <PhotoFields tag={photo.tag} date={photo.localDate} onChange={change} />
 }
 
 const $stage: ViewStyle = { flex: 1, minHeight: TOUCH_TARGET, backgroundColor: colours.text }

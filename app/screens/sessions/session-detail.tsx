@@ -14,16 +14,14 @@ import { readSessionStory } from "app/models/queries/session-record"
 import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
 import { checkFollowUpCount } from "app/rules/follow-ups"
-import { LIMITS } from "app/rules/limits"
-import type { Session } from "app/rules/records"
 import { sessionClockTime } from "app/rules/session-time"
-import { IntakeStatus, PhotoButtons, useStoredIntake } from "app/screens/photos/photo-adder"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { DraftRows } from "app/screens/shared/draft-rows"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { useStartEditor } from "app/screens/shared/use-start-editor"
 import { deleteSession } from "app/services/sessions"
 import { $buttonRow, $grow, $stack, space } from "app/theme/tokens"
+import { AddPhotos } from "./add-photos"
 import { Timeline } from "./timeline"
 
 export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">): ReactElement {
@@ -50,7 +48,7 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
         <IconButton
           icon="ios-share"
           label={t("action.share")}
-          onPress={() => navigation.push("Share", { id })}
+          onPress={() => navigation.push("Share", { sessionId: id })}
         />
       }
       footer={
@@ -96,7 +94,7 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
         />
       </View>
       <Timeline {...loading.data} />
-      <Adding key={id} session={session} />
+      <AddPhotos session={session} />
       <View style={$stack}>
         {!treatment.frequencyDays && !treatment.archived && (
           <ActionButton
@@ -128,30 +126,6 @@ export function SessionDetail({ route, navigation }: StackProps<"SessionDetail">
         />
       </View>
     </StackPage>
-  )
-}
-
-function Adding({ session }: { session: Session }): ReactElement {
-  const dialogs = useDialogs()
-  const sessionId = session.id
-  const intake = useStoredIntake({ sessionId })
-  const count = session.photos.length
-
-  const addPhotos = () =>
-    dialogs.show(t("photo.add"), (close) => (
-      <>
-        <AppText preset="quiet">
-          {t("photo.countInSession", { count, limit: LIMITS.photosInSession })}
-        </AppText>
-        <PhotoButtons intake={intake} onPick={close} />
-      </>
-    ))
-
-  return (
-    <View style={$stack}>
-      <ActionButton icon="photo-camera" label={t("photo.add")} onPress={addPhotos} />
-      <IntakeStatus intake={intake} count={count} />
-    </View>
   )
 }
 

@@ -1,5 +1,6 @@
 import { observer } from "mobx-react-lite"
 import { memo, useEffect, useMemo } from "react"
+import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { Chip, ChipGroup, SideScroller } from "app/components/basics/chips"
 import { NothingHere, Pending } from "app/components/layout/feedback"
@@ -25,6 +26,7 @@ import { SessionRow } from "app/screens/shared/session-row"
 interface SessionListProps {
   filter: SessionFilter
   narrow(change: SessionFilter): void
+  onAddOldPhotos(): void
 }
 
 /** Sessions under their months. A month is a string. */
@@ -35,7 +37,11 @@ function underMonths(sessions: SessionSummary[]): (string | SessionSummary)[] {
   ])
 }
 
-export const SessionList = observer(function SessionList({ filter, narrow }: SessionListProps) {
+export const SessionList = observer(function SessionList({
+  filter,
+  narrow,
+  onAddOldPhotos,
+}: SessionListProps) {
   const store = useAppStore()
   const navigation = useStack()
   const { rows: sessions, shownFilter, error, loadMore } = usePages(readSessionPage, filter)
@@ -99,7 +105,13 @@ export const SessionList = observer(function SessionList({ filter, narrow }: Ses
             icon="auto-stories"
             title={t("session.emptyTitle")}
             body={t("session.emptyBody")}
-          />
+          >
+            <ActionButton
+              icon="add-photo-alternate"
+              label={t("old.title")}
+              onPress={onAddOldPhotos}
+            />
+          </NothingHere>
         ))
       }
     />

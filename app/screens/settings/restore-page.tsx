@@ -9,6 +9,7 @@ import { Panel } from "app/components/layout/surfaces"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { sessionNames } from "app/i18n/photo-words"
+import { diaryIntake } from "app/models/editors/photo-intake"
 import { useJob } from "app/models/hooks/use-job"
 import { useNotificationPermission } from "app/models/hooks/use-notification-permission"
 import { useQuery } from "app/models/hooks/use-query"
@@ -58,6 +59,7 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
   const replace = (backup: StagedBackup) =>
     replacing.run(async () => {
       if (replaced.current) return
+      await diaryIntake(diary).cancel()
       await replaceDiary(diary, backup)
       replaced.current = true
       toast(t("restore.replaced"))

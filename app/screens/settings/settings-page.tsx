@@ -8,6 +8,7 @@ import { Callout, Pending, ProgressBar } from "app/components/layout/feedback"
 import { Page } from "app/components/layout/page"
 import { MenuRow, Panel, Section } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
+import { diaryIntake } from "app/models/editors/photo-intake"
 import { useJob } from "app/models/hooks/use-job"
 import { useNotificationPermission } from "app/models/hooks/use-notification-permission"
 import { useTask } from "app/models/hooks/use-task"
@@ -49,6 +50,7 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
     const question = { title: t("settings.deleteAllTitle"), body: t("settings.deleteAllBody") }
     if (!(await dialogs.confirm({ ...question, verb: t("action.delete") }))) return
     await deleting.start(async (job) => {
+      await diaryIntake(store.diary).cancel()
       await deleteAllData(store.diary, job)
       deleted.current = true
       dialogs.toast(t("settings.deletedAll"))

@@ -1,13 +1,21 @@
-import { type ComponentProps, type ReactElement, useCallback, useState } from "react"
+import {
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useState,
+} from "react"
 import { PixelRatio, type TextStyle, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { MapDrawing } from "app/components/map/map-drawing"
+import { type Arranged, FramedPhoto } from "app/components/photos/framed-photo"
 import { Snapshot } from "app/components/photos/snapshot"
-import { StoredPhoto } from "app/components/photos/stored-photo"
 import type { MapKey } from "app/rules/map-key"
+import type { Size } from "app/rules/photos"
 import { Refusal } from "app/rules/problem"
-import type { Photo, Product, TreatmentMap } from "app/rules/records"
-import { pairSizes, SHARED_MAP_WIDTH } from "app/rules/share-layout"
+import type { Product, TreatmentMap } from "app/rules/records"
+import { SHARED_MAP_WIDTH } from "app/rules/share-layout"
+import { colours } from "app/theme/tokens"
 
 type Outcome = Pick<ComponentProps<typeof Snapshot>, "onCapture" | "onError">
 
@@ -45,46 +53,69 @@ export function MapImage({
   )
 }
 
-interface PairImageProps extends Outcome {
-  pair: Photo[]
-  captions: string[]
+interface CaptionedRowProps {
+  frame: Size
+  captions?: string[]
+  children: ReactNode[]
 }
 
-export function PairImage({ pair, captions, onCapture, onError }: PairImageProps): ReactElement {
-  const [shown, setShown] = useState<string[]>([])
-  const missing = useCallback(() => onError(new Refusal({ code: "photoFileMissing" })), [onError])
-  const ratio = PixelRatio.get()
-  const sizes = pairSizes(pair).map(({ width, height }) => ({
-    width: width / ratio,
-    height: height / ratio,
-  }))
-  const width = sizes[0].width + sizes[1].width
-  const fontSize = Math.min(width / 30, ...sizes.map((size) => size.width / 5))
+/** Lays out a preview and its image alike, at any size. */
+export function CaptionedRow({ frame, captions, children }: CaptionedRowProps): ReactElement {
+  const fontSize = frame.width / 14
   return (
-    <Snapshot ready={pair.every(({ id }) => shown.includes(id))} {...{ width, onCapture, onError }}>
-      <View style={$pair}>
-        {pair.map((photo, index) => (
-          <View key={photo.id} style={{ width: sizes[index].width }}>
-            <StoredPhoto
-              full
-              fileName={photo.fileName}
-              style={sizes[index]}
-              onShown={() => setShown((ids) => [...ids, photo.id])}
-              onMissing={missing}
-            />
+    <View style={$pair}>
+      {children.map((photo, slot) => (
+        <View key={slot} style={{ width: frame.width }}>
+          {photo}
+          {captions && (
             <AppText
               preset="label"
               allowFontScaling={false}
               style={[$caption, { fontSize, lineHeight: fontSize * 1.4, padding: fontSize * 0.3 }]}
             >
-              {captions[index]}
+              {captions[slot]}
             </AppText>
-          </View>
+          )}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+interface PhotosImageProps extends Outcome, Omit<CaptionedRowProps, "children"> {
+  photos: Arranged[]
+}
+
+export function PhotosImage({
+  photos,
+  frame: pixels,
+  captions,
+  onCapture,
+  onError,
+}: PhotosImageProps): ReactElement {
+  const [shown, setShown] = useState<number[]>([])
+  const missing = useCallback(() => onError(new Refusal({ code: "photoFileMissing" })), [onError])
+  const frame = { width: pixels.width / PixelRatio.get(), height: pixels.height / PixelRatio.get() }
+  return (
+    <Snapshot
+      ready={photos.every((_, slot) => shown.includes(slot))}
+      width={frame.width * photos.length}
+      {...{ onCapture, onError }}
+    >
+      <CaptionedRow {...{ frame, captions }}>
+        {photos.map((photo, slot) => (
+          <FramedPhoto
+            key={slot}
+            {...photo}
+            frame={frame}
+            onShown={() => setShown((slots) => [...slots, slot])}
+            onMissing={missing}
+          />
         ))}
-      </View>
+      </CaptionedRow>
     </Snapshot>
   )
 }
 
-const $pair: ViewStyle = { flexDirection: "row" }
+const $pair: ViewStyle = { flexDirection: "row", direction: "ltr", backgroundColor: colours.card }
 const $caption: TextStyle = { textAlign: "center" }

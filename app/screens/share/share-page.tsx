@@ -1,29 +1,27 @@
 import { type ReactElement, type ReactNode, useState } from "react"
-import { useWindowDimensions, View } from "react-native"
+import { View } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { ChipGroup } from "app/components/basics/chips"
 import { Measured } from "app/components/basics/measured"
-import { FieldFrame } from "app/components/forms/fields"
 import { Section } from "app/components/layout/surfaces"
 import { LabelSwitch } from "app/components/map/map-legend"
 import { PhotoTiles } from "app/components/photos/photo-tiles"
-import { StoredPhoto } from "app/components/photos/stored-photo"
 import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
-import { readSharedPair } from "app/models/queries/photos"
-import { readSessionRecord } from "app/models/queries/session-record"
+import { type Pairs, readComparedPairs, readPairs } from "app/models/queries/photos"
+import { readSessionRecord, type SessionRecord } from "app/models/queries/session-record"
 import type { StackProps } from "app/navigators/routes"
-import { fittedSize } from "app/rules/map-geometry"
 import { keyOf } from "app/rules/map-key"
 import { allPoints } from "app/rules/map-totals"
 import { outlineName } from "app/rules/outlines"
 import { inPhotoOrder } from "app/rules/photo-order"
 import type { Size } from "app/rules/photos"
-import type { Product, Session, TreatmentMap } from "app/rules/records"
+import type { Product, TreatmentMap } from "app/rules/records"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
-import { shareCapture, sharePhoto } from "app/services/sharing"
+import { shareCapture } from "app/services/sharing"
 import { $centred, $stack } from "app/theme/tokens"
-import { PairShare } from "./pair-share"
+import { useBoard } from "./board-page"
+import { PhotoShare } from "./photo-share"
 import { RecordShare } from "./record-share"
 import { ShareButton } from "./share-button"
 import { MapImage } from "./share-images"
@@ -32,34 +30,35 @@ import { CapturePreview, useCapture } from "./use-capture"
 const KINDS = ["map", "photo", "pair", "record"] as const
 type Kind = (typeof KINDS)[number]
 
-export function SharePage({ route }: StackProps<"Share">): ReactElement {
-  const { id, photoIds = [] } = route.params
-  // The pair's grid needs the room.
-  const isShort = useWindowDimensions().height < 700
-  const [chosen, setKind] = useState<Kind | undefined>(
-    ([undefined, "photo", "pair"] as const)[photoIds.length],
-  )
-  // Each kind keeps its own choice, so that none disturbs another's.
-  const [photoId, setPhotoId] = useState(photoIds.at(0))
-  const [pairIds, setPairIds] = useState(photoIds)
-  const loading = useQuery(readSessionRecord, id)
-  const { data: pair, error } = useQuery(readSharedPair, id, pairIds)
-  if (!loading.data || pair === undefined) {
-    return (
-      <WaitingPage
-        title={t("action.share")}
-        loading={{ ...loading, error: loading.error ?? error }}
-      />
-    )
-  }
+export function SharePage({ route: { params } }: StackProps<"Share">): ReactElement {
+  const title = t("action.share")
+  const record = useQuery(readSessionRecord, params.sessionId ?? "")
+  const pairs = useQuery(params.sessionId ? readPairs : readComparedPairs, params)
+  if (!pairs.data) return <WaitingPage title={title} loading={pairs} />
+  if (params.sessionId && !record.data) return <WaitingPage title={title} loading={record} />
+  return <Sharing record={record.data} pairs={pairs.data} photoId={params.photoId} />
+}
 
-  const { session, products } = loading.data
-  const offered = { map: session.maps.length, photo: session.photos.length, pair, record: true }
+interface SharingProps {
+  record?: SessionRecord | null
+  pairs: Pairs
+  photoId?: string
+}
+
+function Sharing({ record, pairs, photoId }: SharingProps): ReactElement {
+  const photos = inPhotoOrder(record?.session.photos ?? [])
+  const [chosen, setKind] = useState<Kind | undefined>(photoId ? "photo" : undefined)
+  const [photo, setPhoto] = useState(photos.find(({ id }) => id === photoId) ?? photos[0])
+  // Each kind keeps its own choice, so that none disturbs another's.
+  const [single, pair] = [useBoard([photo]), useBoard(pairs.start)]
+  if (!record) return <PhotoShare board={pair} pairs={pairs} />
+
+  const { session, products } = record
+  const offered = { map: session.maps.length, photo, pair: pairs.start.some(Boolean), record: true }
   const kinds = KINDS.filter((one) => offered[one])
-  const kind = chosen && offered[chosen] ? chosen : kinds[0]
+  const kind = chosen ?? kinds[0]
   const header = (
     <ChipGroup
-      oneLine={kind === "pair" && isShort}
       label={t("share.what")}
       choices={kinds.map((value) => ({ value, label: t(`share.${value}`) }))}
       value={kind}
@@ -67,15 +66,20 @@ export function SharePage({ route }: StackProps<"Share">): ReactElement {
     />
   )
   if (kind === "map") return <MapShare {...{ header, products }} maps={session.maps} />
-  if (kind === "photo")
-    return <PhotoShare {...{ header, session, photoId }} onChoose={setPhotoId} />
-  if (kind === "record") return <RecordShare header={header} filter={{ storyOf: id }} />
+  if (kind === "record") return <RecordShare header={header} filter={{ storyOf: session.id }} />
+  if (kind === "pair") return <PhotoShare {...{ header, pairs }} board={pair} />
   return (
-    <PairShare
-      header={header}
-      pair={pair!}
-      onChange={(next) => setPairIds(next.map((photo) => photo.id))}
-    />
+    <PhotoShare header={header} board={single}>
+      <PhotoTiles
+        photos={photos}
+        sessionDate={session.localDate}
+        choice={{ label: t("photo.single"), chosenId: photo.id }}
+        onPress={(next) => {
+          setPhoto(next)
+          single.show([next])
+        }}
+      />
+    </PhotoShare>
   )
 }
 
@@ -149,44 +153,5 @@ function MapShare({ header, maps, products }: MapShareProps): ReactElement {
         <Preview>{(frame) => <CapturePreview {...capturing} frame={frame} />}</Preview>
       </StackPage>
     </>
-  )
-}
-
-interface PhotoShareProps {
-  header: ReactNode
-  session: Session
-  photoId: string | undefined
-  onChoose(id: string): void
-}
-
-function PhotoShare({ header, session, photoId, onChoose }: PhotoShareProps): ReactElement {
-  const photos = inPhotoOrder(session.photos)
-  const photo = photos.find(({ id }) => id === photoId) ?? photos[0]
-  const label = t("photo.single")
-  return (
-    <StackPage
-      title={t("action.share")}
-      footer={<ShareButton key={photo.id} share={() => sharePhoto(photo.fileName)} />}
-    >
-      {header}
-      <Preview>
-        {(frame) => (
-          <StoredPhoto
-            full
-            fileName={photo.fileName}
-            label={t("share.preview")}
-            style={fittedSize({ picture: photo, frame })}
-          />
-        )}
-      </Preview>
-      <FieldFrame label={label}>
-        <PhotoTiles
-          photos={photos}
-          sessionDate={session.localDate}
-          choice={{ label, chosenId: photo.id }}
-          onPress={({ id }) => onChoose(id)}
-        />
-      </FieldFrame>
-    </StackPage>
   )
 }

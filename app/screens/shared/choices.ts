@@ -5,7 +5,7 @@ import { t } from "app/i18n/i18n"
 import {
   PHOTO_TAGS,
   type PhotoTag,
-  type SessionSummary,
+  type Session,
   type Treatment,
   type Unit,
   UNITS,
@@ -36,7 +36,7 @@ export function unitChoices(): Choice<Unit>[] {
 }
 
 export function sessionChoices(
-  sessions: SessionSummary[],
+  sessions: Pick<Session, "id" | "treatmentId" | "localDate" | "touchUpOf">[],
   treatments: Map<string, Treatment>,
 ): MenuChoice<string>[] {
   return sessions.map(({ id, treatmentId, localDate, touchUpOf }) => ({

@@ -37,14 +37,7 @@ export function FormPage<Fields extends FieldValues>(props: FormPageProps<Fields
   const { isDirty } = useFormState({ control: form.control })
 
   usePreventRemove(isDirty, async ({ data }) => {
-    const question = {
-      title: t("unsaved.title"),
-      body: t("unsaved.body"),
-      cancel: t("action.keepEditing"),
-    }
-    if (ended.current || (await dialogs.confirm({ ...question, verb: t("action.discard") }))) {
-      navigation.dispatch(data.action)
-    }
+    if (ended.current || (await dialogs.confirmDiscard())) navigation.dispatch(data.action)
   })
 
   const { forget } = task

@@ -84,6 +84,8 @@ const photo = z.object({
   localDate: day,
   width: z.int().check(z.gte(1)),
   height: z.int().check(z.gte(1)),
+  ownDate: z.boolean(),
+  framing: maybe(z.object({ zoom: z.number().check(z.gte(1)), x: fraction, y: fraction })),
 })
 
 const followUp = z.object({
