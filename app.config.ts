@@ -37,7 +37,6 @@ const config: ExpoConfig = {
       // Lets dates and times follow the phone's language, though the text is English.
       CFBundleAllowMixedLocalizations: true,
     },
-    config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,

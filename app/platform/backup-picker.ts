@@ -2,8 +2,9 @@ import { getDocumentAsync } from "expo-document-picker"
 import { File, FileMode } from "expo-file-system"
 import { copyAsync } from "expo-file-system/legacy"
 import { Platform } from "react-native"
-import { showSystemPrompt } from "./system-prompts"
+import { newId } from "./ids"
 import { scratchPath } from "./scratch"
+import { showSystemPrompt } from "./system-prompts"
 
 export interface ChosenFile {
   size: number
@@ -30,7 +31,7 @@ export async function chooseBackupFile(): Promise<ChosenFile | null> {
     size,
     copySize: isCopy ? 0 : size,
     async open() {
-      const file = scratchPath("restore.zip")
+      const file = scratchPath(`restore-${newId()}.zip`)
       await (isCopy ? source.move(file) : source.copy(file))
       // A cloud drive can answer with a pipe, which only the older call reads.
       if (!isCopy && !file.size) await copyAsync({ from: assets[0].uri, to: file.uri })
@@ -43,7 +44,8 @@ export async function chooseBackupFile(): Promise<ChosenFile | null> {
         },
         close() {
           handle.close()
-          file.delete()
+          // A sweep may have taken it while the user fetched a password. The handle outlasts that.
+          if (file.exists) file.delete()
         },
       }
     },

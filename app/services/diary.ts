@@ -2,6 +2,7 @@ import { Database } from "app/db/database"
 import type { UpgradeContext } from "app/db/upgrades/step"
 import { dismissShownNotifications } from "app/platform/notifications"
 import { readPreference, writePreference } from "app/platform/preferences"
+import { provideRandomValues } from "app/platform/random"
 import { openConnection } from "app/platform/sqlite"
 
 export interface Diary {
@@ -20,6 +21,7 @@ async function convertOutside(): Promise<void> {
 
 /** `report` hears how far an upgrade has come. */
 export async function openDiary(report: UpgradeContext["report"] = () => {}): Promise<Diary> {
+  provideRandomValues()
   const readLastExport = () => readPreference("lastExportAt")
   const db = await Database.open(openConnection, { report, readLastExport, convertOutside })
   return { db, heldPhotos: new Set() }

@@ -78,7 +78,7 @@ describe("behind the lock", () => {
     await press("Settings")
     await press(/Export diary/)
     const release = holdJobs()
-    await press("Export diary")
+    await press("Export without a password")
     await leaveAndFailToUnlock()
     await release()
     await waitFor(() => expect(cachedFiles()).toHaveLength(1))

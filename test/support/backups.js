@@ -3,14 +3,14 @@ import { join } from "node:path"
 import { chooseBackupFile } from "app/platform/backup-picker"
 import { photoFileNames } from "app/rules/photos"
 import { prepareExport } from "app/services/backup/export"
-import { replaceDiary, stageBackup } from "app/services/backup/restore"
+import { openBackup, replaceDiary, stageBackup } from "app/services/backup/restore"
 import { allRecords, photoBytes, photoFiles } from "./diary"
 import { phone } from "./phone"
 
 export const job = (more) => ({ signal: new AbortController().signal, report() {}, ...more })
 
-export async function exportBytes(diary) {
-  const { file } = await prepareExport(diary, job())
+export async function exportBytes(diary, password) {
+  const { file } = await prepareExport(diary, job(), password)
   return new Uint8Array(readFileSync(file.uri.replace("file://", "")))
 }
 
@@ -20,13 +20,14 @@ export function offerFile(bytes) {
   phone.pickedDocument = { uri: `file://${path}`, size: bytes.length }
 }
 
-export async function stageBytes(diary, bytes, line = job()) {
+export async function stageBytes(diary, bytes, line = job(), password) {
   offerFile(bytes)
-  return stageBackup(diary, await chooseBackupFile(), line)
+  const archive = await openBackup(await chooseBackupFile())
+  return stageBackup(diary, archive, line, password).finally(() => archive.close())
 }
 
-export async function restoreBytes(diary, bytes) {
-  const staged = await stageBytes(diary, bytes)
+export async function restoreBytes(diary, bytes, password) {
+  const staged = await stageBytes(diary, bytes, job(), password)
   await replaceDiary(diary, staged)
   return staged
 }

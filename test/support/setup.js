@@ -42,7 +42,10 @@ jest.mock("expo-keep-awake", () => require("./fakes/devices").keepAwake)
 jest.mock("expo-print", () => require("./fakes/devices").print)
 jest.mock("expo-camera", () => require("./fakes/camera"))
 jest.mock("react-native-keyboard-controller", () => require("./fakes/keyboard"))
-jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }))
+jest.mock("expo-crypto", () => ({
+  randomUUID: require("node:crypto").randomUUID,
+  getRandomValues: require("node:crypto").randomFillSync,
+}))
 jest.mock("expo-haptics", () => ({ selectionAsync: jest.fn(async () => {}) }))
 jest.mock("expo", () =>
   Object.create(jest.requireActual("expo"), {

@@ -44,6 +44,8 @@ export const common = {
     archived: "Archived",
     archivedName: "%{name} (archived)",
     loading: "Loading",
+    secondsLeft: "about %{count} seconds left",
+    minutesLeft: { one: "about 1 minute left", other: "about %{count} minutes left" },
   },
   unsaved: {
     title: "Discard your changes?",

@@ -42,7 +42,9 @@ export const safety = {
   },
   export: {
     title: "Export diary",
-    body: "One ZIP file with every record and photo, for the system's share sheet.",
+    body: "One ZIP file with every record and photo. A forgotten password cannot be recovered.",
+    plain: "Export without a password",
+    shareAgain: "Share it again",
     drafts: {
       one: "1 unsaved draft will be left out. Save it first to include it.",
       other: "%{count} unsaved drafts will be left out. Save them first to include them.",
@@ -50,7 +52,7 @@ export const safety = {
     ask: "Recent changes have not been exported.",
     now: "Export",
     later: "Later",
-    warning: "The file is not encrypted. Anyone who has it can read your diary.",
+    warning: "Anyone with that file can read it.",
     never: "No export saved yet",
     last: "Last saved %{date}",
     saved: "I saved it",
@@ -60,6 +62,14 @@ export const safety = {
       one: "1 photo's file is missing or damaged on this device, and so in the export:",
       other: "%{count} photos' files are missing or damaged on this device, and so in the export:",
     },
+  },
+  password: {
+    title: "Password",
+    again: "Password again",
+    suggest: "Suggest a password",
+    keepIt: "Write this down, or put it in a password manager. The app does not keep it.",
+    needed: "This backup has a password.",
+    open: "Open backup",
   },
   restore: {
     title: "Restore from backup",

@@ -4,9 +4,23 @@ import { type Task, useTask } from "./use-task"
 
 export interface LongTask extends Omit<Task, "run"> {
   /** Null while no job runs. */
-  progress: { done: number; total: number } | null
+  progress: { done: number; total: number; secondsLeft?: number } | null
   start(work: (job: Job) => Promise<unknown>): Promise<void>
   cancel(): void
+}
+
+/** Any sooner, and the pace would be a guess. */
+const TIMED_FOR_MS = 2000
+
+/** It times the steps from the first that is done, since what comes before them has another pace. */
+export function timeLeftEstimator(): (done: number, total: number) => number | undefined {
+  let first: { at: number; done: number } | undefined
+  return (done, total) => {
+    if (!done) return undefined
+    first ??= { at: Date.now(), done }
+    const [spent, steps] = [Date.now() - first.at, done - first.done]
+    return steps && spent >= TIMED_FOR_MS ? ((total - done) * spent) / steps / 1000 : undefined
+  }
 }
 
 /** A task with progress. Leaving its screen cancels it. */
@@ -23,12 +37,14 @@ export function useJob(): LongTask {
     start: (work) =>
       run(async () => {
         const fresh = new AbortController()
+        const estimate = timeLeftEstimator()
         setController(fresh)
         setProgress({ done: 0, total: 0 })
         try {
           await work({
             signal: fresh.signal,
-            report: (done, total) => setProgress({ done, total }),
+            report: (done, total) =>
+              setProgress({ done, total, secondsLeft: estimate(done, total) }),
           })
         } catch (error) {
           if (!(error instanceof Cancelled)) throw error

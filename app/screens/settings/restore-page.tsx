@@ -1,9 +1,10 @@
 import { usePreventRemove } from "@react-navigation/native"
 import { type ReactElement, useEffect, useRef, useState } from "react"
-import { type TextStyle, View } from "react-native"
+import { Keyboard, type TextStyle, View } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
+import { FormInput } from "app/components/forms/form-fields"
 import { Callout, ProgressBar } from "app/components/layout/feedback"
 import { Panel } from "app/components/layout/surfaces"
 import { formatDay } from "app/i18n/format"
@@ -22,13 +23,16 @@ import { dayOf } from "app/rules/days"
 import type { RecordCounts, SessionName } from "app/rules/records"
 import { JobFooter } from "app/screens/shared/job-footer"
 import { StackPage } from "app/screens/shared/pages"
+import type { Archive } from "app/services/backup/archive-reader"
 import {
   dropStaged,
+  openBackup,
   replaceDiary,
   stageBackup,
   type StagedBackup,
 } from "app/services/backup/restore"
 import { $row, space } from "app/theme/tokens"
+import { passwordInput, usePasswordForm } from "./password-form"
 
 export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement {
   const store = useAppStore()
@@ -40,6 +44,10 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
   const replaced = useRef(false)
   const { data: present } = useQuery(readRecordCounts)
   const [staged, setStaged] = useState<StagedBackup>()
+  /** A backup that waits for its password. */
+  const [locked, setLocked] = useState<Archive>()
+  const form = usePasswordForm()
+  useEffect(() => () => locked?.close(), [locked])
   useEffect(() => staged && (() => void dropStaged(diary, staged)), [diary, staged])
 
   // Leaving would drop the staged photos from under the swap.
@@ -53,7 +61,19 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
       replacing.forget()
       await store.tidied()
       const file = await chooseBackupFile()
-      if (file) setStaged(await stageBackup(diary, file, line))
+      if (!file) return
+      const archive = await openBackup(file)
+      if (archive.isProtected && !line.signal.aborted) return setLocked(archive)
+      setLocked(undefined)
+      setStaged(await stageBackup(diary, archive, line).finally(() => archive.close()))
+    })
+
+  const unlock = () =>
+    job.start(async (line) => {
+      Keyboard.dismiss()
+      setStaged(await stageBackup(diary, locked!, line, form.getValues("password")))
+      setLocked(undefined)
+      form.reset()
     })
 
   const replace = (backup: StagedBackup) =>
@@ -89,7 +109,11 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
               }}
             />
           ) : (
-            <ActionButton preset="primary" label={t("restore.choose")} onPress={choose} />
+            <ActionButton
+              preset="primary"
+              label={t(locked ? "password.open" : "restore.choose")}
+              onPress={locked ? unlock : choose}
+            />
           )}
         </JobFooter>
       }
@@ -113,6 +137,20 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
             busy={replacing.busy}
             onPress={() => replace(staged)}
           />
+        </>
+      ) : locked ? (
+        <>
+          <AppText>{t("password.needed")}</AppText>
+          <FormInput
+            {...passwordInput("current-password")}
+            autoFocus
+            control={form.control}
+            name="password"
+            label={t("password.title")}
+            onKeyPress={job.forget}
+            onSubmitEditing={unlock}
+          />
+          <ActionButton preset="plain" label={t("restore.choose")} onPress={choose} />
         </>
       ) : (
         <AppText>{t("restore.body")}</AppText>

@@ -1,4 +1,3 @@
-import { Uint8ArrayReader, ZipWriter } from "@zip.js/zip.js/lib/zip-core-native.js"
 import * as z from "zod/mini"
 import type { RecordBatches } from "app/db/whole-diary"
 import { isWholeJpeg } from "app/rules/jpeg"
@@ -15,6 +14,7 @@ import {
   type RecordKind,
   thumbnailEntry,
 } from "./format"
+import { loadZip, sliceReader } from "./zip"
 
 type Bytes = Uint8Array<ArrayBuffer>
 
@@ -68,25 +68,36 @@ export async function writeArchive(
   source: BackupSource,
   write: (bytes: Bytes) => Promise<void>,
   step: (photosDone: number) => Promise<void>,
+  password?: string,
 ): Promise<string[]> {
+  const library = await loadZip(!!password)
   // JPEGs do not compress. Sizes go before each entry, where every unzipper can read them.
-  const zip = new ZipWriter(new WritableStream({ write }), {
+  const zip = new library.ZipWriter(new WritableStream({ write }), {
     level: 0,
     dataDescriptor: false,
-    useWebWorkers: false,
+    password,
+    encryptionStrength: 3,
   })
-  const add = (name: string, bytes: Uint8Array) => zip.add(name, new Uint8ArrayReader(bytes))
+  let done = 0
+  const add = (name: string, bytes: Uint8Array) =>
+    zip.add(
+      name,
+      sliceReader(library, bytes.length, (offset, length) =>
+        step(done).then(() => bytes.slice(offset, offset + length)),
+      ),
+    )
 
   await add(DIARY_ENTRY, await diaryBytes(source.records, () => step(0)))
   const broken: string[] = []
   for (const [index, photo] of source.photos.entries()) {
     const name = backupFileName(photo)
     const full = await source.readPhoto(photo.fileName)
-    const thumbnail = await source.readPhoto(thumbnailName(photo.fileName))
+    // Each entry's key takes longer than making a thumbnail again.
+    const thumbnail = !password && (await source.readPhoto(thumbnailName(photo.fileName)))
     if (full) await add(photoEntry(name), full)
     if (!full || !isWholeJpeg(full)) broken.push(photo.id)
     if (thumbnail) await add(thumbnailEntry(name), thumbnail)
-    await step(index + 1)
+    await step((done = index + 1))
   }
   await zip.close()
   return broken

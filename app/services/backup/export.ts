@@ -5,7 +5,9 @@ import { countRecords, listAllPhotos, readAllRecords } from "app/db/whole-diary"
 import { photoFileSize, readPhotoFile } from "app/platform/photo-files"
 import { type ScratchFile, writeScratchFile } from "app/platform/scratch"
 import { dayOf } from "app/rules/days"
+import { passwordProblems } from "app/rules/password"
 import { photoFileNames } from "app/rules/photos"
+import { refuseIf } from "app/rules/problem"
 import type { Instant, SessionName } from "app/rules/records"
 import type { Diary } from "app/services/diary"
 import { type Job, paced } from "app/services/job"
@@ -24,7 +26,7 @@ export interface PreparedExport {
   brokenPhotos: SessionName[]
 }
 
-async function writeExport(sql: Sql, job: Job): Promise<PreparedExport> {
+async function writeExport(sql: Sql, job: Job, password?: string): Promise<PreparedExport> {
   const madeAt = Date.now()
   const photos = await listAllPhotos(sql)
   const { sessions, sketches } = await countRecords(sql)
@@ -39,15 +41,21 @@ async function writeExport(sql: Sql, job: Job): Promise<PreparedExport> {
   const source = { records: readAllRecords(sql), photos, readPhoto: readPhotoFile }
   let broken = new Set<string>()
   const file = await writeScratchFile(`diary-${dayOf(madeAt)}.zip`, async (write) => {
-    broken = new Set(await writeArchive(source, write, step))
+    broken = new Set(await writeArchive(source, write, step, password))
   })
   const brokenPhotos = photos.filter(({ id }) => broken.has(id))
   return { file, madeAt, brokenPhotos }
 }
 
 /** Holds the database's queue throughout, so the file is the diary at one moment. */
-export function prepareExport({ db }: Diary, job: Job): Promise<PreparedExport> {
-  return asWholeDiaryJob(() => db.read((sql) => writeExport(sql, job)))
+export async function prepareExport(
+  { db }: Diary,
+  job: Job,
+  password?: string,
+): Promise<PreparedExport> {
+  // The library takes an empty password for none.
+  if (password !== undefined) refuseIf(passwordProblems({ password, again: password }).password)
+  return asWholeDiaryJob(() => db.read((sql) => writeExport(sql, job, password?.normalize("NFC"))))
 }
 
 /** "I saved it". A share sheet cannot tell whether the file was kept, so only this counts. */

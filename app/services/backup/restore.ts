@@ -2,14 +2,13 @@ import { putFact } from "app/db/facts"
 import { listAllPhotos, replaceAllRecords } from "app/db/whole-diary"
 import type { ChosenFile } from "app/platform/backup-picker"
 import { byId } from "app/rules/collections"
-import { LIMITS } from "app/rules/limits"
 import { Refusal } from "app/rules/problem"
 import type { DiaryRecords, Instant, RecordCounts, SessionName } from "app/rules/records"
 import type { Diary } from "app/services/diary"
 import { type Job, paced } from "app/services/job"
 import { releasePhotos, reservePhotoNames } from "app/services/photo-sweep"
 import { asWholeDiaryJob } from "app/services/turns"
-import { type Archive, openArchive } from "./archive-reader"
+import { Archive } from "./archive-reader"
 import { DIARY_ENTRY, photoEntry, thumbnailEntry } from "./format"
 import { parseDiary } from "./parse-diary"
 import { requireSpace } from "./space"
@@ -29,9 +28,16 @@ export interface StagedBackup {
 // The rows, their indexes and SQLite's journal, against the size of the same records as JSON.
 const DATABASE_BYTES_PER_JSON_BYTE = 4
 
-async function stageArchive(diary: Diary, archive: Archive, job: Job): Promise<StagedBackup> {
-  const json = await archive.read(DIARY_ENTRY, LIMITS.diaryJsonMegabytes)
-  const { exportedAt, ...records } = parseDiary(json!)
+async function stageArchive(
+  diary: Diary,
+  archive: Archive,
+  job: Job,
+  password?: string,
+): Promise<StagedBackup> {
+  const begin = paced(job, 0)
+  archive.breathe = () => begin(0)
+  await begin(0)
+  const { exportedAt, ...records } = parseDiary(await archive.readDiary(password))
   const treatments = byId(records.treatments)
   const photos = records.sessions.flatMap(({ id, localDate, treatmentId, photos: own }) => {
     const session = { sessionId: id, localDate, treatment: treatments.get(treatmentId)!.name }
@@ -49,6 +55,7 @@ async function stageArchive(diary: Diary, archive: Archive, job: Job): Promise<S
   try {
     await step(0)
     for (const [index, { photo, session }] of photos.entries()) {
+      archive.breathe = () => step(index)
       const spare = present.get(photo.id)?.fileName
       tally[await unpackPhoto(archive, photo.fileName, fileNames[index], spare)].push(session)
       photo.fileName = fileNames[index]
@@ -76,17 +83,16 @@ async function stageArchive(diary: Diary, archive: Archive, job: Job): Promise<S
   return { records, exportedAt, counts, missingPhotos, damagedPhotos, fileNames }
 }
 
-/** Checks the whole file. Changes nothing that the present diary shows. */
-export function stageBackup(diary: Diary, chosen: ChosenFile, job: Job): Promise<StagedBackup> {
+export function openBackup(chosen: ChosenFile): Promise<Archive> {
   return asWholeDiaryJob(async () => {
     await requireSpace(chosen.copySize)
-    const file = await chosen.open()
-    try {
-      return await stageArchive(diary, await openArchive(file), job)
-    } finally {
-      file.close()
-    }
+    return Archive.open(await chosen.open())
   })
+}
+
+/** Checks the whole file. Changes nothing that the present diary shows. */
+export function stageBackup(...request: Parameters<typeof stageArchive>): Promise<StagedBackup> {
+  return asWholeDiaryJob(() => stageArchive(...request))
 }
 
 /** One transaction swaps the diaries. The old photos go afterwards. */

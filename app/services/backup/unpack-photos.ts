@@ -1,8 +1,6 @@
 import { readPhotoFile, writePhotoFile } from "app/platform/photo-files"
 import { isWholeJpeg } from "app/rules/jpeg"
-import { LIMITS } from "app/rules/limits"
 import { thumbnailName } from "app/rules/photos"
-import { Refusal } from "app/rules/problem"
 import { decodeStoredPhoto, writeThumbnail } from "app/services/photo-import"
 import type { Archive } from "./archive-reader"
 import { photoEntry, thumbnailEntry } from "./format"
@@ -11,16 +9,9 @@ type Bytes = Uint8Array<ArrayBuffer>
 export type Unpacked = "whole" | "missing" | "damaged"
 
 /** One bad photo must not cost a person the rest of their only copy. */
-async function readEntry(archive: Archive, entry: string): Promise<Bytes | null> {
-  return archive.read(entry, LIMITS.backupPhotoMegabytes).catch((error) => {
-    if (error instanceof Refusal && error.problem.code === "backupDamaged") return new Uint8Array()
-    throw error
-  })
-}
-
-async function writeIfWhole(fileName: string, bytes: Bytes | null): Promise<Unpacked> {
-  if (!bytes) return "missing"
-  if (!isWholeJpeg(bytes)) return "damaged"
+async function writeIfWhole(fileName: string, bytes: Bytes | null | false): Promise<Unpacked> {
+  if (bytes === null) return "missing"
+  if (!bytes || !isWholeJpeg(bytes)) return "damaged"
   await writePhotoFile(fileName, bytes)
   return "whole"
 }
@@ -39,10 +30,10 @@ export async function unpackPhoto(
   fileName: string,
   presentFileName: string | undefined,
 ): Promise<Unpacked> {
-  const photo = await writeIfWhole(fileName, await readEntry(archive, photoEntry(name)))
+  const photo = await writeIfWhole(fileName, await archive.readPhoto(photoEntry(name)))
   const present = photo !== "whole" && presentFileName ? await readPhotoFile(presentFileName) : null
   const isWhole = photo === "whole" || (await writeIfWhole(fileName, present)) === "whole"
-  const small = await readEntry(archive, thumbnailEntry(name))
+  const small = await archive.readPhoto(thumbnailEntry(name))
   const thumbnail = await writeIfWhole(thumbnailName(fileName), small)
   if (!isWhole) return photo
   return thumbnail === "whole" ? thumbnail : remakeThumbnail(fileName)
