@@ -74,7 +74,10 @@ module.exports = defineConfig([
         "error",
         {
           patterns: [
-            { regex: "^(?!\\./|date-fns/|assets/outlines/)", message: "Rules stay pure." },
+            {
+              regex: "^(?!\\./|app/rules/|date-fns/|assets/outlines/)",
+              message: "Rules stay pure.",
+            },
           ],
         },
       ],

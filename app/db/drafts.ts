@@ -1,5 +1,5 @@
 import { desc, eq, type SQL, sql as raw } from "drizzle-orm"
-import { type Draft, draftKey, mapsOf, sessionOfDraft } from "app/rules/drafts"
+import { type Draft, draftKey, mapsOf, sessionOfDraft } from "app/rules/editor/drafts"
 import { deleteArrivalsOfDraft } from "./arrivals"
 import type { Sql } from "./database"
 import { draftMaps, drafts } from "./schema"

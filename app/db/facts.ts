@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm"
-import type { CountAnswers } from "app/rules/counts"
 import type { Day, Instant } from "app/rules/records"
+import type { CountAnswers } from "app/rules/shelf/counts"
 import type { Sql } from "./database"
 import { facts } from "./schema"
 

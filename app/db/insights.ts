@@ -1,5 +1,5 @@
 import { and, count, desc, eq, min, sql as raw } from "drizzle-orm"
-import { type Interval, intervalsBetween } from "app/rules/insights"
+import { type Interval, intervalsBetween } from "app/rules/insights/insights"
 import type { Day, ProductUnit, Thousandths } from "app/rules/records"
 import type { Sql } from "./database"
 import { products, productUsages, sessions } from "./schema"

@@ -10,7 +10,7 @@ import {
   type SQL,
   sql as raw,
 } from "drizzle-orm"
-import { TAG_ORDER } from "app/rules/photo-order"
+import { TAG_ORDER } from "app/rules/photos/photo-order"
 import type { Day, DiaryPhoto, PhotoFilter } from "app/rules/records"
 import type { Sql } from "./database"
 import { photos, sessions } from "./schema"

@@ -9,9 +9,9 @@ import {
   text,
   uniqueIndex,
 } from "drizzle-orm/sqlite-core"
-import type { Draft, DraftMap, PhotoDestination } from "app/rules/drafts"
-import { OUTLINES } from "app/rules/outlines"
-import type { PickedImage } from "app/rules/photos"
+import type { Draft, DraftMap, PhotoDestination } from "app/rules/editor/drafts"
+import { OUTLINES } from "app/rules/map/outlines"
+import type { PickedImage } from "app/rules/photos/photos"
 import {
   CATEGORIES,
   type Framing,

@@ -1,7 +1,7 @@
 import { eq, getTableColumns, inArray, sql as raw } from "drizzle-orm"
 import { groupBy } from "app/rules/collections"
 import type { Session } from "app/rules/records"
-import { searchColumns } from "app/rules/search"
+import { searchColumns } from "app/rules/sessions/search"
 import { insertRows } from "./bulk"
 import type { Sql } from "./database"
 import { deleteMaps, insertMaps, readMaps } from "./maps"

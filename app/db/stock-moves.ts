@@ -1,6 +1,6 @@
 import { desc, eq, getTableColumns, sql as raw } from "drizzle-orm"
-import type { Count } from "app/rules/counts"
 import type { Day, Instant, StockMove } from "app/rules/records"
+import type { Count } from "app/rules/shelf/counts"
 import { insertRows } from "./bulk"
 import type { Sql } from "./database"
 import { readFact } from "./facts"

@@ -1,5 +1,5 @@
 import { eq, getTableColumns, sql as raw } from "drizzle-orm"
-import type { TreatmentStatus } from "app/rules/due-dates"
+import type { TreatmentStatus } from "app/rules/calendar/due-dates"
 import type { Day, Treatment } from "app/rules/records"
 import type { Sql } from "./database"
 import { inAnyDraft } from "./drafts"

@@ -1,7 +1,7 @@
 import { amountText } from "app/rules/amounts"
 import type { DeviceLocale } from "app/rules/locale"
 import type { ClockTime, Day, Product, Thousandths, Unit } from "app/rules/records"
-import { type DateReader, dateReader, type DateShape } from "app/rules/search-dates"
+import { type DateReader, dateReader, type DateShape } from "app/rules/sessions/search-dates"
 import { isolated } from "./bidi"
 import { t } from "./i18n"
 

@@ -1,5 +1,5 @@
-import type { RecordOptions, RecordScope } from "app/rules/full-record"
-import { PLACES } from "app/rules/places"
+import { PLACES } from "app/rules/map/places"
+import type { RecordOptions, RecordScope } from "app/rules/share/full-record"
 import { t } from "./i18n"
 import { placeName } from "./map-words"
 

@@ -12,7 +12,7 @@ import type { FollowUpStart } from "app/models/editors/follow-up-editor"
 import type { SessionStart } from "app/models/editors/session-editor"
 import type { SketchStart } from "app/models/editors/sketch-editor"
 import type { PairOrigin } from "app/models/queries/photos"
-import type { Outline } from "app/rules/outlines"
+import type { Outline } from "app/rules/map/outlines"
 import type { Day, PhotoFilter, PhotoTag, SessionFilter } from "app/rules/records"
 
 export type TabRoutes = {

@@ -1,5 +1,5 @@
 import { requireOptionalNativeModule } from "expo"
-import type { StorePurchase } from "app/rules/purchases"
+import type { StorePurchase } from "app/rules/insights/purchases"
 
 export type CheckoutOutcome = "completed" | "pending" | "cancelled"
 

@@ -2,8 +2,8 @@ import { requireOptionalNativeModule } from "expo"
 import { File } from "expo-file-system"
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator"
 import { Platform } from "react-native"
-import { isWholeJpeg } from "app/rules/jpeg"
-import { type Crop, JPEG_QUALITY, type Size } from "app/rules/photos"
+import { isWholeJpeg } from "app/rules/photos/jpeg"
+import { type Crop, JPEG_QUALITY, type Size } from "app/rules/photos/photos"
 import { fullDisk } from "app/rules/problem"
 
 export interface DecodedImage extends Size {

@@ -1,4 +1,4 @@
-import { centreCrop, JPEG_QUALITY } from "app/rules/photos"
+import { centreCrop, JPEG_QUALITY } from "app/rules/photos/photos"
 import type * as Phone from "./image-codec"
 
 // expo-image-manipulator resizes in JavaScript here, which would freeze the form.

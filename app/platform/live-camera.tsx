@@ -2,7 +2,7 @@ import { type CameraCapturedPicture, CameraView } from "expo-camera"
 import { type ReactElement, type Ref, useImperativeHandle, useRef } from "react"
 import { Dimensions, Platform } from "react-native"
 import { SensorType, useAnimatedSensor } from "react-native-reanimated"
-import type { Shot, Size } from "app/rules/photos"
+import type { Shot, Size } from "app/rules/photos/photos"
 import { fullDisk } from "app/rules/problem"
 
 export interface Shutter {

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications"
 import { Platform } from "react-native"
 import { t } from "app/i18n/i18n"
-import type { WantedReminder } from "app/rules/due-dates"
+import type { WantedReminder } from "app/rules/calendar/due-dates"
 import type { Day } from "app/rules/records"
 import { showSystemPrompt } from "./system-prompts"
 

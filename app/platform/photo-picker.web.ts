@@ -1,4 +1,4 @@
-import type { PickedImage } from "app/rules/photos"
+import type { PickedImage } from "app/rules/photos/photos"
 import { createQueue } from "app/utils/queue"
 import { ifPresent, privateFolder } from "./diary-home.web"
 import { chooseFiles } from "./file-input.web"

@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
-import type { PhotoDestination } from "app/rules/drafts"
-import type { Entitlement } from "app/rules/purchases"
+import type { PhotoDestination } from "app/rules/editor/drafts"
+import type { Entitlement } from "app/rules/insights/purchases"
 import type { Instant } from "app/rules/records"
 
 export interface CameraSetup {

@@ -1,4 +1,4 @@
-import type { Outline } from "./outlines"
+import type { Outline } from "app/rules/map/outlines"
 
 /** A local calendar date, "2027-03-31". */
 export type Day = string

@@ -1,7 +1,7 @@
 import { readImageBytes } from "app/platform/photo-picker"
 import { dayOf } from "app/rules/days"
-import { type CaptureTime, timeInName, timeInStamp } from "app/rules/photo-dates"
-import type { PickedImage } from "app/rules/photos"
+import { type CaptureTime, timeInName, timeInStamp } from "app/rules/photos/photo-dates"
+import type { PickedImage } from "app/rules/photos/photos"
 
 const XMP_DATES = ["DateTimeOriginal", "DateCreated", "CreateDate"]
 

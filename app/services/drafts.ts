@@ -1,5 +1,5 @@
 import { deleteDraft, putDraft } from "app/db/drafts"
-import { type Draft, draftKey } from "app/rules/drafts"
+import { type Draft, draftKey } from "app/rules/editor/drafts"
 import type { Diary } from "./diary"
 import { releasePhotos } from "./photo-sweep"
 

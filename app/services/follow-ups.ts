@@ -1,6 +1,6 @@
 import { deleteDraft } from "app/db/drafts"
-import { draftKey, type FollowUpDraft } from "app/rules/drafts"
-import { withFollowUp } from "app/rules/follow-ups"
+import { draftKey, type FollowUpDraft } from "app/rules/editor/drafts"
+import { withFollowUp } from "app/rules/editor/follow-ups"
 import type { Diary } from "./diary"
 import { releasePhotos } from "./photo-sweep"
 import { changeSession, fileNamesOf } from "./session-store"

@@ -17,8 +17,8 @@ import {
   type PhotoDraft,
   type PhotoTarget,
   targetKey,
-} from "app/rules/drafts"
-import type { PickedImage } from "app/rules/photos"
+} from "app/rules/editor/drafts"
+import type { PickedImage } from "app/rules/photos/photos"
 import type { Day, Photo } from "app/rules/records"
 import type { Diary } from "./diary"
 

@@ -3,9 +3,15 @@ import { t } from "app/i18n/i18n"
 import { type DecodedImage, decodeImage } from "app/platform/image-codec"
 import { openPhotoUri, releasePhotoUri, writePhotoFile } from "app/platform/photo-files"
 import { dayOf } from "app/rules/days"
-import type { DraftPhoto } from "app/rules/drafts"
+import type { DraftPhoto } from "app/rules/editor/drafts"
 import { LIMITS, MEGABYTE } from "app/rules/limits"
-import { centreCrop, type Crop, type PickedImage, shrinkTo, thumbnailName } from "app/rules/photos"
+import {
+  centreCrop,
+  type Crop,
+  type PickedImage,
+  shrinkTo,
+  thumbnailName,
+} from "app/rules/photos/photos"
 import { Refusal } from "app/rules/problem"
 import { readCaptureTime } from "./capture-time"
 import type { Diary } from "./diary"

@@ -3,8 +3,13 @@ import { newId } from "app/platform/ids"
 import { isOffline } from "app/platform/network"
 import { readPreference, writePreference } from "app/platform/preferences"
 import { showSystemPrompt } from "app/platform/system-prompts"
+import {
+  applyPurchases,
+  type Entitlement,
+  LOCKED,
+  type StorePurchase,
+} from "app/rules/insights/purchases"
 import { type ProblemCode, Refusal } from "app/rules/problem"
-import { applyPurchases, type Entitlement, LOCKED, type StorePurchase } from "app/rules/purchases"
 import { withDeadline } from "app/utils/deadline"
 import { createQueue } from "app/utils/queue"
 

@@ -7,7 +7,7 @@ import {
   readNotificationPermission,
   scheduleNotification,
 } from "app/platform/notifications"
-import { dueItems, wantedReminders } from "app/rules/due-dates"
+import { dueItems, wantedReminders } from "app/rules/calendar/due-dates"
 import { createQueue } from "app/utils/queue"
 import type { Diary } from "./diary"
 

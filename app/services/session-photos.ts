@@ -7,12 +7,17 @@ import { listTreatments } from "app/db/treatments"
 import { photoFileSize, readPhotoFile } from "app/platform/photo-files"
 import { groupBy, unique } from "app/rules/collections"
 import { dayOf } from "app/rules/days"
-import type { DraftPhoto, SessionTarget } from "app/rules/drafts"
-import { placedPhoto } from "app/rules/photo-dates"
-import { changedPhoto, checkPhotoCount, checkPhotoDay, type PhotoChange } from "app/rules/photos"
+import type { DraftPhoto, SessionTarget } from "app/rules/editor/drafts"
+import { blankSessionDraft, sessionPhotos, toSession } from "app/rules/editor/session-drafts"
+import { placedPhoto } from "app/rules/photos/photo-dates"
+import {
+  changedPhoto,
+  checkPhotoCount,
+  checkPhotoDay,
+  type PhotoChange,
+} from "app/rules/photos/photos"
 import { Refusal, refuseIf } from "app/rules/problem"
 import type { Photo, Session } from "app/rules/records"
-import { blankSessionDraft, sessionPhotos, toSession } from "app/rules/session-drafts"
 import type { Diary } from "./diary"
 import { draftTools } from "./draft-tools"
 import { releasePhotos } from "./photo-sweep"

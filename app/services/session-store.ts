@@ -3,9 +3,9 @@ import { markLoose, unmarkLoose } from "app/db/loose-photos"
 import { listTouchUps } from "app/db/session-neighbours"
 import { insertSessions, readSession, updateSession } from "app/db/sessions"
 import { markUnexported } from "app/db/unexported"
+import { canTouchUp } from "app/rules/editor/touch-ups"
 import { Refusal } from "app/rules/problem"
 import type { Session } from "app/rules/records"
-import { canTouchUp } from "app/rules/touch-ups"
 
 export const fileNamesOf = (owner: { photos: { fileName: string }[] } | null): string[] =>
   owner?.photos.map((photo) => photo.fileName) ?? []

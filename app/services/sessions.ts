@@ -8,13 +8,18 @@ import { deleteSessionRow, readSession } from "app/db/sessions"
 import { markConverted, readSketch } from "app/db/sketches"
 import { addStockMoves, listCounts, removeSessionMoves } from "app/db/stock-moves"
 import { newId } from "app/platform/ids"
-import { type CountAnswers, openQuestions, type Settlement, settleStock } from "app/rules/counts"
-import { draftKey, type SessionDraft } from "app/rules/drafts"
+import { draftKey, type SessionDraft } from "app/rules/editor/drafts"
+import { toSession } from "app/rules/editor/session-drafts"
+import { canTouchUp } from "app/rules/editor/touch-ups"
 import { Refusal } from "app/rules/problem"
 import type { Session, StockMove } from "app/rules/records"
-import { toSession } from "app/rules/session-drafts"
-import { netChanges, type StockChange } from "app/rules/stock"
-import { canTouchUp } from "app/rules/touch-ups"
+import {
+  type CountAnswers,
+  openQuestions,
+  type Settlement,
+  settleStock,
+} from "app/rules/shelf/counts"
+import { netChanges, type StockChange } from "app/rules/shelf/stock"
 import { reuse } from "app/utils/reuse"
 import type { Diary } from "./diary"
 import { draftTools } from "./draft-tools"

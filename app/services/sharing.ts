@@ -4,7 +4,7 @@ import { newId } from "app/platform/ids"
 import { readPhotoFile } from "app/platform/photo-files"
 import { sweepScratchBefore, writeScratchFile } from "app/platform/scratch"
 import { openShareSheet } from "app/platform/share-sheet"
-import { isWholeJpeg } from "app/rules/jpeg"
+import { isWholeJpeg } from "app/rules/photos/jpeg"
 import { Refusal } from "app/rules/problem"
 import { inTurn } from "./turns"
 

@@ -1,7 +1,7 @@
 import { deleteDraft } from "app/db/drafts"
 import { deleteSketchRow, insertSketches, readSketch, updateSketch } from "app/db/sketches"
-import { draftKey, type SketchDraft } from "app/rules/drafts"
-import { toSketch } from "app/rules/sketch-drafts"
+import { draftKey, type SketchDraft } from "app/rules/editor/drafts"
+import { toSketch } from "app/rules/editor/sketch-drafts"
 import type { Diary } from "./diary"
 import { draftTools } from "./draft-tools"
 

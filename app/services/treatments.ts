@@ -7,17 +7,17 @@ import {
   updateTreatment,
 } from "app/db/treatments"
 import { newId } from "app/platform/ids"
-import { dayOf } from "app/rules/days"
-import type { TreatmentChoice } from "app/rules/drafts"
-import { refuseIf } from "app/rules/problem"
-import type { Treatment } from "app/rules/records"
-import { findNamesake } from "app/rules/text"
 import {
   checkTreatmentChoice,
   checkTreatmentNameFree,
   toTreatmentSettings,
   type TreatmentFields,
-} from "app/rules/treatment-form"
+} from "app/rules/calendar/treatment-form"
+import { dayOf } from "app/rules/days"
+import type { TreatmentChoice } from "app/rules/editor/drafts"
+import { refuseIf } from "app/rules/problem"
+import type { Treatment } from "app/rules/records"
+import { findNamesake } from "app/rules/text"
 import { markColours } from "app/theme/tokens"
 import type { Diary } from "./diary"
 

@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { describeProblem } from "app/i18n/describe"
 import { amountText, parseAmount } from "app/rules/amounts"
-import { parseFrequency } from "app/rules/treatment-form"
+import { parseFrequency } from "app/rules/calendar/treatment-form"
 
 describe.each([".", ","])("where the decimal mark is %s", (mark) => {
   test.each([

@@ -1,8 +1,8 @@
 import fc from "fast-check"
+import { monthWeeks, shiftMonth } from "app/rules/calendar/month-grid"
 import { checkDay, daysBetween, shiftDay } from "app/rules/days"
-import { monthWeeks, shiftMonth } from "app/rules/month-grid"
-import { timeInStamp } from "app/rules/photo-dates"
-import { sessionClockTime, toSessionTime } from "app/rules/session-time"
+import { timeInStamp } from "app/rules/photos/photo-dates"
+import { sessionClockTime, toSessionTime } from "app/rules/sessions/session-time"
 
 const ZONES = [
   "America/New_York",

@@ -11,11 +11,11 @@ import {
   storable,
   toFraction,
   toScreen,
-} from "app/rules/map-geometry"
-import { numberRanges } from "app/rules/map-totals"
-import { OUTLINES } from "app/rules/outlines"
-import { listPlaces, placeOf } from "app/rules/places"
-import { framedPhoto, sharedFrame } from "app/rules/share-layout"
+} from "app/rules/map/map-geometry"
+import { numberRanges } from "app/rules/map/map-totals"
+import { OUTLINES } from "app/rules/map/outlines"
+import { listPlaces, placeOf } from "app/rules/map/places"
+import { framedPhoto, sharedFrame } from "app/rules/share/share-layout"
 
 test("a tap and a drag on a zoomed outline store fractions of its box", () => {
   const placement = { left: -150, top: -100, width: 600, height: 800, zoom: 2 }

@@ -1,6 +1,6 @@
 import sharp from "sharp"
 import paths from "assets/outlines/paths.json"
-import { photoFileNames } from "app/rules/photos"
+import { photoFileNames } from "app/rules/photos/photos"
 import { SAMPLE_PHOTO_SIZE, SAMPLE_VIEWS } from "./records"
 
 const GROUNDS = { before: "#DCDDE9", after: "#D7CEC9" }

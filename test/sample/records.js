@@ -1,9 +1,9 @@
-import { areasOn } from "app/rules/areas"
 import { dayOf, shiftDay } from "app/rules/days"
-import { mirrored } from "app/rules/map-edits"
-import { storable } from "app/rules/map-geometry"
-import { allPoints, mapTotals } from "app/rules/map-totals"
-import { toSessionTime } from "app/rules/session-time"
+import { areasOn } from "app/rules/map/areas"
+import { mirrored } from "app/rules/map/map-edits"
+import { storable } from "app/rules/map/map-geometry"
+import { allPoints, mapTotals } from "app/rules/map/map-totals"
+import { toSessionTime } from "app/rules/sessions/session-time"
 import { seeded } from "./random"
 
 export const SAMPLE_PHOTO_SIZE = { width: 240, height: 320 }

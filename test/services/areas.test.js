@@ -2,7 +2,7 @@ import { listSessionPage } from "app/db/session-list"
 import { placeLines } from "app/i18n/session-words"
 import { SessionEditor } from "app/models/editors/session-editor"
 import { readPreviousPoints, readUsualMark } from "app/models/queries/editor-context"
-import { findArea } from "app/rules/areas"
+import { findArea } from "app/rules/map/areas"
 import { openDiary } from "app/services/diary"
 import { addProduct, addTreatment, logSession, point, quantities } from "test/support/diary"
 

@@ -2,7 +2,7 @@ import { when } from "mobx"
 import { photoCaption } from "app/i18n/photo-words"
 import { OldPhotos } from "app/models/editors/old-photos"
 import { diaryIntake } from "app/models/editors/photo-intake"
-import { sessionClockTime } from "app/rules/session-time"
+import { sessionClockTime } from "app/rules/sessions/session-time"
 import { openDiary } from "app/services/diary"
 import { setClock } from "test/support/clock"
 import {

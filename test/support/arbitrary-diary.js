@@ -1,5 +1,5 @@
-import { areasOn } from "app/rules/areas"
-import { OUTLINES } from "app/rules/outlines"
+import { areasOn } from "app/rules/map/areas"
+import { OUTLINES } from "app/rules/map/outlines"
 import { CATEGORIES, MOVE_REASONS, PHOTO_TAGS, SKETCH_STATUSES, UNITS } from "app/rules/records"
 import { seeded } from "test/sample/random"
 

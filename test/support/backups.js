@@ -1,7 +1,7 @@
 import { readFileSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
 import { chooseBackupFile } from "app/platform/backup-picker"
-import { photoFileNames } from "app/rules/photos"
+import { photoFileNames } from "app/rules/photos/photos"
 import { prepareExport } from "app/services/backup/export"
 import { openBackup, replaceDiary, stageBackup } from "app/services/backup/restore"
 import { allRecords, photoBytes, photoFiles } from "./diary"

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from "react"
 import { type StyleProp, View, type ViewStyle } from "react-native"
-import type { Size } from "app/rules/photos"
+import type { Size } from "app/rules/photos/photos"
 
 interface MeasuredProps {
   style?: StyleProp<ViewStyle>

@@ -1,6 +1,6 @@
 import { createContext, type ReactElement, type ReactNode, useEffect, useState } from "react"
 import { View, type ViewStyle } from "react-native"
-import type { Position } from "app/rules/map-geometry"
+import type { Position } from "app/rules/map/map-geometry"
 import { $fill } from "app/theme/tokens"
 
 const DOUBLE_TAP_MS = 450

@@ -7,7 +7,7 @@ import { Tappable } from "app/components/basics/tappable"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { formatMonth } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { shiftMonth } from "app/rules/month-grid"
+import { shiftMonth } from "app/rules/calendar/month-grid"
 import { $row, space } from "app/theme/tokens"
 import { MonthChooser } from "./month-chooser"
 

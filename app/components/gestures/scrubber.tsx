@@ -2,9 +2,9 @@ import { type ReactElement, type ReactNode, useEffect } from "react"
 import { View, type ViewStyle } from "react-native"
 import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import Animated, { useAnimatedStyle, useSharedValue } from "react-native-reanimated"
-import type { Size } from "app/rules/photos"
-import { $centred, $shadow, colours, radius } from "app/theme/tokens"
 import { Glyph } from "app/components/basics/glyph"
+import type { Size } from "app/rules/photos/photos"
+import { $centred, $shadow, colours, radius } from "app/theme/tokens"
 
 interface ScrubberProps {
   size: Size

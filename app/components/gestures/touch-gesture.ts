@@ -1,7 +1,7 @@
 import { Gesture, type ManualGesture } from "react-native-gesture-handler"
 import { Easing, ReduceMotion, type SharedValue, withTiming } from "react-native-reanimated"
 import { scheduleOnRN } from "react-native-worklets"
-import type { Placement, Stage } from "app/rules/map-geometry"
+import type { Placement, Stage } from "app/rules/map/map-geometry"
 import {
   beginPinch,
   beginTouch,
@@ -12,7 +12,7 @@ import {
   moveTouch,
   type TouchResult,
   type TouchState,
-} from "app/rules/touches"
+} from "app/rules/map/touches"
 
 /** What the gesture reads and writes, off the JavaScript thread. */
 export interface TouchValues {

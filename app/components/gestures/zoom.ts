@@ -10,8 +10,8 @@ import {
   type Stage,
   toFraction,
   toScreen,
-} from "app/rules/map-geometry"
-import type { Grip, TouchResult, TouchState } from "app/rules/touches"
+} from "app/rules/map/map-geometry"
+import type { Grip, TouchResult, TouchState } from "app/rules/map/touches"
 import { touchGesture, type TouchValues } from "./touch-gesture"
 
 const MIDDLE: Position = { x: 0.5, y: 0.5 }

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated"
 import { AppText } from "app/components/basics/app-text"
 import type { TouchValues } from "app/components/gestures/touch-gesture"
 import { t } from "app/i18n/i18n"
-import { toScreen } from "app/rules/map-geometry"
+import { toScreen } from "app/rules/map/map-geometry"
 import { $centred, colours, radius } from "app/theme/tokens"
 
 /** Wide enough to show around a finger. */

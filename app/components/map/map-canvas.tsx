@@ -11,8 +11,8 @@ import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reani
 import { useZoom } from "app/components/gestures/zoom"
 import { MagnifiedLayer, ZoomFrame } from "app/components/gestures/zoom-frame"
 import { deviceLocale } from "app/i18n/format"
-import { isOnFigure } from "app/rules/areas"
-import { readableView, visiblePart } from "app/rules/map-framing"
+import { isOnFigure } from "app/rules/map/areas"
+import { readableView, visiblePart } from "app/rules/map/map-framing"
 import {
   dragged,
   fittedSize,
@@ -23,12 +23,12 @@ import {
   storable,
   toFraction,
   toScreen,
-} from "app/rules/map-geometry"
-import { LABEL_HEIGHT, overlaps } from "app/rules/map-labels"
-import { layOutMap, type MapSubject, type Shade, shadesOf } from "app/rules/map-layout"
-import type { Outline } from "app/rules/outlines"
-import type { Size } from "app/rules/photos"
-import { REACH, type TouchResult } from "app/rules/touches"
+} from "app/rules/map/map-geometry"
+import { LABEL_HEIGHT, overlaps } from "app/rules/map/map-labels"
+import { layOutMap, type MapSubject, type Shade, shadesOf } from "app/rules/map/map-layout"
+import type { Outline } from "app/rules/map/outlines"
+import { REACH, type TouchResult } from "app/rules/map/touches"
+import type { Size } from "app/rules/photos/photos"
 import { $overlay, colours } from "app/theme/tokens"
 import { FingerRing } from "./finger-ring"
 import { boxAt, DOT, Markers } from "./markers"

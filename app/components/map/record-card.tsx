@@ -6,7 +6,7 @@ import { Panel, ValueLine } from "app/components/layout/surfaces"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { markCountText, pointLine } from "app/i18n/map-words"
-import { keyOf } from "app/rules/map-key"
+import { keyOf } from "app/rules/map/map-key"
 import {
   allPoints,
   countMarks,
@@ -14,8 +14,8 @@ import {
   mapTotals,
   productUnitKey,
   sameKey,
-} from "app/rules/map-totals"
-import { type Outline, outlineName } from "app/rules/outlines"
+} from "app/rules/map/map-totals"
+import { type Outline, outlineName } from "app/rules/map/outlines"
 import type { Product, ProductUnit, ProductUsage, TreatmentMap } from "app/rules/records"
 import { $fill, $row, colours, space } from "app/theme/tokens"
 import { MapDrawing } from "./map-drawing"

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { Text, type TextStyle, View, type ViewStyle } from "react-native"
 import { t } from "app/i18n/i18n"
-import { factsOf, type Outline } from "app/rules/outlines"
+import { factsOf, type Outline } from "app/rules/map/outlines"
 import { colours, fonts } from "app/theme/tokens"
 
 interface SideLabelsProps {

@@ -4,10 +4,16 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler"
 import { useZoom } from "app/components/gestures/zoom"
 import { MagnifiedLayer, ZoomFrame } from "app/components/gestures/zoom-frame"
 import { boxAt } from "app/components/map/markers"
-import { fittedSize, type Placement, type Position, toScreen } from "app/rules/map-geometry"
-import type { Size } from "app/rules/photos"
+import { fittedSize, type Placement, type Position, toScreen } from "app/rules/map/map-geometry"
+import type { Size } from "app/rules/photos/photos"
 import type { Framing, Photo } from "app/rules/records"
-import { type Bar, changedBar, framedPhoto, framingOf, photoStage } from "app/rules/share-layout"
+import {
+  type Bar,
+  changedBar,
+  framedPhoto,
+  framingOf,
+  photoStage,
+} from "app/rules/share/share-layout"
 import { colours, radius, TOUCH_TARGET } from "app/theme/tokens"
 import { StoredPhoto } from "./stored-photo"
 

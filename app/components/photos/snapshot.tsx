@@ -8,7 +8,7 @@ import {
 } from "react"
 import { View, type ViewStyle } from "react-native"
 import { captureRef } from "react-native-view-shot"
-import { JPEG_QUALITY, type Size } from "app/rules/photos"
+import { JPEG_QUALITY, type Size } from "app/rules/photos/photos"
 import { colours } from "app/theme/tokens"
 
 export interface Capture extends Size {

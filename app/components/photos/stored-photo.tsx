@@ -5,7 +5,7 @@ import { AppText } from "app/components/basics/app-text"
 import { Glyph } from "app/components/basics/glyph"
 import { t } from "app/i18n/i18n"
 import { hasPhotoFile, openPhotoUri, releasePhotoUri } from "app/platform/photo-files"
-import { thumbnailName } from "app/rules/photos"
+import { thumbnailName } from "app/rules/photos/photos"
 import { $centred, $overlay, colours } from "app/theme/tokens"
 
 interface StoredPhotoProps {

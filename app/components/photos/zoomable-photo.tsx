@@ -1,9 +1,9 @@
 import { type ReactElement, useRef } from "react"
 import { useZoom } from "app/components/gestures/zoom"
 import { MagnifiedLayer, ZoomFrame } from "app/components/gestures/zoom-frame"
-import { fittedSize, toFraction } from "app/rules/map-geometry"
-import type { Size } from "app/rules/photos"
-import type { TouchResult } from "app/rules/touches"
+import { fittedSize, toFraction } from "app/rules/map/map-geometry"
+import type { TouchResult } from "app/rules/map/touches"
+import type { Size } from "app/rules/photos/photos"
 import { StoredPhoto } from "./stored-photo"
 
 interface ZoomablePhotoProps {

@@ -9,7 +9,7 @@ import {
 } from "mobx"
 import { createFormControl, type DefaultValues, type Path } from "react-hook-form"
 import { describeError } from "app/i18n/describe"
-import type { Draft } from "app/rules/drafts"
+import type { Draft } from "app/rules/editor/drafts"
 import type { FieldProblems } from "app/rules/problem"
 import type { Diary } from "app/services/diary"
 import { discardDraft, keepDraft } from "app/services/drafts"

@@ -2,14 +2,14 @@ import { readDraft } from "app/db/drafts"
 import { readSession } from "app/db/sessions"
 import { newId } from "app/platform/ids"
 import { dayOf } from "app/rules/days"
-import { draftKey, type FollowUpDraft, type FollowUpFields } from "app/rules/drafts"
+import { draftKey, type FollowUpDraft, type FollowUpFields } from "app/rules/editor/drafts"
 import {
   checkFollowUpCount,
   draftOfFollowUp,
   followUpPhotos,
   followUpProblems,
   newFollowUpDraft,
-} from "app/rules/follow-ups"
+} from "app/rules/editor/follow-ups"
 import { type FieldProblems, Refusal, refuseIf } from "app/rules/problem"
 import type { Day, Photo, Session, Spot } from "app/rules/records"
 import type { Diary } from "app/services/diary"

@@ -2,10 +2,10 @@ import { makeAutoObservable, observableRef } from "mobx"
 import { deviceLocale } from "app/i18n/format"
 import { hapticTick } from "app/platform/haptics"
 import { newId } from "app/platform/ids"
-import { type Area, areaAt, isOnFigure } from "app/rules/areas"
 import { unique } from "app/rules/collections"
-import { checkPointCount } from "app/rules/draft-maps"
-import type { DraftMap, DraftPoint, MapDraft } from "app/rules/drafts"
+import { checkPointCount } from "app/rules/editor/draft-maps"
+import type { DraftMap, DraftPoint, MapDraft } from "app/rules/editor/drafts"
+import { type Area, areaAt, isOnFigure } from "app/rules/map/areas"
 import {
   completed,
   findTwin,
@@ -20,13 +20,13 @@ import {
   twinSpot,
   withEachPoint,
   withPoints,
-} from "app/rules/map-edits"
-import { type Position, storable } from "app/rules/map-geometry"
-import { allPoints } from "app/rules/map-totals"
-import { type Outline, OUTLINES } from "app/rules/outlines"
+} from "app/rules/map/map-edits"
+import { type Position, storable } from "app/rules/map/map-geometry"
+import { allPoints } from "app/rules/map/map-totals"
+import { type Outline, OUTLINES } from "app/rules/map/outlines"
+import { REACH } from "app/rules/map/touches"
 import type { Problem } from "app/rules/problem"
 import type { MapPoint, MarkCounts } from "app/rules/records"
-import { REACH } from "app/rules/touches"
 
 interface Snapshot {
   maps: DraftMap[]

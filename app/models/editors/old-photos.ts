@@ -3,9 +3,10 @@ import { choosable } from "app/models/queries/catalogue"
 import { readPhotoHomes } from "app/models/queries/photos"
 import { newId } from "app/platform/ids"
 import { discardImage, pickImages } from "app/platform/photo-picker"
+import { checkTreatmentChoice } from "app/rules/calendar/treatment-form"
 import { groupBy } from "app/rules/collections"
 import { clockTimeOf, dayOf, instantOf, shiftDay } from "app/rules/days"
-import type { TreatmentChoice } from "app/rules/drafts"
+import type { TreatmentChoice } from "app/rules/editor/drafts"
 import { LIMITS } from "app/rules/limits"
 import {
   type DayChoice,
@@ -14,11 +15,10 @@ import {
   planDays,
   type PlannedDay,
   type PlanSession,
-} from "app/rules/old-photos"
-import { checkPhotoDay, type PickedImage } from "app/rules/photos"
+} from "app/rules/photos/old-photos"
+import { checkPhotoDay, type PickedImage } from "app/rules/photos/photos"
 import { type Problem, Refusal, refuseIf } from "app/rules/problem"
 import type { Day, Treatment } from "app/rules/records"
-import { checkTreatmentChoice } from "app/rules/treatment-form"
 import { readCaptureTime } from "app/services/capture-time"
 import type { Diary } from "app/services/diary"
 import { paced } from "app/services/job"

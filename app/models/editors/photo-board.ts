@@ -1,7 +1,7 @@
 import { makeAutoObservable, observableRef } from "mobx"
 import { daysBetween } from "app/rules/days"
-import { OUTLINE_BOX } from "app/rules/map-geometry"
-import type { Size } from "app/rules/photos"
+import { OUTLINE_BOX } from "app/rules/map/map-geometry"
+import type { Size } from "app/rules/photos/photos"
 import type { Framing, Photo } from "app/rules/records"
 import {
   type Bar,
@@ -11,7 +11,7 @@ import {
   framingOf,
   sharedFrame,
   UNFRAMED,
-} from "app/rules/share-layout"
+} from "app/rules/share/share-layout"
 
 export const NUDGES = ["left", "right", "up", "down", "larger", "smaller"] as const
 export type Nudge = (typeof NUDGES)[number]

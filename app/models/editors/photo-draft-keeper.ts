@@ -1,7 +1,12 @@
 import { action, computed, computedStruct, makeObservable, observableRef, when } from "mobx"
-import { draftKey, type DraftPhoto, type PhotoDraft, type SessionDraft } from "app/rules/drafts"
-import { inPhotoOrder } from "app/rules/photo-order"
-import { changedPhoto, checkPhotoCount, type PhotoChange } from "app/rules/photos"
+import {
+  draftKey,
+  type DraftPhoto,
+  type PhotoDraft,
+  type SessionDraft,
+} from "app/rules/editor/drafts"
+import { inPhotoOrder } from "app/rules/photos/photo-order"
+import { changedPhoto, checkPhotoCount, type PhotoChange } from "app/rules/photos/photos"
 import { Refusal } from "app/rules/problem"
 import type { Day, Photo } from "app/rules/records"
 import type { Diary } from "app/services/diary"

@@ -10,9 +10,9 @@ import {
   type PhotoTarget,
   type SessionTarget,
   targetKey,
-} from "app/rules/drafts"
+} from "app/rules/editor/drafts"
 import { LIMITS } from "app/rules/limits"
-import { SESSION_IS_FULL } from "app/rules/photos"
+import { SESSION_IS_FULL } from "app/rules/photos/photos"
 import { Refusal } from "app/rules/problem"
 import type { Diary } from "app/services/diary"
 import { dropArrivals, noteArrivals, pickPhotos, readTarget } from "app/services/photo-arrivals"

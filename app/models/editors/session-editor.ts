@@ -18,11 +18,8 @@ import {
   standingOf,
 } from "app/models/queries/editor-context"
 import { newId } from "app/platform/ids"
-import type { CountAnswers } from "app/rules/counts"
 import { checkClockTime, checkDay, dayOf } from "app/rules/days"
-import { draftKey, type SessionDraft, type SessionFields } from "app/rules/drafts"
-import { type FieldProblems, Refusal } from "app/rules/problem"
-import type { Day, Photo, Session, SessionSummary, SessionTime } from "app/rules/records"
+import { draftKey, type SessionDraft, type SessionFields } from "app/rules/editor/drafts"
 import {
   blankSessionDraft,
   conversionOfSketch,
@@ -32,9 +29,12 @@ import {
   repeatOfSession,
   sessionFieldProblems,
   sessionPhotos,
-} from "app/rules/session-drafts"
-import { toSessionTime } from "app/rules/session-time"
-import { canTouchUp } from "app/rules/touch-ups"
+} from "app/rules/editor/session-drafts"
+import { canTouchUp } from "app/rules/editor/touch-ups"
+import { type FieldProblems, Refusal } from "app/rules/problem"
+import type { Day, Photo, Session, SessionSummary, SessionTime } from "app/rules/records"
+import { toSessionTime } from "app/rules/sessions/session-time"
+import type { CountAnswers } from "app/rules/shelf/counts"
 import type { Diary } from "app/services/diary"
 import { draftTools } from "app/services/draft-tools"
 import { deleteSession, saveSession } from "app/services/sessions"

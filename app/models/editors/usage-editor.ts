@@ -1,17 +1,9 @@
 import { compareStructural, computedStruct, makeAutoObservable, observableRef } from "mobx"
 import { deviceLocale } from "app/i18n/format"
 import { newId } from "app/platform/ids"
-import {
-  type CountAnswers,
-  overdrawnProducts,
-  type Settlement,
-  settleStock,
-} from "app/rules/counts"
-import { draftTotals } from "app/rules/draft-maps"
-import type { DraftLine, SessionFields } from "app/rules/drafts"
-import type { MapTotal } from "app/rules/map-totals"
-import type { Product, Session } from "app/rules/records"
-import { copyOfUsage } from "app/rules/session-drafts"
+import { draftTotals } from "app/rules/editor/draft-maps"
+import type { DraftLine, SessionFields } from "app/rules/editor/drafts"
+import { copyOfUsage } from "app/rules/editor/session-drafts"
 import {
   followingMap,
   keptAsTyped,
@@ -19,7 +11,7 @@ import {
   type Usage,
   withLineChanged,
   withLineProduct,
-} from "app/rules/usage-edits"
+} from "app/rules/editor/usage-edits"
 import {
   blankLine,
   changedOnMap,
@@ -27,7 +19,15 @@ import {
   lineProblems,
   shownLines,
   takingsOf,
-} from "app/rules/usage-lines"
+} from "app/rules/editor/usage-lines"
+import type { MapTotal } from "app/rules/map/map-totals"
+import type { Product, Session } from "app/rules/records"
+import {
+  type CountAnswers,
+  overdrawnProducts,
+  type Settlement,
+  settleStock,
+} from "app/rules/shelf/counts"
 import { draftTools } from "app/services/draft-tools"
 import type { SessionEditor } from "./session-editor"
 

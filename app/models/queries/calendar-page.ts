@@ -10,11 +10,11 @@ import {
 } from "app/db/session-list"
 import { listTreatments } from "app/db/treatments"
 import { listUnexported } from "app/db/unexported"
+import { type DueItem, dueItems, type TreatmentStatus } from "app/rules/calendar/due-dates"
 import { byId } from "app/rules/collections"
-import type { Draft } from "app/rules/drafts"
-import { type DueItem, dueItems, type TreatmentStatus } from "app/rules/due-dates"
-import { SESSIONS_AT_RISK } from "app/rules/keeping-a-copy"
+import type { Draft } from "app/rules/editor/drafts"
 import type { Day, Instant, SessionSummary } from "app/rules/records"
+import { SESSIONS_AT_RISK } from "app/rules/settings/keeping-a-copy"
 
 export interface CalendarPage {
   month: string

@@ -3,8 +3,8 @@ import { listProducts, readProductUse } from "app/db/products"
 import { listLatestMoves } from "app/db/stock-moves"
 import { isTreatmentUsed, listTreatments } from "app/db/treatments"
 import { readLocalCurrency } from "app/platform/locale"
+import type { TreatmentStatus } from "app/rules/calendar/due-dates"
 import { byId } from "app/rules/collections"
-import type { TreatmentStatus } from "app/rules/due-dates"
 import type { Product } from "app/rules/records"
 
 /** What records refer to, by id and in display order. Archived ones are included. */

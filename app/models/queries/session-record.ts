@@ -3,7 +3,7 @@ import { listDraftsOfSession } from "app/db/drafts"
 import { listTouchUps, readSummary } from "app/db/session-neighbours"
 import { readSession } from "app/db/sessions"
 import { readSketch } from "app/db/sketches"
-import type { Draft } from "app/rules/drafts"
+import type { Draft } from "app/rules/editor/drafts"
 import type { Session, SessionSummary } from "app/rules/records"
 import { type Catalogue, readCatalogue } from "./catalogue"
 

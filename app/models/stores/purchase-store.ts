@@ -1,8 +1,8 @@
 import { makeAutoObservable, runInAction } from "mobx"
 import { describeError } from "app/i18n/describe"
 import type { Shop } from "app/platform/billing"
+import type { Entitlement } from "app/rules/insights/purchases"
 import { Refusal } from "app/rules/problem"
-import type { Entitlement } from "app/rules/purchases"
 import { createPurchaseService, type PurchaseService } from "app/services/purchases"
 
 type Task = "getPrice" | "buy" | "restore"

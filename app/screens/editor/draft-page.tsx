@@ -12,7 +12,7 @@ import { DraftKeeper } from "app/models/editors/draft-keeper"
 import { useTask } from "app/models/hooks/use-task"
 import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
-import type { Draft } from "app/rules/drafts"
+import type { Draft } from "app/rules/editor/drafts"
 import { StackPage } from "app/screens/shared/pages"
 import { space } from "app/theme/tokens"
 

@@ -21,8 +21,8 @@ import type { SessionEditor } from "app/models/editors/session-editor"
 import type { SessionContext } from "app/models/queries/editor-context"
 import { useStack } from "app/navigators/routes"
 import { daysBetween } from "app/rules/days"
-import { allPoints } from "app/rules/map-totals"
-import { timelineOf } from "app/rules/timeline"
+import { allPoints } from "app/rules/map/map-totals"
+import { timelineOf } from "app/rules/sessions/timeline"
 import { $fill, $row, $stack, $wrapRow, colours, space } from "app/theme/tokens"
 
 type Story = NonNullable<SessionContext["lastTime"]>

@@ -12,7 +12,7 @@ import { SessionEditor, type SessionStart } from "app/models/editors/session-edi
 import { useLaterRevisions, useOnce } from "app/models/hooks/use-query"
 import { useAppStore } from "app/models/stores/app-store"
 import { type StackProps, useStack } from "app/navigators/routes"
-import { openQuestions } from "app/rules/counts"
+import { openQuestions } from "app/rules/shelf/counts"
 import { DeleteButton } from "app/screens/shared/delete-button"
 import { WaitingPage } from "app/screens/shared/pages"
 import { useCountQuestion } from "app/screens/shared/use-count-question"

@@ -7,7 +7,7 @@ import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
 import type { Catalogue } from "app/models/queries/catalogue"
 import { readOverview } from "app/models/queries/totals"
-import { estimateSpend, roundMoney, type Spend } from "app/rules/insights"
+import { estimateSpend, roundMoney, type Spend } from "app/rules/insights/insights"
 import { markedName } from "app/screens/shared/choices"
 
 function formatMoney(total: Spend["totals"][number]): string {

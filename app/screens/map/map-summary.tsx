@@ -9,9 +9,9 @@ import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { markCountText } from "app/i18n/map-words"
 import { MapEditor } from "app/models/editors/map-editor"
-import { countUnfinished } from "app/rules/draft-maps"
-import { countMarks } from "app/rules/map-totals"
-import { outlineName } from "app/rules/outlines"
+import { countUnfinished } from "app/rules/editor/draft-maps"
+import { countMarks } from "app/rules/map/map-totals"
+import { outlineName } from "app/rules/map/outlines"
 import { $fill, $row, $stack, colours, radius, space } from "app/theme/tokens"
 
 /** The button that opens the map editor, showing what is on the maps so far. */

@@ -17,9 +17,9 @@ import { CameraShoot } from "app/models/editors/camera-shoot"
 import { PhotoIntake } from "app/models/editors/photo-intake"
 import { useAppLock } from "app/models/stores/app-lock"
 import { LiveCamera, type Shutter } from "app/platform/live-camera"
-import type { PhotoDestination } from "app/rules/drafts"
-import { fittedSize } from "app/rules/map-geometry"
-import { SESSION_IS_FULL, type Size } from "app/rules/photos"
+import type { PhotoDestination } from "app/rules/editor/drafts"
+import { fittedSize } from "app/rules/map/map-geometry"
+import { SESSION_IS_FULL, type Size } from "app/rules/photos/photos"
 import type { Photo } from "app/rules/records"
 import {
   $centred,

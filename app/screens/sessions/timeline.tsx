@@ -12,8 +12,8 @@ import { dayName } from "app/i18n/photo-words"
 import { sessionGist } from "app/i18n/session-words"
 import type { SessionStory } from "app/models/queries/session-record"
 import { useStack } from "app/navigators/routes"
-import { allPoints } from "app/rules/map-totals"
-import { timelineOf } from "app/rules/timeline"
+import { allPoints } from "app/rules/map/map-totals"
+import { timelineOf } from "app/rules/sessions/timeline"
 import { $row, colours, radius, space } from "app/theme/tokens"
 
 /** How it healed: a session's photos, notes, follow-ups and touch-ups, by day. */

@@ -3,7 +3,7 @@ import { useEffect } from "react"
 import { useForm, type UseFormReturn } from "react-hook-form"
 import { ruleResolver } from "app/models/editors/rule-resolver"
 import { useAppLock } from "app/models/stores/app-lock"
-import { type PasswordFields, passwordProblems } from "app/rules/password"
+import { type PasswordFields, passwordProblems } from "app/rules/settings/password"
 
 /** Keeps it from the keyboard's dictionary, and offers it to the phone's password manager. */
 export const passwordInput = (autoComplete: "new-password" | "current-password") =>

@@ -4,8 +4,8 @@ import { Pending } from "app/components/layout/feedback"
 import type { Capture } from "app/components/photos/snapshot"
 import { describeError } from "app/i18n/describe"
 import { t } from "app/i18n/i18n"
-import { fittedSize } from "app/rules/map-geometry"
-import type { Size } from "app/rules/photos"
+import { fittedSize } from "app/rules/map/map-geometry"
+import type { Size } from "app/rules/photos/photos"
 
 export interface Capturing {
   capture?: Capture

@@ -9,7 +9,7 @@ import { useReader } from "app/models/hooks/use-query"
 import { useTask } from "app/models/hooks/use-task"
 import { readDeletion } from "app/models/queries/editor-context"
 import { useStack } from "app/navigators/routes"
-import type { CountAnswers } from "app/rules/counts"
+import type { CountAnswers } from "app/rules/shelf/counts"
 import { useCountQuestion } from "./use-count-question"
 
 interface DeleteButtonProps {

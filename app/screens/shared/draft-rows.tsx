@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 import { Badge, RowCard } from "app/components/layout/surfaces"
 import { t } from "app/i18n/i18n"
 import { useStack } from "app/navigators/routes"
-import { type Draft, draftKey } from "app/rules/drafts"
+import { type Draft, draftKey } from "app/rules/editor/drafts"
 import type { Treatment } from "app/rules/records"
 import { draftSummary } from "./draft-summary"
 

@@ -2,8 +2,8 @@ import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { markCountText } from "app/i18n/map-words"
 import { checkDay } from "app/rules/days"
-import { type Draft, mapsOf, photosOf } from "app/rules/drafts"
-import { allPoints, countMarks } from "app/rules/map-totals"
+import { type Draft, mapsOf, photosOf } from "app/rules/editor/drafts"
+import { allPoints, countMarks } from "app/rules/map/map-totals"
 import type { Treatment } from "app/rules/records"
 
 export function draftSummary(draft: Draft, treatments: Map<string, Treatment>): string {

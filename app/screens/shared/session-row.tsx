@@ -9,7 +9,7 @@ import { sessionGist } from "app/i18n/session-words"
 import { useAppStore } from "app/models/stores/app-store"
 import { useStack } from "app/navigators/routes"
 import type { SessionSummary, Treatment } from "app/rules/records"
-import { sessionClockTime } from "app/rules/session-time"
+import { sessionClockTime } from "app/rules/sessions/session-time"
 import { radius } from "app/theme/tokens"
 import { TreatmentBadge } from "./treatment-badge"
 

@@ -7,7 +7,7 @@ import { formatAmount, formatChange, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useReader } from "app/models/hooks/use-query"
 import { readCatalogue } from "app/models/queries/catalogue"
-import { answersTo, type CountAnswers, type Settlement } from "app/rules/counts"
+import { answersTo, type CountAnswers, type Settlement } from "app/rules/shelf/counts"
 
 /** Asks, in one sheet, whether counts already include a session. Null if the user backs out. */
 export function useCountQuestion(): (questions: Settlement[]) => Promise<CountAnswers | null> {

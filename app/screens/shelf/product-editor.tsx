@@ -13,14 +13,14 @@ import { useQueryOnce } from "app/models/hooks/use-query"
 import { readProductForm } from "app/models/queries/catalogue"
 import { useAppStore } from "app/models/stores/app-store"
 import type { StackProps } from "app/navigators/routes"
+import type { Product, Unit } from "app/rules/records"
 import {
   blankProduct,
   type ProductFields,
   productProblems,
   shownPurchasedQuantity,
   toProductFields,
-} from "app/rules/product-form"
-import type { Product, Unit } from "app/rules/records"
+} from "app/rules/shelf/product-form"
 import { unitChoices } from "app/screens/shared/choices"
 import { FormPage } from "app/screens/shared/form-page"
 import { WaitingPage } from "app/screens/shared/pages"

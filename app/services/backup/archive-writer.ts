@@ -1,8 +1,8 @@
 import * as z from "zod/mini"
 import type { RecordBatches } from "app/db/whole-diary"
-import { isWholeJpeg } from "app/rules/jpeg"
 import { LIMITS, MEGABYTE } from "app/rules/limits"
-import { thumbnailName } from "app/rules/photos"
+import { isWholeJpeg } from "app/rules/photos/jpeg"
+import { thumbnailName } from "app/rules/photos/photos"
 import { Refusal } from "app/rules/problem"
 import type { DiaryRecords, Photo } from "app/rules/records"
 import {

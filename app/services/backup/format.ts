@@ -1,9 +1,9 @@
 import * as z from "zod/mini"
 import { FORMAT_VERSION } from "app/db/upgrades/steps"
-import { hasSoundAreas } from "app/rules/areas"
 import { checkClockTime, checkDay } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import { OUTLINES } from "app/rules/outlines"
+import { hasSoundAreas } from "app/rules/map/areas"
+import { OUTLINES } from "app/rules/map/outlines"
 import { CATEGORIES, MOVE_REASONS, PHOTO_TAGS, SKETCH_STATUSES, UNITS } from "app/rules/records"
 import { checkLength, checkName } from "app/rules/text"
 

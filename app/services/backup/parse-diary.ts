@@ -1,9 +1,9 @@
 import * as z from "zod/mini"
 import type { Older } from "app/db/upgrades/step"
 import { upgradeBackup } from "app/db/upgrades/upgrade"
-import { checkIntegrity } from "app/rules/integrity"
 import { Refusal, refuseIf } from "app/rules/problem"
 import type { DiaryRecords, Instant } from "app/rules/records"
+import { checkIntegrity } from "app/rules/settings/integrity"
 import { DIARY_SCHEMA, FORMAT, HEADER_SCHEMA, VERSION_SCHEMA } from "./format"
 
 function parseJson(bytes: Uint8Array): unknown {

@@ -1,6 +1,6 @@
 import { putFact } from "app/db/facts"
 import { dayOf, shiftDay } from "app/rules/days"
-import { DAYS_OF_QUIET } from "app/rules/keeping-a-copy"
+import { DAYS_OF_QUIET } from "app/rules/settings/keeping-a-copy"
 import type { Diary } from "app/services/diary"
 
 /** "Later", on the Calendar's row that asks for an export. */

@@ -1,6 +1,6 @@
 import { readPhotoFile, writePhotoFile } from "app/platform/photo-files"
-import { isWholeJpeg } from "app/rules/jpeg"
-import { thumbnailName } from "app/rules/photos"
+import { isWholeJpeg } from "app/rules/photos/jpeg"
+import { thumbnailName } from "app/rules/photos/photos"
 import { decodeStoredPhoto, writeThumbnail } from "app/services/photo-import"
 import type { Archive } from "./archive-reader"
 import { photoEntry, thumbnailEntry } from "./format"

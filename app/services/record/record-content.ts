@@ -10,10 +10,10 @@ import { listTreatments } from "app/db/treatments"
 import { dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { byId } from "app/rules/collections"
-import { checkRecordSize, type RecordOptions, type RecordScope } from "app/rules/full-record"
 import { LIMITS } from "app/rules/limits"
 import { Refusal, refuseIf } from "app/rules/problem"
 import type { Product, Session, SessionFilter } from "app/rules/records"
+import { checkRecordSize, type RecordOptions, type RecordScope } from "app/rules/share/full-record"
 
 const NO_LIMIT = Number.MAX_SAFE_INTEGER
 
