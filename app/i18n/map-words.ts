@@ -41,7 +41,7 @@ export function markCountText({ points, areas }: MarkCounts): string {
 }
 
 /** "Left cheek · product · amount · technique" */
-export function pointLine(
+export function markSummary(
   outline: Outline,
   point: DrawnMark,
   products: Map<string, Product>,

@@ -4,7 +4,7 @@ import { t } from "./i18n"
 import { placeName } from "./map-words"
 
 /** A reader takes a record for the whole truth, so it says what it leaves out. */
-export function scopeLines(scope: RecordScope, { withNotes, withPhotos }: RecordOptions): string[] {
+export function scopeTexts(scope: RecordScope, { withNotes, withPhotos }: RecordOptions): string[] {
   const { filter, treatments, unmappedCount, otherCount } = scope
   const { place, year } = filter
   const treatment = treatments.get(filter.treatmentId ?? "")?.name

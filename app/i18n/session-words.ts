@@ -24,7 +24,7 @@ export function followUpHeading({ localDate, spot }: FollowUp, sessionDate: Day)
 }
 
 /** "Day 3: A small bruise", by date. They stand beside a place, so one that has none says so. */
-export function followUpLines(
+export function followUpTexts(
   session: Session,
   isWanted: (followUp: FollowUp) => boolean,
 ): string[] {
@@ -53,7 +53,7 @@ export function sessionGist({ used, technique, markCounts, photoCount }: Session
 }
 
 /** "product · 1 ml · Batch F19", for each product used, and each that is on the map alone. */
-export function usedLines(session: Session, products: Map<string, Product>): string[] {
+export function usedTexts(session: Session, products: Map<string, Product>): string[] {
   const { usages, maps } = session
   const onMapOnly = allPoints(maps).filter(
     ({ productId }) => productId && !usages.some((usage) => usage.productId === productId),
@@ -66,32 +66,28 @@ export function usedLines(session: Session, products: Map<string, Product>): str
         batch && t("usage.batchOf", { batch }),
       ),
     ),
-    ...pointLines(session, onMapOnly, products),
+    ...markTexts(session, onMapOnly, products),
   ]
 }
 
 /** What went into a place. Where the map does not say, it is what the whole session used. */
-export function placeLines(
+export function placeTexts(
   session: Session,
   place: string,
   products: Map<string, Product>,
 ): string[] {
-  const whole = usedLines(session, products)
+  const whole = usedTexts(session, products)
   if (!session.maps.length) return [t("place.notRecorded"), ...whole]
   const points = pointsAtPlace(session.maps, place)
   const isUnnamed = !points.length || points.some(({ productId }) => !productId)
   return [
-    ...pointLines(session, points, products),
+    ...markTexts(session, points, products),
     ...(isUnnamed ? whole.map((used) => t("place.wholeSession", { used })) : []),
   ]
 }
 
 /** What went into some of a session's points: "product · 0.3 ml in 2 points · Batch F19". */
-function pointLines(
-  session: Session,
-  points: MapPoint[],
-  products: Map<string, Product>,
-): string[] {
+function markTexts(session: Session, points: MapPoint[], products: Map<string, Product>): string[] {
   return [...groupBy(points, productUnitKey).values()].map((own) => {
     const [{ productId, unit }] = own
     const total = own.reduce((sum, { amount }) => sum + (amount ?? 0), 0)

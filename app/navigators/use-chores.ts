@@ -14,7 +14,7 @@ import { takeUnfinishedDeletion } from "app/services/delete-all"
 import { afterPaint } from "app/utils/after-paint"
 import type { StackRoutes } from "./routes"
 
-function lostPhotoLines(days: Day[]): string {
+function lostPhotoText(days: Day[]): string {
   return [...groupBy(days, (day) => day)]
     .map(([day, photos]) =>
       t(checkDay(day) ? "photo.lostUndated" : "photo.lost", {
@@ -36,7 +36,7 @@ export function useChores(navigation: NavigationContainerRefWithCurrent<StackRou
       store.noticeSeen &&
       navigation.navigate("Tabs", { screen: "Calendar", params: { day } }, { pop: true })
     const tellOfLost = (days: Day[]) =>
-      days.length > 0 && dialogs.tell(t("photo.lostTitle"), lostPhotoLines(days))
+      days.length > 0 && dialogs.tell(t("photo.lostTitle"), lostPhotoText(days))
     async function tellOfLastRun() {
       if (await takeUnfinishedDeletion(store.diary))
         await dialogs.tell(t("settings.notDeletedTitle"), t("settings.notDeleted"))

@@ -170,7 +170,7 @@ export interface Session extends SessionTime {
   followUps: FollowUp[]
 }
 
-/** A session's place in the diary's order. */
+/** Where a session stands in the diary's order. */
 export type SessionCursor = Pick<Session, "localDate" | "performedAt" | "createdAt" | "id">
 
 /** What a list shows of a session. */

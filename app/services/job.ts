@@ -1,4 +1,4 @@
-/** A long task's line to its screen. */
+/** How a long task reports to its screen, and hears of a cancel. */
 export interface Job {
   signal: AbortSignal
   report(done: number, total: number): void

@@ -9,7 +9,7 @@ import { groupBy, unique } from "app/rules/collections"
 import { dayOf } from "app/rules/days"
 import type { DraftPhoto, SessionTarget } from "app/rules/editor/drafts"
 import { blankSessionDraft, sessionPhotos, toSession } from "app/rules/editor/session-drafts"
-import { placedPhoto } from "app/rules/photos/photo-dates"
+import { settledPhoto } from "app/rules/photos/photo-dates"
 import {
   changedPhoto,
   checkPhotoCount,
@@ -126,7 +126,7 @@ export async function changeSavedPhotos(
       return {
         sessionId: home.id,
         index: moves ? Infinity : index,
-        photo: placedPhoto(wanted, { ...home, formerDate: session.localDate }),
+        photo: settledPhoto(wanted, { ...home, formerDate: session.localDate }),
       }
     })
     await replaceSlots(sql, slots, change ? changed : [])

@@ -5,9 +5,9 @@ import { countUnfinished } from "app/rules/editor/draft-maps"
 import { areasOn, hasSoundAreas } from "app/rules/map/areas"
 import { hasMidline } from "app/rules/map/map-edits"
 import { readableView, visiblePart } from "app/rules/map/map-framing"
-import { OUTLINE_BOX, place, toScreen } from "app/rules/map/map-geometry"
+import { OUTLINE_BOX, placementAt, toScreen } from "app/rules/map/map-geometry"
 import { keyOf } from "app/rules/map/map-key"
-import { overlaps, placeLabels } from "app/rules/map/map-labels"
+import { layOutLabels, overlaps } from "app/rules/map/map-labels"
 import { layOutMap, markerText } from "app/rules/map/map-layout"
 import { countMarks } from "app/rules/map/map-totals"
 import { OUTLINES } from "app/rules/map/outlines"
@@ -191,7 +191,7 @@ describe("areas", () => {
 
 describe("a finger", () => {
   const stage = { picture: OUTLINE_BOX, frame: { width: 300, height: 400 } }
-  const placement = place(stage, 2, { x: 0.5, y: 0.5 }, { x: 150, y: 200 })
+  const placement = placementAt(stage, 2, { x: 0.5, y: 0.5 }, { x: 150, y: 200 })
   const land = (x, selected = false) =>
     beginTouch({ x, y: 200 }, 0, [{ id: "p", x: 0.5, y: 0.5, selected }], placement)
   const lift = (touch, moves, ms) =>
@@ -245,7 +245,7 @@ describe("labels", () => {
     const outline = "face-front"
     const { frame, placement } = readableView({ outline, points }, { width, height: 380 })
     const wishes = points.map(({ text, ...at }) => ({ text, ...toScreen(at, placement) }))
-    return { frame, wishes, labels: placeLabels(wishes, frame) }
+    return { frame, wishes, labels: layOutLabels(wishes, frame) }
   }
 
   test("that stay readable are shown on the whole head", () => {

@@ -6,7 +6,7 @@ import { placeName, pointPlace } from "app/i18n/map-words"
 import {
   dragged,
   OUTLINE_BOX,
-  place,
+  placementAt,
   pointAt,
   storable,
   toFraction,
@@ -38,7 +38,12 @@ test("at any zoom the outline stays in view, and a point lands under the finger"
       position,
       (width, height, zoom, held, finger) => {
         const at = { x: finger.x * width, y: finger.y * height }
-        const placement = place({ picture: OUTLINE_BOX, frame: { width, height } }, zoom, held, at)
+        const placement = placementAt(
+          { picture: OUTLINE_BOX, frame: { width, height } },
+          zoom,
+          held,
+          at,
+        )
         expect(placement.zoom).toBe(Math.min(6, Math.max(1, zoom)))
         expect(
           Math.min(width, placement.left + placement.width) - Math.max(0, placement.left),

@@ -1,5 +1,5 @@
 import { listSessionPage } from "app/db/session-list"
-import { placeLines } from "app/i18n/session-words"
+import { placeTexts } from "app/i18n/session-words"
 import { SessionEditor } from "app/models/editors/session-editor"
 import { readPreviousPoints, readUsualMark } from "app/models/queries/editor-context"
 import { findArea } from "app/rules/map/areas"
@@ -38,7 +38,7 @@ test("an area is in the history of each of its places, with its amount as the wh
     expect(await read(listSessionPage, filter, 9)).toMatchObject([
       { markCounts: { points: 0, areas: 4 } },
     ])
-  expect(placeLines(session, "right outer eye", editor.context.products)).toEqual([
+  expect(placeTexts(session, "right outer eye", editor.context.products)).toEqual([
     "Serum · 0.5 ml over the whole area (right temple)",
   ])
 })

@@ -170,9 +170,9 @@ describe("a protected export", () => {
   test("can be cancelled at any step, in either direction, and leaves no file", async () => {
     await sweepScratch()
     for (const work of [
-      (line) =>
-        stageBytes(diary, backup, line, PASSWORD).then((staged) => dropStaged(diary, staged)),
-      (line) => prepareExport(diary, line, PASSWORD),
+      (running) =>
+        stageBytes(diary, backup, running, PASSWORD).then((staged) => dropStaged(diary, staged)),
+      (running) => prepareExport(diary, running, PASSWORD),
     ]) {
       for (let steps = 0; ; steps++) {
         let asked = 0

@@ -20,10 +20,10 @@ export function offerFile(bytes) {
   phone.pickedDocument = { uri: `file://${path}`, size: bytes.length }
 }
 
-export async function stageBytes(diary, bytes, line = job(), password) {
+export async function stageBytes(diary, bytes, running = job(), password) {
   offerFile(bytes)
   const archive = await openBackup(await chooseBackupFile())
-  return stageBackup(diary, archive, line, password).finally(() => archive.close())
+  return stageBackup(diary, archive, running, password).finally(() => archive.close())
 }
 
 export async function restoreBytes(diary, bytes, password) {

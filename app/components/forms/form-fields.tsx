@@ -10,7 +10,7 @@ import {
   type SwitchRowProps,
 } from "./fields"
 import { MomentField, type MomentFieldProps } from "./moment-field"
-import { QuietInput, type QuietInputProps } from "./quiet-lines"
+import { QuietInput, type QuietInputProps } from "./quiet-fields"
 
 type Bound<Fields extends FieldValues, Props> = Omit<Props, "value" | "onChange"> & {
   control: Control<Fields>

@@ -4,8 +4,8 @@ import { makeMutable } from "react-native-reanimated"
 import {
   centreOf,
   fittedSize,
-  place,
   type Placement,
+  placementAt,
   type Position,
   type Stage,
   toFraction,
@@ -57,7 +57,7 @@ export class Zoom {
   }
 
   zoomTo(zoom: number, focus = this.middle()): void {
-    const placement = place(this.stage, zoom, focus, centreOf(this.stage.frame))
+    const placement = placementAt(this.stage, zoom, focus, centreOf(this.stage.frame))
     this.values.live.set(placement)
     this.settle(placement)
   }
@@ -79,7 +79,9 @@ export class Zoom {
 
 /** The controller, and the placement at which the picture last came to rest. */
 export function useZoom(stage: Stage, start?: () => Placement): [Zoom, Placement] {
-  const [settled, setSettled] = useState(start ?? place(stage, 1, MIDDLE, centreOf(stage.frame)))
+  const [settled, setSettled] = useState(
+    start ?? placementAt(stage, 1, MIDDLE, centreOf(stage.frame)),
+  )
   const [zoom] = useState(() => new Zoom(stage, settled, setSettled))
   useLayoutEffect(() => zoom.resize(stage))
   return [zoom, settled]

@@ -28,7 +28,7 @@ export function Section({ title, aside, children }: SectionProps): ReactElement 
   )
 }
 
-export function ValueLine({
+export function ValueRow({
   label,
   value,
 }: {

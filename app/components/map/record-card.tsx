@@ -2,10 +2,10 @@ import { type ReactElement, useMemo, useState } from "react"
 import { Pressable, useWindowDimensions, View, type ViewStyle } from "react-native"
 import { AppText } from "app/components/basics/app-text"
 import { IconButton } from "app/components/basics/icon-button"
-import { Panel, ValueLine } from "app/components/layout/surfaces"
+import { Panel, ValueRow } from "app/components/layout/surfaces"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { markCountText, pointLine } from "app/i18n/map-words"
+import { markCountText, markSummary } from "app/i18n/map-words"
 import { keyOf } from "app/rules/map/map-key"
 import {
   allPoints,
@@ -56,7 +56,7 @@ export function RecordCard({
         </View>
       )}
       <View style={$fill}>
-        <ValueLine
+        <ValueRow
           label={products.get(productId)!.name}
           value={amount ? formatAmount(amount, unit) : ""}
         />
@@ -102,7 +102,7 @@ export function RecordCard({
               <View style={$points}>
                 {points.map((point, index) => (
                   <AppText key={point.id} preset="quiet">
-                    {dotted(index + 1, pointLine(outline, point, products))}
+                    {dotted(index + 1, markSummary(outline, point, products))}
                   </AppText>
                 ))}
               </View>

@@ -56,7 +56,7 @@ export class FollowUpEditor extends PhotoDraftKeeper<FollowUpDraft> {
       .then((editor) => editor.withOwedPhotos())
   }
 
-  protected placePhotos(): Photo[] {
+  protected settlePhotos(): Photo[] {
     return followUpPhotos(this.draft, this.session)
   }
 

@@ -26,7 +26,7 @@ export class PhotoBoard {
   private bars: Record<string, Bar> = {}
 
   constructor(
-    /** A pair's place can be empty. */
+    /** A pair's slot can be empty. */
     public slots: (Photo | null)[],
     /** A photo's framing is kept, so that Share and Compare agree. */
     private readonly keepFraming: (id: string, framing: Framing) => void,

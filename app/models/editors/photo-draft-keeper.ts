@@ -46,12 +46,12 @@ export abstract class PhotoDraftKeeper<Content extends PhotoDraft> extends Draft
   }
 
   /** As Save would store them. */
-  protected abstract placePhotos(): Photo[]
+  protected abstract settlePhotos(): Photo[]
   /** The session's day, and how many photos it has that this form does not show. */
   protected abstract sessionFacts(): { localDate: Day; otherPhotos: number }
 
   get photos(): Photo[] {
-    return inPhotoOrder(this.placePhotos())
+    return inPhotoOrder(this.settlePhotos())
   }
 
   get photoCount(): number {

@@ -103,7 +103,7 @@ export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
       .then((editor) => editor.withOwedPhotos())
   }
 
-  protected placePhotos(): Photo[] {
+  protected settlePhotos(): Photo[] {
     const { stored } = this.context
     return sessionPhotos(
       this.rest,

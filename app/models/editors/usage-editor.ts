@@ -2,7 +2,7 @@ import { compareStructural, computedStruct, makeAutoObservable, observableRef } 
 import { deviceLocale } from "app/i18n/format"
 import { newId } from "app/platform/ids"
 import { draftTotals } from "app/rules/editor/draft-maps"
-import type { DraftLine, SessionFields } from "app/rules/editor/drafts"
+import type { UsageLine, SessionFields } from "app/rules/editor/drafts"
 import { copyOfUsage } from "app/rules/editor/session-drafts"
 import {
   followingMap,
@@ -71,7 +71,7 @@ export class UsageEditor {
     return draftTotals(this.state.maps, mark()).filter(({ amount }) => amount)
   }
 
-  get lines(): DraftLine[] {
+  get lines(): UsageLine[] {
     return shownLines(this.state, this.totals, mark())
   }
 
@@ -105,7 +105,7 @@ export class UsageEditor {
     return compareStructural(step?.after, this.state) ? step : undefined
   }
 
-  problemsOf(line: DraftLine): LineProblems {
+  problemsOf(line: UsageLine): LineProblems {
     return lineProblems(line, this.editor.context.products.get(line.productId ?? ""), mark())
   }
 
@@ -117,15 +117,15 @@ export class UsageEditor {
     this.apply({ lines: [...this.lines, blankLine(newId())] })
   }
 
-  change(line: DraftLine, change: LineChange): void {
+  change(line: UsageLine, change: LineChange): void {
     this.apply(withLineChanged(this.shown, line, change, mark()))
   }
 
-  remove(line: DraftLine): void {
+  remove(line: UsageLine): void {
     this.apply(withLineChanged(this.shown, line, null, mark()), "removed")
   }
 
-  changeProduct(line: DraftLine, product: Product): void {
+  changeProduct(line: UsageLine, product: Product): void {
     const next = withLineProduct(this.shown, line, product, mark())
     const kind = next.maps === this.state.maps ? "product" : "productAndPoints"
     this.apply(next, line.productId ? kind : undefined)

@@ -14,7 +14,7 @@ export interface DraftMap {
   points: DraftPoint[]
 }
 
-export interface DraftLine {
+export interface UsageLine {
   id: string
   productId: string | null
   unit: Unit | null
@@ -23,7 +23,7 @@ export interface DraftLine {
   batch: string
 }
 
-/** Its tag and date are settled by `placedPhoto`, for whatever session it joins. */
+/** Its tag and date are settled by `settledPhoto`, for whatever session it joins. */
 export interface DraftPhoto extends Photo {
   /** Set while its tag is only the one on offer. */
   tagIsGuess?: boolean
@@ -45,7 +45,7 @@ export interface SessionFields extends TreatmentChoice {
 }
 
 export interface UsageState {
-  lines: DraftLine[]
+  lines: UsageLine[]
   /** The products whose lines no longer follow the map, each with the map total last seen. */
   typedOver: Record<string, string>
 }

@@ -1,7 +1,7 @@
 import { checkDay, dayOf } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
 import { placesOf } from "app/rules/map/places"
-import { placedPhoto } from "app/rules/photos/photo-dates"
+import { settledPhoto } from "app/rules/photos/photo-dates"
 import { checkPhotoCount } from "app/rules/photos/photos"
 import { type FieldProblems, type Problem, refuseIf } from "app/rules/problem"
 import type { Day, FollowUp, Instant, Photo, Session } from "app/rules/records"
@@ -55,7 +55,7 @@ export function followUpPhotos(
   }
   return photos
     .filter((photo) => !session.photos.some(({ id }) => id === photo.id))
-    .map((photo) => placedPhoto(photo, setting))
+    .map((photo) => settledPhoto(photo, setting))
 }
 
 /** The session with a draft's follow-up and photos. Refuses a draft that breaks a rule. */

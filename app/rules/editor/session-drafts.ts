@@ -2,7 +2,7 @@ import { checkTreatmentChoice } from "app/rules/calendar/treatment-form"
 import { byId } from "app/rules/collections"
 import { checkClockTime, clockTimeOf, dayOf } from "app/rules/days"
 import { LIMITS } from "app/rules/limits"
-import { placedPhoto } from "app/rules/photos/photo-dates"
+import { settledPhoto } from "app/rules/photos/photo-dates"
 import { changedPhoto, checkPhotoCount } from "app/rules/photos/photos"
 import { type FieldProblems, refuseIf } from "app/rules/problem"
 import type { Day, Instant, Photo, Product, Session, SessionTime, Sketch } from "app/rules/records"
@@ -106,7 +106,7 @@ export function sessionPhotos(
   )
   const added = photos.filter((photo) => !saved.some(({ id }) => id === photo.id))
   return [...kept, ...added].map((photo) =>
-    placedPhoto(photo, { ...time, formerDate: stored?.localDate ?? null }),
+    settledPhoto(photo, { ...time, formerDate: stored?.localDate ?? null }),
   )
 }
 

@@ -4,7 +4,7 @@ import { withEachPoint } from "app/rules/map/map-edits"
 import { allPoints, sameKey } from "app/rules/map/map-totals"
 import type { Product } from "app/rules/records"
 import { draftTotals } from "./draft-maps"
-import type { DraftLine, DraftMap, DraftPoint, UsageState } from "./drafts"
+import type { UsageLine, DraftMap, DraftPoint, UsageState } from "./drafts"
 import { figureOf, ofProduct, withAmount } from "./usage-lines"
 
 /** The lines as they are on screen, and the maps that they may follow. */
@@ -12,7 +12,7 @@ export interface Usage extends UsageState {
   maps: DraftMap[]
 }
 
-export type LineChange = Partial<Pick<DraftLine, "amount" | "unit" | "taken" | "batch">>
+export type LineChange = Partial<Pick<UsageLine, "amount" | "unit" | "taken" | "batch">>
 
 /** From now on the app leaves this product's lines alone. With none of either, there is nothing to hold. */
 export function keptAsTyped(usage: Usage, productId: string | null, mark: DecimalMark): Usage {
@@ -40,7 +40,7 @@ export function followingMap(usage: Usage, productId: string, mark: DecimalMark)
 /** With null, removes the line. */
 export function withLineChanged(
   usage: Usage,
-  before: DraftLine,
+  before: UsageLine,
   change: LineChange | null,
   mark: DecimalMark,
 ): Usage {
@@ -59,7 +59,7 @@ export function withLineChanged(
 /** The line's points change with it, unless another line of its product stands for them too. */
 export function withLineProduct(
   usage: Usage,
-  before: DraftLine,
+  before: UsageLine,
   product: Product,
   mark: DecimalMark,
 ): Usage {
@@ -67,7 +67,7 @@ export function withLineProduct(
   const others = usage.lines.filter(({ id }) => id !== before.id)
   const [siblings, rivals] = [ofProduct(from, others), ofProduct(to, others)]
   // A number stays in the unit that it was typed for.
-  const changed = <Item extends DraftLine | DraftPoint>(item: Item): Item => ({
+  const changed = <Item extends UsageLine | DraftPoint>(item: Item): Item => ({
     ...item,
     productId: to,
     unit: (item.amount.trim() && item.unit) || product.unit,

@@ -13,11 +13,11 @@ import { accepted, type Problem, Refusal, refuseIf } from "app/rules/problem"
 import type { Product, ProductUsage, Session } from "app/rules/records"
 import type { Taking } from "app/rules/shelf/stock"
 import { checkLength } from "app/rules/text"
-import type { DraftLine, UsageState } from "./drafts"
+import type { UsageLine, UsageState } from "./drafts"
 
 export type LineProblems = Partial<Record<"productId" | "amount" | "taken" | "batch", Problem>>
 
-export function blankLine(id: string): DraftLine {
+export function blankLine(id: string): UsageLine {
   return { id, productId: null, unit: null, amount: "", taken: "", batch: "" }
 }
 
@@ -37,7 +37,7 @@ export function figureOf(productId: string, items: MeasuredPoint[]): string {
 }
 
 /** What was taken from the Shelf was entered for one amount, and is asked again for another. */
-export function withAmount(line: DraftLine, amount: string, unit = line.unit): DraftLine {
+export function withAmount(line: UsageLine, amount: string, unit = line.unit): UsageLine {
   return amount === line.amount && unit === line.unit ? line : { ...line, amount, unit, taken: "" }
 }
 
@@ -46,10 +46,10 @@ export function shownLines(
   { lines, typedOver }: UsageState,
   totals: MapTotal[],
   mark: DecimalMark,
-): DraftLine[] {
+): UsageLine[] {
   const followed = totals.filter(({ productId, amount }) => amount && !(productId in typedOver))
   const unclaimed = followed.filter((total) => !lines.some(sameKey(total)))
-  const following = (line: DraftLine, { productId, amount, unit }: MapTotal) =>
+  const following = (line: UsageLine, { productId, amount, unit }: MapTotal) =>
     withAmount({ ...line, productId }, amountText(amount, mark), unit)
 
   const kept = lines.flatMap((line) => {
@@ -71,7 +71,7 @@ export function shownLines(
 
 export function agreesWithMap(
   productId: string,
-  lines: DraftLine[],
+  lines: UsageLine[],
   totals: MapTotal[],
   mark: DecimalMark,
 ): boolean {
@@ -93,12 +93,12 @@ export function changedOnMap(
   )
 }
 
-export function asksTaken(line: DraftLine, product: Product | undefined): boolean {
+export function asksTaken(line: UsageLine, product: Product | undefined): boolean {
   return !!product && line.unit !== product.unit
 }
 
 export function lineProblems(
-  line: DraftLine,
+  line: UsageLine,
   product: Product | undefined,
   mark: DecimalMark,
 ): LineProblems {
@@ -112,13 +112,13 @@ export function lineProblems(
 }
 
 /** A line that was added and never filled in is dropped, not refused. */
-function isUntouched(line: DraftLine): boolean {
+function isUntouched(line: UsageLine): boolean {
   return !line.productId && !line.amount.trim() && !line.batch.trim()
 }
 
 /** What the lines take from the Shelf. An amount that cannot be read counts as none. */
 export function takingsOf(
-  lines: DraftLine[],
+  lines: UsageLine[],
   products: Map<string, Product>,
   mark: DecimalMark,
 ): Taking[] {

@@ -8,8 +8,8 @@ import {
   fromBoxUnits,
   inBoxUnits,
   OUTLINE_BOX,
-  place,
   type Placement,
+  placementAt,
   type Position,
 } from "./map-geometry"
 import { factsOf, type Outline } from "./outlines"
@@ -63,7 +63,7 @@ const scaleOf = (bounds: Size, frame: Size) =>
 function placementOf(bounds: Bounds, frame: Size): Placement {
   const stage = { picture: OUTLINE_BOX, frame }
   const zoom = (OUTLINE_BOX.width * scaleOf(bounds, frame)) / fittedSize(stage).width
-  return place(stage, zoom, bounds.middle, centreOf(frame))
+  return placementAt(stage, zoom, bounds.middle, centreOf(frame))
 }
 
 function isCrowded({ points }: Framed, scale: number): boolean {

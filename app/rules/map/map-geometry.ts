@@ -36,8 +36,8 @@ export function fittedSize({ picture, frame, fills }: Stage): Size {
   return { width: picture.width * scale, height: picture.height * scale }
 }
 
-/** Puts a fraction of the picture at a place on screen, as nearly as the picture's edges allow. */
-export function place(
+/** Puts a fraction of the picture at a position on screen, as nearly as the picture's edges allow. */
+export function placementAt(
   stage: Stage,
   wantedZoom: number,
   fraction: Position,

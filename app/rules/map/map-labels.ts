@@ -115,7 +115,7 @@ function wayOut(wish: LabelWish, wishes: LabelWish[]): number {
 }
 
 /** The nearest free spot, by a line that crosses no marker if there is any such. */
-function placeAside(wish: LabelWish, angle: number, paper: Paper, area: Size): Label | null {
+function setAside(wish: LabelWish, angle: number, paper: Paper, area: Size): Label | null {
   const size = labelSize(wish)
   const skip = wish.aside ? LABEL_HEIGHT : DOT_SIZE
   for (const clean of [true, false]) {
@@ -154,7 +154,7 @@ class Bands {
 }
 
 /** No label covers another, or another's point. Null leaves a point as a bare dot. */
-export function placeLabels(
+export function layOutLabels(
   wishes: LabelWish[],
   area: Size,
   mostAside = MOST_ASIDE,
@@ -178,7 +178,7 @@ export function placeLabels(
   return wishes.map((wish, index) => {
     const { width } = labelSize(wish)
     if (labels[index] || !wish.text || width >= narrowestRefused) return labels[index]
-    const label = placeAside(wish, wayOut(wish, wishes), paper, area)
+    const label = setAside(wish, wayOut(wish, wishes), paper, area)
     if (!label) narrowestRefused = width
     return label
   })

@@ -5,7 +5,7 @@ import { type Area, findArea } from "./areas"
 import type { MapView } from "./map-framing"
 import { inBoxUnits, type Placement, type Position, toFraction, toScreen } from "./map-geometry"
 import { letterOf, type MapKey, techniqueIndex } from "./map-key"
-import { type Label, type LabelWish, placeLabels, spotsAround } from "./map-labels"
+import { type Label, type LabelWish, layOutLabels, spotsAround } from "./map-labels"
 import type { Outline } from "./outlines"
 import { distanceToShape } from "./shapes"
 
@@ -114,7 +114,7 @@ export function layOutMap(
       label: null,
     }
   })
-  placeLabels(markers, frame, mostAside).forEach((label, index) => (markers[index].label = label))
+  layOutLabels(markers, frame, mostAside).forEach((label, index) => (markers[index].label = label))
   const own = markers.slice(0, points.length)
   return {
     shades: [

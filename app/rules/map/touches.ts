@@ -2,8 +2,8 @@
 "worklet"
 
 import {
-  place,
   type Placement,
+  placementAt,
   pointAt,
   type Position,
   type Stage,
@@ -96,11 +96,13 @@ export function moveTouch(touch: TouchState, at: Position): TouchState {
 /** Where the fingers have carried the picture. Null while they carry a point, or nothing. */
 export function carried(touch: TouchState, fingers: Position[], stage: Stage): Placement | null {
   if (!touch.pinched) {
-    return touch.moved && !touch.grip ? place(stage, touch.zoom, touch.held, fingers[0]) : null
+    return touch.moved && !touch.grip
+      ? placementAt(stage, touch.zoom, touch.held, fingers[0])
+      : null
   }
   if (fingers.length < 2) return null
   const zoom = (touch.zoom * gapBetween(fingers[0], fingers[1])) / touch.gap
-  return place(stage, zoom, touch.held, middleOf(fingers[0], fingers[1]))
+  return placementAt(stage, zoom, touch.held, middleOf(fingers[0], fingers[1]))
 }
 
 /** Only lifting decides, so a finger that rests and then moves deletes nothing. */

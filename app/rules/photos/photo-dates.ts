@@ -49,7 +49,7 @@ export interface PhotoSetting extends Pick<SessionTime, "performedAt" | "localDa
  * The one place that dates and tags a photo. Without a date of its own it has its session's, unless
  * it was added on a later day and is not a Before. A guessed tag gives way to the photo's day.
  */
-export function placedPhoto({ tagIsGuess, ...photo }: DraftPhoto, setting: PhotoSetting): Photo {
+export function settledPhoto({ tagIsGuess, ...photo }: DraftPhoto, setting: PhotoSetting): Photo {
   const { localDate, performedAt, formerDate, followUpDate } = setting
   const added =
     followUpDate && followUpDate !== photo.localDate

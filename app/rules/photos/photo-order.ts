@@ -13,7 +13,7 @@ export function inPhotoOrder<Picture extends Photo>(photos: Picture[]): Picture[
   )
 }
 
-/** A place can be empty. */
+/** A slot can be empty. */
 export type Pair = [DiaryPhoto | null, DiaryPhoto | null]
 
 /** A session's earliest Before, or else Other, and its latest After, of one view where they can be. */

@@ -1,8 +1,8 @@
 import {
   centreOf,
   clamp,
-  place,
   type Placement,
+  placementAt,
   type Position,
   type Stage,
   storable,
@@ -36,7 +36,7 @@ export const photoStage = ({ width, height }: Size, frame: Size): Stage => ({
 })
 
 export function framedPhoto(photo: Size, framing: Framing, frame: Size): Placement {
-  return place(photoStage(photo, frame), framing.zoom, framing, centreOf(frame))
+  return placementAt(photoStage(photo, frame), framing.zoom, framing, centreOf(frame))
 }
 
 export function framingOf(placement: Placement, frame: Size): Framing {

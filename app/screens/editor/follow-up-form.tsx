@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form"
 import { AppText } from "app/components/basics/app-text"
 import { SelectField } from "app/components/forms/fields"
 import { FormInput, FormMoment } from "app/components/forms/form-fields"
-import { QuietButton, QuietLines } from "app/components/forms/quiet-lines"
+import { QuietButton, QuietFields } from "app/components/forms/quiet-fields"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { spotName } from "app/i18n/map-words"
@@ -84,13 +84,13 @@ function FollowUpForm({ title, editor, treatments }: FollowUpFormProps): ReactEl
           onPress={() => setMapState("open")}
         />
       ) : (
-        <QuietLines>
+        <QuietFields>
           <QuietButton
             icon="place"
             label={t("followUp.chooseSpot")}
             onPress={() => setMapState("open")}
           />
-        </QuietLines>
+        </QuietFields>
       )}
       {photos.section}
       {!isNew && session.photos.length > 0 && (

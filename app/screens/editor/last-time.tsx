@@ -15,7 +15,7 @@ import {
   freedTouchUpsText,
   sessionGist,
   techniquesOf,
-  usedLines,
+  usedTexts,
 } from "app/i18n/session-words"
 import type { SessionEditor } from "app/models/editors/session-editor"
 import type { SessionContext } from "app/models/queries/editor-context"
@@ -89,7 +89,7 @@ const StoryButton = observer(function StoryButton({
   const count = daysBetween(localDate, editor.time?.localDate ?? localDate)
   const followUps = timelineOf(session, []).flatMap((day) => day.followUps)
   const facts = [
-    ...usedLines(session, editor.context.products),
+    ...usedTexts(session, editor.context.products),
     techniquesOf(session, allPoints(maps)),
     ...touchUps.map((touchUp) =>
       dotted(t("session.touchUp"), formatDay(touchUp.localDate), sessionGist(touchUp)),

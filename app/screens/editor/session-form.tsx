@@ -4,7 +4,7 @@ import { View, type ViewStyle } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { FormInput, FormMoment, FormQuietInput } from "app/components/forms/form-fields"
-import { QuietButton, QuietLines } from "app/components/forms/quiet-lines"
+import { QuietButton, QuietFields } from "app/components/forms/quiet-fields"
 import { describeError } from "app/i18n/describe"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
@@ -111,7 +111,7 @@ const SessionForm = observer(function SessionForm({ title, editor, start }: Sess
       {photos.section}
       <FormInput control={control} name="notes" label={t("field.notes")} multiline />
       <UsageSection editor={editor} showProblems={triedSaving} />
-      <QuietLines>
+      <QuietFields>
         <QuietButton icon="science" label={t("usage.add")} onPress={() => usage.add()} />
         <FormQuietInput
           control={control}
@@ -119,7 +119,7 @@ const SessionForm = observer(function SessionForm({ title, editor, start }: Sess
           icon="tune"
           label={t("field.technique")}
         />
-      </QuietLines>
+      </QuietFields>
       {!isNew && (
         <DeleteButton kind="session" id={id} remove={(answers) => editor.delete(answers)} />
       )}

@@ -6,7 +6,7 @@ import { Chip } from "app/components/basics/chips"
 import { IconButton } from "app/components/basics/icon-button"
 import { useFault } from "app/components/forms/faults"
 import { InputField, SwitchRow } from "app/components/forms/fields"
-import { QuietInput } from "app/components/forms/quiet-lines"
+import { QuietInput } from "app/components/forms/quiet-fields"
 import { Callout, UndoNote } from "app/components/layout/feedback"
 import { Panel } from "app/components/layout/surfaces"
 import { describeProblem } from "app/i18n/describe"
@@ -15,7 +15,7 @@ import { t } from "app/i18n/i18n"
 import type { SessionEditor } from "app/models/editors/session-editor"
 import { useQuery } from "app/models/hooks/use-query"
 import { readBatchOffer } from "app/models/queries/editor-context"
-import type { DraftLine } from "app/rules/editor/drafts"
+import type { UsageLine } from "app/rules/editor/drafts"
 import type { LineChange } from "app/rules/editor/usage-edits"
 import { asksTaken, ofProduct } from "app/rules/editor/usage-lines"
 import { productOrder } from "app/rules/map/map-totals"
@@ -100,7 +100,7 @@ const UsageCard = observer(function UsageCard({
   line,
   number,
   ...props
-}: UsageProps & { line: DraftLine; number: number }) {
+}: UsageProps & { line: UsageLine; number: number }) {
   const { editor, showProblems } = props
   const { usage } = editor
   const { products } = editor.context

@@ -6,7 +6,7 @@ import { ChipGroup } from "app/components/basics/chips"
 import { NothingHere, Pending } from "app/components/layout/feedback"
 import { IntervalChart } from "app/components/charts/interval-chart"
 import { Measured } from "app/components/basics/measured"
-import { Panel, ValueLine } from "app/components/layout/surfaces"
+import { Panel, ValueRow } from "app/components/layout/surfaces"
 import { readIntervals } from "app/models/queries/totals"
 import { formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
@@ -80,7 +80,7 @@ function Intervals({ treatment }: { treatment: Treatment }): ReactElement {
         </View>
       )}
       {data.intervals.map((interval, index) => (
-        <ValueLine
+        <ValueRow
           key={index}
           label={t("intervals.until", { date: formatDay(interval.until) })}
           value={inDays(interval.days)}

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react"
 import { AppText } from "app/components/basics/app-text"
 import { MonthStepper } from "app/components/forms/month-stepper"
 import { NothingHere, Pending } from "app/components/layout/feedback"
-import { Panel, Section, ValueLine } from "app/components/layout/surfaces"
+import { Panel, Section, ValueRow } from "app/components/layout/surfaces"
 import { formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
@@ -32,7 +32,7 @@ export function MonthlyView({ treatments, products }: Catalogue): ReactElement {
           <Panel>
             <AppText preset="figure">{t("count.sessions", { count })}</AppText>
             {summary.treatments.map(({ treatmentId, sessionCount }) => (
-              <ValueLine
+              <ValueRow
                 key={treatmentId}
                 label={markedName(treatments.get(treatmentId) ?? { name: "", archived: false })}
                 value={sessionCount}
@@ -43,7 +43,7 @@ export function MonthlyView({ treatments, products }: Catalogue): ReactElement {
             <Panel>
               {!used.length && <AppText preset="quiet">{t("monthly.noProducts")}</AppText>}
               {used.map((line) => (
-                <ValueLine
+                <ValueRow
                   key={productUnitKey(line)}
                   label={line.name}
                   value={formatAmount(line.amount, line.unit)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { AppText } from "app/components/basics/app-text"
 import { NothingHere, Pending } from "app/components/layout/feedback"
-import { Panel, Section, ValueLine } from "app/components/layout/surfaces"
+import { Panel, Section, ValueRow } from "app/components/layout/surfaces"
 import { deviceLocale, formatAmount, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useQuery } from "app/models/hooks/use-query"
@@ -54,19 +54,16 @@ export function OverviewView({ products }: Catalogue): ReactElement {
         </Panel>
       </Section>
       <Panel>
-        <ValueLine label={t("records.sessions")} value={counts.sessions} />
-        <ValueLine label={t("records.photos")} value={counts.photos} />
-        <ValueLine label={t("overview.since")} value={formatDay(data.firstDate)} />
-        <ValueLine
-          label={t("records.lastSessionDate")}
-          value={formatDay(counts.lastSessionDate!)}
-        />
+        <ValueRow label={t("records.sessions")} value={counts.sessions} />
+        <ValueRow label={t("records.photos")} value={counts.photos} />
+        <ValueRow label={t("overview.since")} value={formatDay(data.firstDate)} />
+        <ValueRow label={t("records.lastSessionDate")} value={formatDay(counts.lastSessionDate!)} />
       </Panel>
       {used.length > 0 && (
         <Section title={t("usage.title")}>
           <Panel>
             {used.map(({ product, taken }) => (
-              <ValueLine
+              <ValueRow
                 key={product.id}
                 label={markedName(product)}
                 value={formatAmount(taken, product.unit)}

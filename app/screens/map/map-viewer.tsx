@@ -10,8 +10,8 @@ import { LabelSwitch, MapLegend } from "app/components/map/map-legend"
 import { ZoomButtons } from "app/components/map/zoom-buttons"
 import { dotted, formatAmount } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { placeName, pointLine, pointName } from "app/i18n/map-words"
-import { batchesOf, followUpLines } from "app/i18n/session-words"
+import { placeName, markSummary, pointName } from "app/i18n/map-words"
+import { batchesOf, followUpTexts } from "app/i18n/session-words"
 import { useQuery } from "app/models/hooks/use-query"
 import { readMapOwner } from "app/models/queries/session-record"
 import { type StackProps, useStack } from "app/navigators/routes"
@@ -56,7 +56,7 @@ export function MapViewer({ route }: StackProps<"MapViewer">): ReactElement {
   async function pickFromList() {
     const choices = points.map((point, index) => ({
       value: point.id,
-      label: dotted(index + 1, pointLine(outline, point, products)),
+      label: dotted(index + 1, markSummary(outline, point, products)),
     }))
     setPickedId((await dialogs.choose(t("map.list"), choices, pickedId)) ?? pickedId)
   }
@@ -144,7 +144,7 @@ function PickedPoint({
         {!!technique && <AppText preset="quiet">{`${t("field.technique")}: ${technique}`}</AppText>}
         {!!point.note && <AppText selectable>{point.note}</AppText>}
         {session &&
-          followUpLines(
+          followUpTexts(
             session,
             (followUp) => !!followUp.spot && places.some((place) => concernsPlace(followUp, place)),
           ).map((line, index) => (

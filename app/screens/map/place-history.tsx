@@ -8,7 +8,7 @@ import { Tappable } from "app/components/basics/tappable"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { placeName } from "app/i18n/map-words"
-import { followUpLines, placeLines, techniquesOf } from "app/i18n/session-words"
+import { followUpTexts, placeTexts, techniquesOf } from "app/i18n/session-words"
 import { usePages } from "app/models/hooks/use-pages"
 import { useQuery } from "app/models/hooks/use-query"
 import type { Catalogue } from "app/models/queries/catalogue"
@@ -87,11 +87,11 @@ function PlaceRow({
 }: Catalogue & { session: Session; place: string }): ReactElement {
   const navigation = useStack()
   const points = pointsAtPlace(session.maps, place)
-  const used = placeLines(session, place, products)
+  const used = placeTexts(session, place, products)
   const quiet = unique([
     techniquesOf(session, points),
     ...points.map(({ note }) => note),
-    ...followUpLines(session, (followUp) => concernsPlace(followUp, place)),
+    ...followUpTexts(session, (followUp) => concernsPlace(followUp, place)),
   ]).filter(Boolean)
   return (
     <Tappable

@@ -7,7 +7,7 @@ import { UndoNote } from "app/components/layout/feedback"
 import { MenuRow } from "app/components/layout/surfaces"
 import { deviceLocale, dotted } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { markCountText, markNumber, placeName, pointLine } from "app/i18n/map-words"
+import { markCountText, markNumber, placeName, markSummary } from "app/i18n/map-words"
 import type { MapEditor } from "app/models/editors/map-editor"
 import { describePoints } from "app/rules/editor/draft-maps"
 import { areasOn, type Place, placeKey } from "app/rules/map/areas"
@@ -49,7 +49,7 @@ export const PointList = observer(function PointList({ map, products, onPicked }
     <View key={point.id} style={$row}>
       <View style={$fill}>
         <MenuRow
-          label={dotted(index + 1, pointLine(outline, point, products))}
+          label={dotted(index + 1, markSummary(outline, point, products))}
           detail={point.note}
           chosen={point.id === map.selected?.id}
           onPress={pick(() => map.select(point.id))}

@@ -9,7 +9,7 @@ import { Glyph } from "app/components/basics/glyph"
 import { Tappable } from "app/components/basics/tappable"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { Callout } from "app/components/layout/feedback"
-import { Panel, ValueLine } from "app/components/layout/surfaces"
+import { Panel, ValueRow } from "app/components/layout/surfaces"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { OldPhotos } from "app/models/editors/old-photos"
@@ -45,7 +45,7 @@ interface ImagesCardProps {
 export function ImagesCard({ title, images, children }: ImagesCardProps): ReactElement {
   return (
     <Panel testID="old-day" style={$card}>
-      <ValueLine label={title} value={t("count.photos", { count: images.length })} />
+      <ValueRow label={title} value={t("count.photos", { count: images.length })} />
       <View style={$row}>
         {images.slice(0, IMAGES_SHOWN).map((image) => (
           <Thumbnail key={image.uri} image={image} />

@@ -57,7 +57,7 @@ export function PhotoButtons({ onPick, onMatch }: PhotoButtonsProps): ReactEleme
 
 const MOST_MESSAGES = 4
 
-function firstLines(messages: string[]): string {
+function firstMessages(messages: string[]): string {
   const count = messages.length - MOST_MESSAGES
   return [
     ...messages.slice(0, MOST_MESSAGES),
@@ -107,7 +107,7 @@ export const IntakeStatus = observer(function IntakeStatus({ intake }: { intake:
           />
         </View>
       </Callout>
-      <Callout text={firstLines(intake.messages)} />
+      <Callout text={firstMessages(intake.messages)} />
       <Callout
         tone="info"
         text={!intake.busy && doubles > 0 && t("photo.doubles", { count: doubles })}

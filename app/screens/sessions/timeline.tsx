@@ -7,7 +7,7 @@ import { RowCard } from "app/components/layout/surfaces"
 import { PhotoTiles } from "app/components/photos/photo-tiles"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { markNumber, pointLine, spotName } from "app/i18n/map-words"
+import { markNumber, markSummary, spotName } from "app/i18n/map-words"
 import { dayName } from "app/i18n/photo-words"
 import { sessionGist } from "app/i18n/session-words"
 import type { SessionStory } from "app/models/queries/session-record"
@@ -36,7 +36,7 @@ export function Timeline({ session, touchUps, products }: SessionStory): ReactEl
           <Entry
             key={point.id}
             testID="point-note"
-            about={dotted(markNumber(point, index + 1), pointLine(outline, point, products))}
+            about={dotted(markNumber(point, index + 1), markSummary(outline, point, products))}
             text={point.note}
             onPress={() =>
               navigation.push("MapViewer", { id: sessionId, outline, pointId: point.id })

@@ -41,11 +41,11 @@ export function ExportPage({ navigation }: StackProps<"Export">): ReactElement {
   }
 
   const start = (password?: string) =>
-    job.start(async (line) => {
+    job.start(async (running) => {
       Keyboard.dismiss()
       // A password on screen would pass for this file's.
       if (!password) form.reset()
-      const result = await prepareExport(diary, line, password)
+      const result = await prepareExport(diary, running, password)
       setPrepared(result)
       await openShareSheet(result.file, "zip")
     })

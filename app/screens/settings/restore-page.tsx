@@ -57,21 +57,21 @@ export function RestorePage({ navigation }: StackProps<"Restore">): ReactElement
   )
 
   const choose = () =>
-    job.start(async (line) => {
+    job.start(async (running) => {
       replacing.forget()
       await store.tidied()
       const file = await chooseBackupFile()
       if (!file) return
       const archive = await openBackup(file)
-      if (archive.isProtected && !line.signal.aborted) return setLocked(archive)
+      if (archive.isProtected && !running.signal.aborted) return setLocked(archive)
       setLocked(undefined)
-      setStaged(await stageBackup(diary, archive, line).finally(() => archive.close()))
+      setStaged(await stageBackup(diary, archive, running).finally(() => archive.close()))
     })
 
   const unlock = () =>
-    job.start(async (line) => {
+    job.start(async (running) => {
       Keyboard.dismiss()
-      setStaged(await stageBackup(diary, locked!, line, form.getValues("password")))
+      setStaged(await stageBackup(diary, locked!, running, form.getValues("password")))
       setLocked(undefined)
       form.reset()
     })

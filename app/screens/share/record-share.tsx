@@ -9,7 +9,7 @@ import { Panel, Section } from "app/components/layout/surfaces"
 import { describeProblem } from "app/i18n/describe"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
-import { scopeLines } from "app/i18n/record-words"
+import { scopeTexts } from "app/i18n/record-words"
 import { sessionGist } from "app/i18n/session-words"
 import { useJob } from "app/models/hooks/use-job"
 import { useQuery } from "app/models/hooks/use-query"
@@ -66,7 +66,7 @@ export function RecordShare({
             icon="ios-share"
             label={t("action.share")}
             disabled={!!problem || sessions.length + unmappedCount === 0}
-            onPress={() => job.start((line) => shareRecord(diary, narrowed, options, line))}
+            onPress={() => job.start((running) => shareRecord(diary, narrowed, options, running))}
           />
         </JobFooter>
       }
@@ -103,7 +103,7 @@ export function RecordShare({
       )}
       {!isOver && (
         <Section title={t("count.sessions", { count: sessions.length })}>
-          <AppText preset="quiet">{scopeLines(scope, options).join(" ")}</AppText>
+          <AppText preset="quiet">{scopeTexts(scope, options).join(" ")}</AppText>
           <Panel>
             {sessions.slice(0, MOST_LISTED).map((session) => (
               <View key={session.id}>

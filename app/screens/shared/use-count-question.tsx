@@ -2,7 +2,7 @@ import { View } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
-import { ValueLine } from "app/components/layout/surfaces"
+import { ValueRow } from "app/components/layout/surfaces"
 import { formatAmount, formatChange, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { useReader } from "app/models/hooks/use-query"
@@ -25,7 +25,7 @@ export function useCountQuestion(): (questions: Settlement[]) => Promise<CountAn
           const { name, quantity, unit } = products.get(productId)!
           return (
             <View key={productId}>
-              <ValueLine label={name} value={formatChange(count!.moved + delta, unit)} />
+              <ValueRow label={name} value={formatChange(count!.moved + delta, unit)} />
               <AppText preset="quiet">
                 {t("stock.countedOn", {
                   date: formatDay(count!.countedOn),

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { useForm, useWatch } from "react-hook-form"
 import { FormChips, FormInput } from "app/components/forms/form-fields"
-import { Panel, ValueLine } from "app/components/layout/surfaces"
+import { Panel, ValueRow } from "app/components/layout/surfaces"
 import { deviceLocale, formatStock } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { ruleResolver } from "app/models/editors/rule-resolver"
@@ -49,7 +49,7 @@ function AdjustmentForm({ product, moves, treatments }: StockHistory): ReactElem
       }
     >
       <Panel>
-        <ValueLine
+        <ValueRow
           label={product.name}
           value={t("shelf.onHand", { amount: formatStock(product) })}
         />

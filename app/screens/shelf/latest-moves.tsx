@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { AppText } from "app/components/basics/app-text"
-import { Panel, Section, ValueLine } from "app/components/layout/surfaces"
+import { Panel, Section, ValueRow } from "app/components/layout/surfaces"
 import { dotted, formatAmount, formatChange, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { LatestMove } from "app/models/queries/catalogue"
@@ -32,7 +32,7 @@ export function LatestMoves({ product, moves, treatments }: StockHistory): React
       <Panel>
         {moves.map((move, index) => (
           <View key={move.id} testID="stock-move">
-            <ValueLine
+            <ValueRow
               label={causeOf(move, treatments)}
               value={formatChange(move.delta, product.unit)}
             />

@@ -5,7 +5,7 @@ import { AppText } from "app/components/basics/app-text"
 import { ChipGroup } from "app/components/basics/chips"
 import { FieldFrame } from "app/components/forms/fields"
 import { FormInput, FormMoment, FormQuietInput } from "app/components/forms/form-fields"
-import { QuietButton, QuietLines } from "app/components/forms/quiet-lines"
+import { QuietButton, QuietFields } from "app/components/forms/quiet-fields"
 import { deviceLocale } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { ruleResolver } from "app/models/editors/rule-resolver"
@@ -95,7 +95,7 @@ function ProductForm({ id, products, use, currency }: ProductFormProps): ReactEl
         </FieldFrame>
       )}
       <FormInput {...decimal} name="quantity" label={t("shelf.quantity")} />
-      <QuietLines>
+      <QuietFields>
         <FormQuietInput
           {...decimal}
           name="pricePaid"
@@ -150,7 +150,7 @@ function ProductForm({ id, products, use, currency }: ProductFormProps): ReactEl
             label={t("shelf.purchasedAt")}
           />
         )}
-      </QuietLines>
+      </QuietFields>
     </FormPage>
   )
 }

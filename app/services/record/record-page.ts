@@ -2,8 +2,8 @@ import { isolated } from "app/i18n/bidi"
 import { dotted, formatDay } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import { placeName } from "app/i18n/map-words"
-import { scopeLines } from "app/i18n/record-words"
-import { followUpHeading, placeLines, techniquesOf, usedLines } from "app/i18n/session-words"
+import { scopeTexts } from "app/i18n/record-words"
+import { followUpHeading, placeTexts, techniquesOf, usedTexts } from "app/i18n/session-words"
 import { compareText, unique } from "app/rules/collections"
 import { allPoints } from "app/rules/map/map-totals"
 import { PLACES, pointsAtPlace } from "app/rules/map/places"
@@ -25,7 +25,7 @@ function overviewRows(session: Session, content: RecordContent) {
     {
       day: session.localDate,
       treatment,
-      used: (place ? placeLines(session, place, products) : usedLines(session, products)).join(
+      used: (place ? placeTexts(session, place, products) : usedTexts(session, products)).join(
         "\n",
       ),
       technique: techniquesOf(session, points),
@@ -66,7 +66,7 @@ export function recordPage(content: RecordContent, today: Day): string {
 ${outlineDefinitions(outlines)}
 <h1>${t("record.title")}${!!place && `: ${placeName(PLACES.get(place)!)}`}</h1>
 <p>${dotted(t("count.sessions", { count: all.length }), days.join(" – "), t("record.madeOn", { date: formatDay(today) }))}</p>
-<div class="scope">${scopeLines(scope, content).map((line) => markup`<p>${line}</p>`)}</div>
+<div class="scope">${scopeTexts(scope, content).map((line) => markup`<p>${line}</p>`)}</div>
 <p class="quiet">${t("record.statement")}</p>
 ${overview(all, content)}
 ${sessions.map((session) => sessionSection(session, content))}

@@ -71,7 +71,7 @@ export function QuietButton({ icon, label, onPress }: QuietButtonProps): ReactEl
   )
 }
 
-export function QuietLines({ children }: { children: ReactNode }): ReactElement {
+export function QuietFields({ children }: { children: ReactNode }): ReactElement {
   return <Panel style={$lines}>{children}</Panel>
 }
 
