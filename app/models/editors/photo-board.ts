@@ -69,6 +69,14 @@ export class PhotoBoard {
     this.slots = slots
   }
 
+  /** Takes in photos whose import has ended meanwhile. What is shown stays. */
+  fillGaps(offered: PhotoBoard["slots"]): void {
+    offered.forEach((photo, slot) => {
+      if (photo && !this.slots[slot] && !this.slots.some((shown) => shown?.id === photo.id))
+        this.put(slot, photo)
+    })
+  }
+
   /** The other never moves. */
   put(slot: number, photo: Photo): void {
     this.slots = this.slots.map((kept, index) => (index === slot ? photo : kept))

@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native"
 import { observer } from "mobx-react-lite"
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, type ReactNode, useEffect, useState } from "react"
 import { ScrollView, useWindowDimensions, View, type ViewStyle } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { ActionButton } from "app/components/basics/action-button"
@@ -33,7 +33,9 @@ export function useBoard(first: PhotoBoard["slots"]): PhotoBoard {
   const { toast } = useDialogs()
   const keep = (id: string, framing: Framing) =>
     changeSavedPhotos(diary, [id], { framing }).catch((error) => toast(describeError(error)))
-  return useState(() => new PhotoBoard(first, keep))[0]
+  const [board] = useState(() => new PhotoBoard(first, keep))
+  useEffect(() => board.fillGaps(first), [board, first])
+  return board
 }
 
 interface BoardPageProps {

@@ -1,3 +1,4 @@
+import { observer } from "mobx-react-lite"
 import { type ReactElement, type ReactNode, useState } from "react"
 import { View } from "react-native"
 import { AppText } from "app/components/basics/app-text"
@@ -45,12 +46,14 @@ interface SharingProps {
   photoId?: string
 }
 
-function Sharing({ record, pairs, photoId }: SharingProps): ReactElement {
+const Sharing = observer(function Sharing({ record, pairs, photoId }: SharingProps) {
   const photos = inPhotoOrder(record?.session.photos ?? [])
   const [chosen, setKind] = useState<Kind | undefined>(photoId ? "photo" : undefined)
-  const [photo, setPhoto] = useState(photos.find(({ id }) => id === photoId) ?? photos[0])
+
   // Each kind keeps its own choice, so that none disturbs another's.
-  const [single, pair] = [useBoard([photo]), useBoard(pairs.start)]
+  const single = useBoard([photos.find(({ id }) => id === photoId) ?? photos[0] ?? null])
+  const pair = useBoard(pairs.start)
+  const [photo] = single.slots
   if (!record) return <PhotoShare board={pair} pairs={pairs} />
 
   const { session, products } = record
@@ -73,15 +76,12 @@ function Sharing({ record, pairs, photoId }: SharingProps): ReactElement {
       <PhotoTiles
         photos={photos}
         sessionDate={session.localDate}
-        choice={{ label: t("photo.single"), chosenId: photo.id }}
-        onPress={(next) => {
-          setPhoto(next)
-          single.show([next])
-        }}
+        choice={{ label: t("photo.single"), chosenId: photo!.id }}
+        onPress={(next) => single.show([next])}
       />
     </PhotoShare>
   )
-}
+})
 
 const TALLEST_PREVIEW = 440
 
