@@ -33,7 +33,7 @@ for (const facing of ["front", "back"]) {
   test(`the ${facing} camera stores what lines up in its preview, with true left and right`, async () => {
     await user.tap(user.all("photo").nth(1))
     await user.tap("Match this photo")
-    await expect(user.text(/goes into Booster, /)).toBeVisible()
+    await expect(user.text(/Goes into Booster · /)).toBeVisible()
     if (facing === "back") await user.tap("Switch camera")
     await expect(user.button("Shutter")).toBeEnabled()
 
@@ -70,7 +70,7 @@ for (const facing of ["front", "back"]) {
 test("last time's three views are repeated in 7 taps, and the camera then stops", async () => {
   await user.tap("Log again")
   user.taps = 0
-  await user.tap("Match this photo")
+  await user.tap("Match last time")
   await expect(user.button("Shutter")).toBeEnabled()
   const track = await user.page.evaluateHandle(
     () => document.querySelector("video").srcObject.getTracks()[0],

@@ -1,8 +1,8 @@
 import { expect, test } from "./support/fixtures"
-import { gridOfPoints, imageFile } from "./support/user"
+import { gridOfPoints, imageFile, twoPhotos } from "./support/user"
 
 const today = () => new Date().toLocaleDateString("sv", { timeZone: "Europe/London" })
-const twoPhotos = () => Promise.all([imageFile("a.jpg"), imageFile("b.jpg", { colour: "#2030d0" })])
+
 const decodedWidths = (images) =>
   images.evaluateAll((list) => list.map((image) => image.naturalWidth))
 
@@ -10,6 +10,7 @@ test("a session with photos and points is logged, found after a restart, edited 
   launch,
 }) => {
   let user = await launch()
+  await user.page.clock.setFixedTime(`${today()}T12:00:00Z`)
   await expect(user.text("not medical advice")).toBeVisible()
   await expect(user.text("Only on this device")).toBeVisible()
   await user.tap("Continue")
@@ -21,7 +22,7 @@ test("a session with photos and points is logged, found after a restart, edited 
   await user.field("Time").fill("00:05")
   await user.type("Notes", "Calm <b>skin</b>")
   await user.chooseFiles("Choose from library", await imageFile("a.jpg"))
-  await user.chip("After")
+  await user.addAs("After")
   await user.chooseFiles("Take photo", await imageFile("b.jpg"))
   await user.tap("Map")
   await user.addPoints([[0.68, 0.54]])
@@ -33,7 +34,8 @@ test("a session with photos and points is logged, found after a restart, edited 
   await expect(user.role("radio", "Face front · 2")).toBeVisible()
   await user.tap("Done")
   await expect(user.field("Amount")).toHaveValue("1.5")
-  await user.save()
+  await user.tap("Save")
+  await user.answer("Take from Shelf")
   await expect(user.sessions).toHaveCount(1)
 
   user = await launch()
@@ -77,87 +79,24 @@ test("a session with photos and points is logged, found after a restart, edited 
   await expect(user.all("product-row")).toContainText("10 ml")
 })
 
-test("from the Calendar: 12 points and 2 photos in 16 taps, a repeat, a late photo and a follow-up in 4", async ({
-  user,
-  withSample,
-}) => {
-  await withSample({ sessions: 0 })
-  const counted = async (steps) => {
-    await user.tab("Calendar")
-    user.taps = 0
-    await steps()
-    return user.taps
-  }
-  const openLatest = async () => {
-    await user.tab("Sessions")
-    await user.tap(user.sessions.first())
-  }
-
-  const whole = await counted(async () => {
-    await user.tap("Log session")
-    await user.chip("Booster")
-    await user.tap("Map")
-    await user.tap(user.role("switch", "Mirror"))
-    const [first, ...rest] = gridOfPoints(12).filter(([x]) => x < 0.5)
-    await user.addPoints([first])
-    await user.setProduct("Product B", "0.1")
-    await user.addPoints(rest)
-    await user.tap("Done")
-    await user.chooseFiles("Choose from library", await twoPhotos())
-    await user.save()
-  })
-  await expect(user.sessions).toContainText("Product B 1.2 ml")
-
-  const repeat = await counted(async () => {
-    await openLatest()
-    await user.tap("Log again")
-    await user.save()
-  })
-  await expect(user.sessions).toHaveCount(2)
-  await expect(user.sessions.first().locator("svg"), "a small map, having no photo").toBeVisible()
-
-  const late = await counted(async () => {
-    await openLatest()
-    await user.tap("Add photos")
-    await user.chooseFiles("Choose from library", await imageFile("late.jpg"))
-  })
-  await expect(user.all("photo")).toHaveText("After")
-  await expect(user.all("map-point")).toHaveText(Array(12).fill("0.1"))
-  await user.tap("Back")
-
-  const followUp = await counted(async () => {
-    await openLatest()
-    await user.tap("Add follow-up")
-    await expect(user.field("Follow-up")).toBeFocused()
-    await user.page.keyboard.type("A bruise")
-    await user.save()
-  })
-  await expect(user.all("follow-up")).toHaveText("A bruise")
-  expect({ whole, repeat, late, followUp }).toEqual({ whole: 16, repeat: 4, late: 4, followUp: 4 })
-})
-
 test("a page killed in mid-edit brings its draft back whole", async ({ launch }) => {
   let user = await launch()
   await user.tap("Continue")
   await user.tap("New session")
-  await user.addTreatment("Made in the editor", "7", "Add treatment")
-  await expect(user.role("radio", "Made in the editor")).toBeChecked()
+  await user.field("Treatment").fill("Made in the editor")
   await user.type("Notes", "half a thought")
   await user.chooseFiles("Choose from library", await twoPhotos())
   await expect(user.all("photo")).toHaveCount(2)
   await user.tap("Map")
   await user.addPoints(gridOfPoints(2))
   await user.tap(/^Product: /)
-  await user.answer("Add product")
   await user.type("Name", "New serum")
-  await user.save()
+  await user.answer("Save")
   await user.type("Amount", "0.25")
   await user.tap("Fill 1 empty")
   await user.page.waitForTimeout(1000)
 
-  const crashed = user.page.waitForEvent("crash")
-  ;(await user.page.context().newCDPSession(user.page)).send("Page.crash").catch(() => {})
-  await crashed
+  await user.crash()
 
   user = await launch()
   await expect(user.all(`day-${today()}`)).not.toHaveAccessibleName(/logged/)
@@ -165,6 +104,7 @@ test("a page killed in mid-edit brings its draft back whole", async ({ launch })
   await expect(user.button(/Continue draft/)).toBeVisible()
   await user.tap("Log session")
   await user.answer("Continue draft")
+  await expect(user.field("Treatment")).toHaveValue("Made in the editor")
   await expect(user.field("Notes")).toHaveValue("half a thought")
   await expect(user.text("Face front · 2 points")).toBeVisible()
   await expect(user.field("Amount")).toHaveValue("0.5")

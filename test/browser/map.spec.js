@@ -15,7 +15,7 @@ async function expectAt(user, locator, { x, y }) {
 async function openMap(user, withSample) {
   await withSample()
   await user.tap("Log session")
-  await user.repeatTreatment("Microneedling")
+  await user.repeatTreatment("Booster")
   await user.tap("Map")
   await user.all("map-canvas").waitFor()
   await user.page.getByTestId("tap-shield").waitFor({ state: "detached" })
@@ -50,8 +50,8 @@ test("a tap adds, a drag moves, a long press deletes, and each undoes and redoes
   await expectAt(user, points(user), other)
   await user.tap("Undo")
   await expectAt(user, points(user), cheek)
-  await user.tap("Redo")
-  await user.tap("Redo")
+  await user.more("Redo")
+  await user.more("Redo")
   await expect(points(user)).toHaveCount(0)
 
   await user.addPoints([[0.5, 0.25]])
@@ -102,11 +102,13 @@ for (const viewport of [
   test(`points 3 mm apart on a lip are placed and picked at ${viewport.width} wide, with one finger`, async ({
     user,
   }) => {
+    await user.tap("Done")
     await user.page.setViewportSize(viewport)
-    await user.page.waitForTimeout(300)
+    await user.tap("Map")
     const fitted = await canvasWidth(user)
     // The face is 374 units wide, and about 140 mm.
     const apart = (3 * (374 / 140)) / 600
+    await user.more("Order", "switch")
     await user.addPoints([[0.5, 0.615]])
     for (let step = 0; step < 3; step++) await user.tap("Zoom in")
     await expect.poll(() => canvasWidth(user)).toBeCloseTo(fitted * 6, 0)
@@ -130,14 +132,14 @@ test("the selected point and its fields stay in view when a keyboard takes the w
 
 test("the list adds, edits and deletes points without the canvas", async ({ user }) => {
   for (const place of ["Left cheek", "Chin"]) {
-    await user.tap("List of points")
+    await user.more("List of points")
     await user.tap("Add a point by place")
     await user.answer(new RegExp(`^${place}$`))
   }
-  await user.tap("List of points")
+  await user.more("List of points")
   await user.answer("1 · Left cheek")
   await user.setProduct("Product B", "2")
-  await user.tap("List of points")
+  await user.more("List of points")
   await user.tap("Delete point 2")
   await expect(user.sheet.getByRole("button", { name: /^\d · / })).toHaveText([
     /1 · Left cheek · Product B · 2 ml/,
@@ -155,7 +157,7 @@ test("products take their own colours and shapes, and an unreadable amount is po
   await expect(user.field("Amount"), "1 ml is not 1 g").toHaveValue("")
   await user.type("Amount", "1,250")
   await expect(user.text("Do you mean 1.25 or 1250?")).toBeVisible()
-  await expect(user.all("legend-line").first()).toHaveText("1 mlProduct B")
+  await expect(user.all("legend-line").first()).toHaveText("Product B · 1 ml")
   for (const property of ["backgroundColor", "borderRadius"]) {
     const looks = await points(user).evaluateAll(
       (list, name) => list.map((point) => getComputedStyle(point)[name]),
@@ -187,8 +189,8 @@ test("the previous session's points are a faint overlay that takes no touch and 
   expect((await ring.boundingBox()).width, "it shows around a repeat").toBeGreaterThan(
     (await marker.boundingBox()).width + 6,
   )
-  await user.tap(user.role("switch", "Its amounts"))
-  await expect(user.page.getByTestId("faint-label").first()).toHaveText(/^was Set \d$/)
+  await user.more("Its amounts", "switch")
+  await expect(user.page.getByTestId("faint-label").first()).toHaveText(/^was \d$/)
   await user.tap("Done")
   await user.tap("Map")
   await expect(user.role("switch", /^Previous/)).toBeChecked()
@@ -207,6 +209,8 @@ test("a slow finger, a nudge, a pan and a double tap destroy nothing", async ({ 
   const right = ({ x, y }, by) => ({ x: x + by, y })
 
   await user.touch([[last], [right(last, 3)]], { hold: 150 })
+  await expectAt(user, points(user).last(), last)
+  await user.touch([[last], [right(last, 6)], [right(last, 3)]], { hold: 150 })
   await expectAt(user, points(user).last(), right(last, 3))
   await user.touch([[first], [right(first, 30)]], { rest: 800, hold: 150 })
   await expectAt(user, points(user).first(), right(first, 30))
@@ -218,22 +222,54 @@ test("a slow finger, a nudge, a pan and a double tap destroy nothing", async ({ 
   await user.doubleTap(user.button("Delete point"))
   await expect(points(user)).toHaveCount(2)
   expect(await user.all("map-canvas").boundingBox()).toEqual(view)
-  await user.tap("List of points")
+  await user.more("List of points")
   await user.doubleTap(user.button("Delete point 1"))
   await user.answer("Close")
   await expect(points(user)).toHaveCount(1)
 })
 
-test("markers show amounts, and their order one tap away", async ({ user }) => {
+test("markers show amounts or a technique's letter, and their order on request", async ({
+  user,
+}) => {
   await user.addPoints([[0.4, 0.3]])
   await expect(points(user)).toHaveText("")
   await user.type("Technique", "1.5 mm, two passes")
   await user.addPoints([[0.6, 0.3]])
   await user.setProduct("Product A", "4")
-  await expect(points(user)).toHaveText(["1.5 mm", "4"])
-  await user.tap("Markers show: Amounts")
+  await expect(points(user)).toHaveText(["A", "4"])
+  await expect(user.all("legend-line").filter({ hasText: "two passes" })).toHaveText(
+    /^A.*1.5 mm, two passes/,
+  )
+  await user.more("Order", "switch")
   await expect(points(user)).toHaveText(["1", "2"])
-  await expect(user.button("Markers show: Order")).toBeVisible()
+  await expect(user.text("Product A · 4 units · point 2")).toBeVisible()
+})
+
+test("an empty map shows at most 8 controls, besides Back and the outlines", async ({ user }) => {
+  await user.role("switch", /^Previous/).waitFor()
+  for (const shape of ["Points", "Areas"]) {
+    await user.chip(shape)
+    const counts = await Promise.all(
+      ["button", "switch", "radiogroup", "textbox"].map((role) =>
+        user.page.getByRole(role).count(),
+      ),
+    )
+    expect(counts.reduce((sum, count) => sum + count) - 2).toBe(shape === "Points" ? 7 : 8)
+  }
+})
+
+test("five taps between the brows make five points, whatever their labels cover", async ({
+  user,
+}) => {
+  await user.addPoints([[0.5, 0.36]])
+  await user.setProduct("Product B", "0.125")
+  await user.addPoints([
+    [0.44, 0.345],
+    [0.56, 0.345],
+    [0.38, 0.32],
+    [0.62, 0.32],
+  ])
+  await expect(points(user)).toHaveCount(5)
 })
 
 test("left and right are the person's own", async ({ user }) => {

@@ -85,7 +85,7 @@ test("five photos get their views in 11 taps, and a first photo's day is offered
   const exif = { IFD2: { DateTimeOriginal: "2026:05:14 10:00:00" } }
   await user.chooseFiles("Choose from library", Array(5).fill(await imageFile("a.jpg", { exif })))
   await expect(user.all("photo")).toHaveCount(5)
-  await user.tap("Date this session May 14, 2026")
+  await user.tap("Use the photo's date, May 14, 2026")
   await expect(user.field("Date")).toHaveValue("2026-05-14")
 
   const views = ["Front", "Left", "Right", "Top", "Neck"]

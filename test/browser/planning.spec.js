@@ -71,12 +71,13 @@ test("last year's session asks about the count, and Adjust stock explains the qu
   await user.tap(user.sessions)
   await user.tap("Log again")
   await user.field("Date").fill("2025-03-15")
-  await user.tap(user.role("switch", "Touch-up"))
+  await user.tap(user.role("switch", /^Touch-up/))
   await expect(user.field("Batch number")).toHaveValue("")
   await user.tap("Use last batch: K41")
   await expect(user.field("Batch number")).toHaveValue("K41")
-  await user.tap("Save")
-  await user.answer("Take from Shelf")
+  await expect(user.role("switch", /^Already counted/), "as answered last").toBeChecked()
+  await user.tap(user.role("switch", /^Already counted/))
+  await user.save()
   await expect(user.sessions.filter({ hasText: "Touch-up" })).toHaveCount(1)
   await user.tap(user.sessions.filter({ hasNotText: "Touch-up" }))
   await expect(user.all("timeline-day")).toHaveText([/^Day 14.*Touch-up.*Serum 36/])
@@ -210,6 +211,7 @@ test("a full storage is named on the map and at Save, and the next try works", a
       map.points = Array.from({ length: 400 }, (_, index) => ({
         ...map.points[0],
         id: randomUUID(),
+        ...{ productId: null, unit: null, amount: null },
         x: index / 400,
         y: 0.1,
       }))

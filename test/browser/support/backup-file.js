@@ -5,8 +5,9 @@ import { strFromU8, unzipSync } from "fflate"
 export async function exportDiary(user) {
   await user.tap("Settings")
   await user.tap(/^Export diary/)
-  const path = await user.download("Export diary")
-  await user.tap("Back")
+  const path = await user.download("Export without a password")
+  await user.tap("I saved it")
+  await user.button("Delete all data").waitFor()
   await user.tap("Back")
   const entries = unzipSync(readFileSync(path))
   return {

@@ -4,6 +4,29 @@ export async function imageFile(name, options) {
   return { name, mimeType: "image/jpeg", buffer: await makeImage(options) }
 }
 
+export const twoPhotos = () =>
+  Promise.all([imageFile("a.jpg"), imageFile("b.jpg", { colour: "#2030d0" })])
+
+/** Photos that each know when they were taken: `perDay` on one day of each month, from 2020. */
+export const oldPhotos = (count, perDay, options) =>
+  Promise.all(
+    Array.from({ length: count }, (_, index) => {
+      const taken = new Date(Date.UTC(2020, Math.floor(index / perDay), 10, 12, index % perDay))
+      const DateTimeOriginal = taken
+        .toISOString()
+        .slice(0, 19)
+        .replaceAll("-", ":")
+        .replace("T", " ")
+      return imageFile(`${index}.jpg`, {
+        width: 90,
+        height: 120,
+        colour: `hsl(${(index % perDay) * 18}, 70%, 50%)`,
+        exif: { IFD2: { DateTimeOriginal } },
+        ...options,
+      })
+    }),
+  )
+
 /** Drives the app as a person does: by names on screen, with real touches. It counts the taps. */
 export class User {
   taps = 0
@@ -61,6 +84,17 @@ export class User {
   async answer(name) {
     await this.tap(this.sheet.getByRole("button", { name }).first())
     await this.sheet.waitFor({ state: "detached" })
+  }
+  /** Chooses from the map editor's More. */
+  async more(name, role = "button") {
+    await this.tap("More")
+    const choice = await this.sheet.getByRole(role, { name }).elementHandle()
+    await this.tap(choice)
+    await choice.waitForElementState("hidden")
+  }
+  async addAs(tag) {
+    await this.tap(/^Add as: /)
+    await this.answer(tag)
   }
   async type(label, text) {
     await this.tap(this.field(label))
@@ -146,6 +180,13 @@ export class User {
     await this.type("Amount", amount)
   }
 
+  async crash() {
+    const crashed = this.page.waitForEvent("crash")
+    const cdp = await this.page.context().newCDPSession(this.page)
+    cdp.send("Page.crash").catch(() => {})
+    await crashed
+  }
+
   async begin(url = "/") {
     await this.page.goto(url)
     await this.tap("Continue")
@@ -173,6 +214,6 @@ export class User {
 
 export const gridOfPoints = (count) =>
   Array.from({ length: count }, (_, index) => [
-    0.3 + (index % 4) * 0.13,
+    0.305 + (index % 4) * 0.13,
     0.25 + Math.floor(index / 4) * 0.12,
   ])
