@@ -38,7 +38,7 @@ function doubleText() {
   })
 }
 
-/** Controls and text that stick out of the window sideways, and controls too small for a thumb. */
+/** What sticks out of the window sideways, controls too small for a thumb, and short words cut in two. */
 function findLayoutFaults() {
   const scrollsSideways = (node) =>
     node &&
@@ -60,6 +60,13 @@ function findLayoutFaults() {
     const least = node.dataset.testid?.startsWith("day-") ? 40 : 43.5
     if (!node.matches("div[dir], h1") && Math.min(width, height) < least)
       faults.push(`small: ${name}`)
+    for (const { index, 0: word } of node.firstChild?.data?.matchAll(/\b[a-z]{2,9}\b/gi) ?? []) {
+      const range = new Range()
+      range.setStart(node.firstChild, index)
+      range.setEnd(node.firstChild, index + word.length)
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1)
+        faults.push(`split: ${word}`)
+    }
   }
   return faults
 }

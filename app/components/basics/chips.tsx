@@ -138,7 +138,7 @@ const $segments: ViewStyle = {
   borderRadius: radius.bar,
   backgroundColor: colours.card,
 }
-const $segment: ViewStyle = { flex: 1, borderWidth: 0 }
+const $segment: ViewStyle = { flex: 1, borderWidth: 0, paddingHorizontal: space.tiny }
 const $chip: ViewStyle = {
   ...$row,
   justifyContent: "center",

@@ -30,7 +30,9 @@ export function MonthlyView({ treatments, products }: Catalogue): ReactElement {
       {count ? (
         <>
           <Panel>
-            <AppText preset="figure">{t("count.sessions", { count })}</AppText>
+            <AppText preset="figure" maxFontSizeMultiplier={1.5}>
+              {t("count.sessions", { count })}
+            </AppText>
             {summary.treatments.map(({ treatmentId, sessionCount }) => (
               <ValueRow
                 key={treatmentId}

@@ -1,7 +1,7 @@
 import { usePreventRemove } from "@react-navigation/native"
 import { observer } from "mobx-react-lite"
 import { type ReactElement, useEffect, useEffectEvent } from "react"
-import { View, type ViewStyle } from "react-native"
+import { type TextStyle, View } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
 import { AppText } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
@@ -19,7 +19,7 @@ import { LIMITS } from "app/rules/limits"
 import { StackPage, WaitingPage } from "app/screens/shared/pages"
 import { RowList } from "app/screens/shared/row-list"
 import { TreatmentOrName } from "app/screens/shared/treatment-chips"
-import { $fill, $row } from "app/theme/tokens"
+import { $wrapRow } from "app/theme/tokens"
 import { ImagesCard, OldDayCard } from "./old-day-card"
 
 export function OldPhotosPage({ route }: StackProps<"OldPhotos">): ReactElement {
@@ -86,15 +86,15 @@ const Planning = observer(function Planning({ plan }: { plan: OldPhotos }) {
         header={
           images.length > 0 && (
             <>
-              <View style={$row}>
-                <AppText preset="quiet" style={$fill}>
+              <View style={$wrapRow}>
+                <AppText preset="quiet" style={$summary}>
                   {t("old.body", {
                     photos: photosText(images.length),
                     days: t("count.days", { count: days.length }),
                   })}
                 </AppText>
                 {images.length < LIMITS.oldPhotos && (
-                  <ActionButton label={t("old.more")} style={$more} onPress={pick} />
+                  <ActionButton label={t("old.more")} onPress={pick} />
                 )}
               </View>
               <Callout
@@ -133,4 +133,4 @@ const Planning = observer(function Planning({ plan }: { plan: OldPhotos }) {
   )
 })
 
-const $more: ViewStyle = { maxWidth: "45%" }
+const $summary: TextStyle = { flexGrow: 1, flexBasis: 140 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 import { ActionButton } from "app/components/basics/action-button"
-import { AppText } from "app/components/basics/app-text"
+import { AppText, TextGrowth } from "app/components/basics/app-text"
 import { useDialogs } from "app/components/dialogs/dialogs"
 import { UndoNote } from "app/components/layout/feedback"
 import { describeError } from "app/i18n/describe"
@@ -38,7 +38,7 @@ export function SelectionBar({ ids, onChange }: SelectionBarProps): ReactElement
   }
 
   return (
-    <>
+    <TextGrowth value={1.3}>
       <View style={$row}>
         {!count && last.text ? (
           <View style={$fill}>
@@ -66,6 +66,6 @@ export function SelectionBar({ ids, onChange }: SelectionBarProps): ReactElement
         known={views}
         onChange={(view) => count && apply(t("photo.viewGiven", { count, view: view! }), { view })}
       />
-    </>
+    </TextGrowth>
   )
 }

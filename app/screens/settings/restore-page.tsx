@@ -198,5 +198,5 @@ function Comparison({ backup, present }: Record<"backup" | "present", RecordCoun
   )
 }
 
-const $kind: TextStyle = { flex: 1.6 }
+const $kind: TextStyle = { flex: 1.45 }
 const $value: TextStyle = { flex: 1, paddingLeft: space.tiny, textAlign: "right" }

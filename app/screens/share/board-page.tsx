@@ -73,7 +73,7 @@ export const BoardPage = observer(function BoardPage({
   return (
     <GestureHandlerRootView style={$fill}>
       <StackPage fixed {...{ title, footer }}>
-        <TextGrowth value={1.3}>
+        <TextGrowth value={1.1}>
           <View style={$part}>
             {header}
             <Measured>

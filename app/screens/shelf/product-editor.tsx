@@ -25,7 +25,7 @@ import { unitChoices } from "app/screens/shared/choices"
 import { FormPage } from "app/screens/shared/form-page"
 import { WaitingPage } from "app/screens/shared/pages"
 import { deleteProduct, saveProduct } from "app/services/shelf"
-import { $fill, space } from "app/theme/tokens"
+import { space } from "app/theme/tokens"
 
 export function ProductEditor({ route }: StackProps<"ProductEditor">): ReactElement {
   const { id } = route.params
@@ -123,7 +123,7 @@ function ProductForm({ id, products, use, currency }: ProductFormProps): ReactEl
               label={t("shelf.currency")}
               autoCapitalize="characters"
               autoCorrect={false}
-              style={$fill}
+              style={$currency}
             />
           </View>
         )}
@@ -156,4 +156,5 @@ function ProductForm({ id, products, use, currency }: ProductFormProps): ReactEl
 }
 
 const $price: ViewStyle = { flexDirection: "row", gap: space.xs }
-const $purchased: ViewStyle = { flex: 2 }
+const $purchased: ViewStyle = { flex: 5 }
+const $currency: ViewStyle = { flex: 4 }
