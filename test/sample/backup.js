@@ -4,7 +4,7 @@ import { writeArchive } from "app/services/backup/archive-writer"
 import { drawPhotos, photoFilesOf } from "./photos"
 
 /** Writes records as a backup, through the app's own writer. `fullPhoto` replaces the small ones. */
-export async function writeSampleBackup(records, path, fullPhoto) {
+export async function writeSampleBackup(records, path, fullPhoto, password) {
   const pictures = await drawPhotos()
   const files = new Map(photoFilesOf(records.sessions))
   const batches = Object.entries(records).map(([kind, list]) => [kind, () => [list]])
@@ -20,6 +20,7 @@ export async function writeSampleBackup(records, path, fullPhoto) {
     source,
     (bytes) => file.writeFile(bytes),
     async () => {},
+    password,
   )
   await file.close()
 }
