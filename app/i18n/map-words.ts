@@ -1,5 +1,5 @@
 import { groupBy } from "app/rules/collections"
-import type { Place } from "app/rules/map/areas"
+import { type Place, placeKey } from "app/rules/map/areas"
 import type { DrawnMark } from "app/rules/map/map-layout"
 import { countMarks, productUnitKey } from "app/rules/map/map-totals"
 import { type Outline, outlineName } from "app/rules/map/outlines"
@@ -68,23 +68,23 @@ export function placeTotals(
   points: DrawnMark[],
   products: Map<string, Product>,
 ): string[] {
-  return [...groupBy(points, (point) => pointPlace(outline, point) ?? outlineName(outline))].map(
-    ([name, own]) =>
-      dotted(
-        name,
-        markCountText(countMarks(own)),
-        ...[
-          ...groupBy(
-            own.filter(({ amount }) => amount),
-            productUnitKey,
-          ).values(),
-        ].map((same) => {
-          const total = formatAmount(
-            same.reduce((sum, { amount }) => sum + amount!, 0),
-            same[0].unit,
-          )
-          return `${isolated(products.get(same[0].productId ?? "")?.name ?? "")} ${total}`.trim()
-        }),
-      ),
+  const keyOf = (place: Place | null) => (place ? placeKey(place) : "")
+  return [...groupBy(points, (point) => keyOf(placeOf(outline, point))).values()].map((own) =>
+    dotted(
+      pointPlace(outline, own[0]) ?? outlineName(outline),
+      markCountText(countMarks(own)),
+      ...[
+        ...groupBy(
+          own.filter(({ amount }) => amount),
+          productUnitKey,
+        ).values(),
+      ].map((same) => {
+        const total = formatAmount(
+          same.reduce((sum, { amount }) => sum + amount!, 0),
+          same[0].unit,
+        )
+        return `${isolated(products.get(same[0].productId ?? "")?.name ?? "")} ${total}`.trim()
+      }),
+    ),
   )
 }

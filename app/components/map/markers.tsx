@@ -138,12 +138,12 @@ function Tag(props: TagProps): ReactElement {
     <View
       testID={testID}
       {...(name ? { accessible: true, role: "img", "aria-label": name } : { "aria-hidden": true })}
-      style={[$tag, boxAt(props, props, scale), paint]}
+      style={[$centred, scale !== 1 && $clipped, boxAt(props, props, scale), paint]}
     >
       {!!text && (
         <Text
           allowFontScaling={false}
-          numberOfLines={1}
+
           style={[$text, { color: ink, fontSize: 12 * scale }]}
         >
           {text}
@@ -171,8 +171,9 @@ const Leader = memo(function Leader({ marker: from, scale }: MarkerProps) {
   )
 }, isSameMarker)
 
-// Unclipped, iOS draws a bordered view's ground over its own text in a shared image.
-const $tag: ViewStyle = { ...$centred, overflow: "hidden" }
+// Unclipped, iOS draws a bordered view's ground over its own text in a shared image. On screen,
+// a clip for each marker would slow every frame.
+const $clipped: ViewStyle = { overflow: "hidden" }
 const $text: TextStyle = { fontFamily: fonts.bold, userSelect: "none" }
 const $faint: ViewStyle = { ...$overlay, opacity: 0.4, pointerEvents: "none" }
 const $faintRing: ViewStyle = {
