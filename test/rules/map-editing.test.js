@@ -89,7 +89,7 @@ describe("Mirror", () => {
     map.toggle("mirror")
     map.show(outline)
     map.add({ x, y: 0.54 }, PIXEL)
-    expect([spots(map), map.past.length]).toEqual([added, 1])
+    expect([spots(map), map.history.past.length]).toEqual([added, 1])
   })
 
   test("the midline is 7 pixels wide at any zoom, and a dragged pair stops short of it", () => {
@@ -121,7 +121,7 @@ describe("Mirror", () => {
       { x: 0.7, y: 0.6, amount: "2" },
     ])
     map.remove(id)
-    expect([map.points, map.past.length]).toEqual([[], 3])
+    expect([map.points, map.history.past.length]).toEqual([[], 3])
     map.undo()
     map.toggle("mirror")
     map.edit(id, { amount: "1" })
@@ -145,7 +145,7 @@ describe("areas", () => {
       ...Array(11).fill("Light"),
     ])
     map.tap(LEFT_CHEEK, PIXEL)
-    expect([map.selection, map.past.length]).toMatchObject([[{ area: "left cheek" }], 4])
+    expect([map.selection, map.history.past.length]).toMatchObject([[{ area: "left cheek" }], 4])
   })
 
   test("a point lies on an area, and neither repeats the other", () => {

@@ -68,7 +68,7 @@ describe("the map editor", () => {
     const map = new MapEditor({ maps: faceMap(point()) }, () => {})
     for (const amount of ["0", "0.", "0.5"]) map.edit(map.selected.id, { amount })
     map.undo()
-    expect([map.selected.amount, map.past.length]).toEqual(["", 0])
+    expect([map.selected.amount, map.history.past.length]).toEqual(["", 0])
   })
 
   test("any run of changes undoes to the start and redoes to the end", () => {
@@ -76,7 +76,7 @@ describe("the map editor", () => {
       add: (map) => map.add({ x: 0.3, y: 0.3 }),
       switch: (map) => map.show(map.now.outline === "face-front" ? "body-back" : "face-front"),
       move: (map, id) => id && map.move(id, { x: 0.9, y: 0.1 }),
-      edit: (map, id) => id && map.edit(id, { note: `${map.past.length}` }),
+      edit: (map, id) => id && map.edit(id, { note: `${map.history.past.length}` }),
       remove: (map, id) => id && map.remove(id),
       undo: (map) => map.undo(),
     }
@@ -89,7 +89,7 @@ describe("the map editor", () => {
         let reported = start
         const map = new MapEditor({ maps: start }, ({ maps }) => (reported = maps))
         for (const [act, pick] of run) act(map, map.points[pick % map.points.length]?.id)
-        const [end, depth] = [reported, map.past.length]
+        const [end, depth] = [reported, map.history.past.length]
         for (let step = 0; step < depth; step++) map.undo()
         expect(reported).toEqual(start)
         for (let step = 0; step < depth; step++) map.redo()

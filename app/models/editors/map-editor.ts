@@ -27,19 +27,15 @@ import { type Outline, OUTLINES } from "app/rules/map/outlines"
 import { REACH } from "app/rules/map/touches"
 import type { Problem } from "app/rules/problem"
 import type { MapPoint, MarkCounts } from "app/rules/records"
+import { UndoHistory } from "./undo-history"
 
+/** It holds the outline, so that no undo or redo acts out of sight. */
 interface Snapshot {
   maps: DraftMap[]
   outline: Outline
   shape: keyof MarkCounts
   /** On another outline, the first is only what the next mark repeats. */
   selectedIds: string[]
-}
-
-/** Both halves show the outline that was changed, so that no undo or redo acts out of sight. */
-interface Change {
-  before: Snapshot
-  after: Snapshot
 }
 
 type MarkDetails = Partial<Repeated & Pick<DraftPoint, "note">>
@@ -54,8 +50,7 @@ const shapeOf = (mark?: Pick<MapPoint, "area">) => (mark?.area ? "areas" : "poin
  */
 export class MapEditor {
   now: Snapshot
-  past: Change[] = []
-  future: Change[] = []
+  readonly history = new UndoHistory<Snapshot>()
   mirror: boolean
   numbered = false
   showsPrevious = false
@@ -67,8 +62,6 @@ export class MapEditor {
   problem: Problem | undefined = undefined
   /** True from a save that failed over a mark until the next change. */
   showsEveryProblem = false
-  /** The field being typed in. Its keystrokes undo as one change. */
-  private typingIn: string | null = null
 
   constructor(
     { maps, mirror }: MapState,
@@ -84,8 +77,7 @@ export class MapEditor {
     }
     makeAutoObservable(this, {
       now: observableRef,
-      past: observableRef,
-      future: observableRef,
+      history: false,
       deleted: observableRef,
       undoneAt: observableRef,
     })
@@ -93,10 +85,6 @@ export class MapEditor {
 
   get points(): DraftPoint[] {
     return pointsOn(this.now.maps, this.now.outline)
-  }
-
-  get canUndo(): boolean {
-    return this.past.length > 0
   }
 
   get selection(): DraftPoint[] {
@@ -147,7 +135,8 @@ export class MapEditor {
     const last = pointsOn(this.now.maps, outline)
       .filter((point) => shapeOf(point) === shape)
       .at(-1)
-    Object.assign(this, { typingIn: null, deleted: null, problem: undefined })
+    this.history.endTyping()
+    Object.assign(this, { deleted: null, problem: undefined })
     const kept = shape === this.now.shape ? this.now.selectedIds : []
     this.now = { ...this.now, outline, shape, selectedIds: last ? [last.id] : kept }
   }
@@ -246,13 +235,11 @@ export class MapEditor {
   }
 
   undo(): void {
-    const change = this.past.at(-1)
-    if (change) this.retrace(this.past.slice(0, -1), change.before, [...this.future, change])
+    this.retrace(this.history.undo())
   }
 
   redo(): void {
-    const change = this.future.at(-1)
-    if (change) this.retrace([...this.past, change], change.after, this.future.slice(0, -1))
+    this.retrace(this.history.redo())
   }
 
   /** A new mark repeats the selected one's product, amount and technique. */
@@ -286,24 +273,22 @@ export class MapEditor {
   }
 
   private commit(maps: DraftMap[], selectedIds: string[], typingIn: string | null = null): void {
-    const continues = typingIn !== null && typingIn === this.typingIn
-    const before = continues ? this.past.at(-1)!.before : this.now
     const after = { ...this.now, maps, selectedIds }
-    this.travel([...(continues ? this.past.slice(0, -1) : this.past), { before, after }], after, [])
-    this.typingIn = typingIn
+    this.history.add({ before: this.now, after }, typingIn)
+    this.travel(after)
   }
 
-  private retrace(past: Change[], now: Snapshot, future: Change[]): void {
+  private retrace(now: Snapshot | undefined): void {
+    if (!now) return
     const [was, is] = [this.now, now].map(({ maps }) => pointsOn(maps, now.outline))
     const mark =
       is.find((point) => !was.includes(point)) ?? was.find((point) => !is.includes(point))
     this.undoneAt = mark ? { x: mark.x, y: mark.y } : null
-    this.travel(past, now, future)
+    this.travel(now)
   }
 
-  private travel(past: Change[], now: Snapshot, future: Change[]): void {
-    Object.assign(this, { past, now, future, typingIn: null, deleted: null })
-    Object.assign(this, { problem: undefined, showsEveryProblem: false })
+  private travel(now: Snapshot): void {
+    Object.assign(this, { now, deleted: null, problem: undefined, showsEveryProblem: false })
     this.report()
   }
 

@@ -40,7 +40,7 @@ export const MapTools = observer(function MapTools({
       ))
     const act = await dialogs.show<() => unknown>(t("map.more"), (close) => (
       <>
-        {map.future.length > 0 && (
+        {map.history.canRedo && (
           <MenuRow
             icon="redo"
             label={t("map.redo")}
@@ -94,7 +94,7 @@ export const MapTools = observer(function MapTools({
         repeatable
         icon="undo"
         label={t("map.undo")}
-        disabled={!map.canUndo}
+        disabled={!map.history.canUndo}
         onPress={() => map.undo()}
       />
       {!typing && <ZoomButtons {...{ canvas, isZoomed }} />}
