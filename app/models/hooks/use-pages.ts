@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react"
 import { useAppStore } from "app/models/stores/app-store"
-import { Pages, type ReadPage } from "app/models/stores/pages"
+import { Pages, type ReadPage } from "app/models/queries/pages"
 import { useRevisions } from "./use-query"
 
 /** Keeps a long list current while its screen is in front. The filter must be plain JSON. */
