@@ -48,6 +48,8 @@ test("a new product from the map is a name and a unit", async ({ user, withSampl
   await user.tap(user.sheet.getByRole("button", { name: "Add product" }))
   await user.field("Name").fill("Serum")
   await expect(user.sheet.locator("input, textarea, [role=radiogroup]")).toHaveCount(2)
+  await user.tap(user.sheet.getByRole("button", { name: "Save" }))
+  await expect(user.text("This is required."), "no unit is guessed").toBeVisible()
   await user.chip("vials")
   await user.answer("Save")
   await user.type("Amount", "2")

@@ -177,3 +177,21 @@ test("a product picked by mistake does not block its later map total", () => {
   addPoint({ productId: A, amount: "1" })
   expect(lines()).toEqual(["B 2 ml", "A 1 ml"])
 })
+
+test("a wrong unit is put right on every point at once, but never under another number", async () => {
+  addPoint({ productId: A, amount: "2", unit: "units" })
+  addPoint()
+  addPoint({ productId: B, amount: "1", unit: "units" })
+  const isOffered = () => editor.usage.offersUnitToMap(editor.usage.lines[0])
+  expect(isOffered()).toBe(false)
+  changeLine(0, { unit: "ml", amount: "0.2" })
+  expect(isOffered()).toBe(false)
+  changeLine(0, { amount: "4", batch: "X" })
+  expect(isOffered()).toBe(true)
+  editor.usage.giveUnitToMap(editor.usage.lines[0])
+  expect([editor.map.points.map(({ unit }) => unit), lines(), editor.usage.followsMap(A)]).toEqual([
+    ["ml", "ml", "units"],
+    ["A 4 ml X", "B 1 units"],
+    true,
+  ])
+})

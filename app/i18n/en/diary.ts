@@ -73,7 +73,9 @@ export const diary = {
     totalChanged: "The map total is now %{amount}.",
     totalGone: "The map no longer has any of this.",
     keepTyped: "Keep as typed",
+    unitToMap: "Change the map to %{unit} too",
     done: {
+      unit: "Unit changed on the map",
       removed: "Product removed",
       product: "Product changed",
       productAndPoints: "Product changed, on the map too",

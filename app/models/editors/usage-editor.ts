@@ -2,15 +2,17 @@ import { compareStructural, computedStruct, makeAutoObservable, observableRef } 
 import { deviceLocale } from "app/i18n/format"
 import { newId } from "app/platform/ids"
 import { draftTotals } from "app/rules/editor/draft-maps"
-import type { UsageLine, SessionFields } from "app/rules/editor/drafts"
+import type { SessionFields, UsageLine } from "app/rules/editor/drafts"
 import { copyOfUsage } from "app/rules/editor/session-drafts"
 import {
+  differsOnlyInUnit,
   followingMap,
   keptAsTyped,
   type LineChange,
   type Usage,
   withLineChanged,
   withLineProduct,
+  withUnitOnMap,
 } from "app/rules/editor/usage-edits"
 import {
   blankLine,
@@ -35,7 +37,7 @@ type Undoable = Usage & Pick<SessionFields, "technique">
 
 /** What was just done, and can be undone until the next change to the same things. */
 export interface UndoStep {
-  kind: "removed" | "product" | "productAndPoints" | "mapTotal" | "copied"
+  kind: "removed" | "product" | "productAndPoints" | "unit" | "mapTotal" | "copied"
   before: Undoable
   after: Undoable
 }
@@ -129,6 +131,14 @@ export class UsageEditor {
     const next = withLineProduct(this.shown, line, product, mark())
     const kind = next.maps === this.state.maps ? "product" : "productAndPoints"
     this.apply(next, line.productId ? kind : undefined)
+  }
+
+  offersUnitToMap(line: UsageLine): boolean {
+    return differsOnlyInUnit(this.shown, line, mark())
+  }
+
+  giveUnitToMap(line: UsageLine): void {
+    this.apply(withUnitOnMap(this.shown, line, mark()), "unit")
   }
 
   takeMapTotal(productId: string): void {

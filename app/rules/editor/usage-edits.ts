@@ -1,10 +1,10 @@
-import type { DecimalMark } from "app/rules/amounts"
+import { type DecimalMark, parseAmount } from "app/rules/amounts"
 import { unique } from "app/rules/collections"
 import { withEachPoint } from "app/rules/map/map-edits"
 import { allPoints, sameKey } from "app/rules/map/map-totals"
 import type { Product } from "app/rules/records"
 import { draftTotals } from "./draft-maps"
-import type { UsageLine, DraftMap, DraftPoint, UsageState } from "./drafts"
+import type { DraftMap, DraftPoint, UsageLine, UsageState } from "./drafts"
 import { figureOf, ofProduct, withAmount } from "./usage-lines"
 
 /** The lines as they are on screen, and the maps that they may follow. */
@@ -96,4 +96,24 @@ export function withLineProduct(
   return isInDoubt
     ? { ...next, typedOver: { ...next.typedOver, [to]: "" } }
     : keptAsTyped(next, to, mark)
+}
+
+/** Where a line has its map's total in another unit, the unit on the map may be the slip. */
+export function differsOnlyInUnit(usage: Usage, line: UsageLine, mark: DecimalMark): boolean {
+  const [total, ...others] = ofProduct(line.productId, draftTotals(usage.maps, mark))
+  const isAlone = !!total && !others.length && ofProduct(line.productId, usage.lines).length === 1
+  return (
+    isAlone && total.unit !== line.unit && total.amount === parseAmount(line.amount, mark).value
+  )
+}
+
+export function withUnitOnMap(
+  usage: Usage,
+  { productId, unit }: UsageLine,
+  mark: DecimalMark,
+): Usage {
+  const maps = withEachPoint(usage.maps, (point) =>
+    point.productId === productId ? { ...point, unit } : point,
+  )
+  return followingMap({ ...usage, maps }, productId!, mark)
 }

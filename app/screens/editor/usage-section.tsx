@@ -120,6 +120,12 @@ const UsageCard = observer(function UsageCard({
         onChange={change}
         onProduct={(chosen) => usage.changeProduct(line, chosen!)}
       />
+      {usage.offersUnitToMap(line) && (
+        <ActionButton
+          label={t("usage.unitToMap", { unit: t(`unit.${line.unit!}`) })}
+          onPress={() => usage.giveUnitToMap(line)}
+        />
+      )}
       {product && asksTaken(line, product) && (
         <InputField
           compact

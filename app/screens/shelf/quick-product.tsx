@@ -28,8 +28,12 @@ export function QuickProduct({
   const task = useTask()
   const context = { stored: null, products, decimalMark: deviceLocale().decimalMark }
   const { control, handleSubmit, setFocus } = useForm<ProductFields>({
-    defaultValues: blankProduct(""),
-    resolver: ruleResolver((fields) => ({ name: productProblems(fields, context).name })),
+    // No unit is chosen beforehand, since an overlooked one would misstate every amount.
+    defaultValues: { ...blankProduct(""), unit: undefined },
+    resolver: ruleResolver((fields) => ({
+      name: productProblems(fields, context).name,
+      unit: fields.unit ? undefined : { code: "required" },
+    })),
   })
   // Focusing a field in a sheet that is still rising scrolls the sheet out of place.
   const hasRisen = useElapsed(400)
@@ -41,7 +45,13 @@ export function QuickProduct({
   return (
     <>
       <FormInput required control={control} name="name" label={t("field.name")} />
-      <FormChips control={control} name="unit" label={t("field.unit")} choices={unitChoices()} />
+      <FormChips
+        required
+        control={control}
+        name="unit"
+        label={t("field.unit")}
+        choices={unitChoices()}
+      />
       <Callout text={task.error} />
       <ActionButton
         preset="primary"
