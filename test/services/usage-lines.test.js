@@ -137,6 +137,16 @@ describe("with 2 × 0.4 ml of A on the map", () => {
     expect(lines()).toEqual(["A 1.2 ml"])
   })
 
+  test("its copy is taken back when another treatment is chosen next", async () => {
+    const { treatmentId } = await editor.save()
+    editor = await SessionEditor.open(diary, {})
+    editor.usage.startFrom(editor.context.lastTime.session)
+    editor.chooseTreatment({ treatmentId, treatmentName: "" })
+    expect(lines()).toEqual(["A 0.8 ml"])
+    editor.chooseTreatment({ treatmentId: null, treatmentName: "Filler" })
+    expect([lines(), editor.map.points]).toEqual([[], []])
+  })
+
   test("Start from this copies it over what was typed, with Undo", async () => {
     await editor.save()
     editor = await SessionEditor.open(diary, {})

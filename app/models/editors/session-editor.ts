@@ -19,7 +19,12 @@ import {
 } from "app/models/queries/editor-context"
 import { newId } from "app/platform/ids"
 import { checkClockTime, checkDay, dayOf } from "app/rules/days"
-import { draftKey, type SessionDraft, type SessionFields } from "app/rules/editor/drafts"
+import {
+  draftKey,
+  type SessionDraft,
+  type SessionFields,
+  type TreatmentChoice,
+} from "app/rules/editor/drafts"
 import {
   blankSessionDraft,
   conversionOfSketch,
@@ -166,6 +171,13 @@ export class SessionEditor extends PhotoDraftKeeper<SessionDraft> {
     if (!session) return
     this.setFields({ treatmentId: session.treatmentId, treatmentName: "" })
     this.usage.startFrom(session)
+  }
+
+  /** A copy that was just made goes with the treatment that it came from. */
+  chooseTreatment(choice: TreatmentChoice): void {
+    if (choice.treatmentId !== this.fields.treatmentId && this.usage.undoStep?.kind === "copied")
+      this.usage.undo()
+    this.setFields(choice)
   }
 
   setTouchUp(on: boolean): void {

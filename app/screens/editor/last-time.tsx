@@ -28,11 +28,17 @@ import { $fill, $row, $stack, $wrapRow, colours, space } from "app/theme/tokens"
 type Story = NonNullable<SessionContext["lastTime"]>
 
 /** The treatment's previous session, and whether this one is its touch-up. */
-export const LastTime = observer(function LastTime({ editor }: { editor: SessionEditor }) {
+export const LastTime = observer(function LastTime({
+  editor,
+  repeatOf,
+}: {
+  editor: SessionEditor
+  repeatOf?: string
+}) {
   const { isNew, usage, freedTouchUps } = editor
   const { lastTime } = editor.context
-  const { maps = [], usages = [], technique } = lastTime?.session ?? {}
-  const canCopy = isNew && (maps.length > 0 || usages.length > 0 || !!technique)
+  const { id, maps = [], usages = [], technique } = lastTime?.session ?? {}
+  const canCopy = isNew && id !== repeatOf && (maps.length > 0 || usages.length > 0 || !!technique)
 
   return (
     <>

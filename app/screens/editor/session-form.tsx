@@ -106,7 +106,7 @@ const SessionForm = observer(function SessionForm({ title, editor, start }: Sess
           onPress={() => editor.setFields({ date: dateOnOffer.day })}
         />
       )}
-      <LastTime editor={editor} />
+      <LastTime editor={editor} repeatOf={editor.resumed ? undefined : firstStart.repeatOf} />
       {map.button}
       {photos.section}
       <FormInput control={control} name="notes" label={t("field.notes")} multiline />

@@ -18,7 +18,7 @@ export function SessionTreatment({ editor, treatments }: SessionTreatmentProps):
       {...{ treatments, treatmentId }}
       treatmentName={field.value}
       error={fieldState.error?.message}
-      onChange={(choice) => editor.setFields(choice)}
+      onChange={(choice) => editor.chooseTreatment(choice)}
     />
   )
 }
