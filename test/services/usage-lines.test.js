@@ -205,3 +205,11 @@ test("a wrong unit is put right on every point at once, but never under another 
     true,
   ])
 })
+
+test("a batch that goes with a changed product is named", () => {
+  addLine(A, { amount: "1", batch: "X" })
+  setProduct(0, B)
+  expect([lines(), editor.usage.droppedBatch]).toEqual([["B 1 ml"], "X"])
+  setProduct(0, A)
+  expect(editor.usage.droppedBatch).toBeUndefined()
+})

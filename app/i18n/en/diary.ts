@@ -73,6 +73,7 @@ export const diary = {
     totalChanged: "The map total is now %{amount}.",
     totalGone: "The map no longer has any of this.",
     keepTyped: "Keep as typed",
+    batchDropped: "Batch %{batch} removed",
     unitToMap: "Change the map to %{unit} too",
     done: {
       unit: "Unit changed on the map",

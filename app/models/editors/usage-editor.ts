@@ -107,6 +107,15 @@ export class UsageEditor {
     return compareStructural(step?.after, this.state) ? step : undefined
   }
 
+  /** A batch number belongs to its product, so it goes when that is changed. */
+  get droppedBatch(): string | undefined {
+    const { kind, before, after } = this.undoStep ?? {}
+    if (!kind?.startsWith("product")) return undefined
+    return before!.lines.find(
+      ({ id, batch }) => batch && !after!.lines.some((line) => line.id === id && line.batch),
+    )?.batch
+  }
+
   problemsOf(line: UsageLine): LineProblems {
     return lineProblems(line, this.editor.context.products.get(line.productId ?? ""), mark())
   }

@@ -10,7 +10,7 @@ import { QuietInput } from "app/components/forms/quiet-fields"
 import { Callout, UndoNote } from "app/components/layout/feedback"
 import { Panel } from "app/components/layout/surfaces"
 import { describeProblem } from "app/i18n/describe"
-import { formatAmount, formatDay, formatStock } from "app/i18n/format"
+import { dotted, formatAmount, formatDay, formatStock } from "app/i18n/format"
 import { t } from "app/i18n/i18n"
 import type { SessionEditor } from "app/models/editors/session-editor"
 import { useQuery } from "app/models/hooks/use-query"
@@ -31,7 +31,7 @@ interface UsageProps {
 
 export const UsageSection = observer(function UsageSection(props: UsageProps) {
   const { usage, context } = props.editor
-  const { lines, undoStep } = usage
+  const { lines, undoStep, droppedBatch: batch } = usage
   const leftOut = productOrder(usage.totals).filter((id) => !ofProduct(id, lines).length)
   const done = undoStep?.kind !== "copied" && undoStep?.kind
   if (!lines.length && !leftOut.length && !done) return null
@@ -50,7 +50,12 @@ export const UsageSection = observer(function UsageSection(props: UsageProps) {
           <MapTotalNote productId={id} {...props} />
         </Panel>
       ))}
-      {done && <UndoNote text={t(`usage.done.${done}`)} onUndo={() => usage.undo()} />}
+      {done && (
+        <UndoNote
+          text={dotted(t(`usage.done.${done}`), batch && t("usage.batchDropped", { batch }))}
+          onUndo={() => usage.undo()}
+        />
+      )}
     </View>
   )
 })
