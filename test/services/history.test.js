@@ -228,3 +228,12 @@ describe("insights", () => {
     })
   })
 })
+
+test("the forehead's history holds both its sides, and neither side holds the other", async () => {
+  await logSession(diary, { treatmentId, maps: faceMap(point({ x: 0.63, y: 0.25 })) })
+  const countAt = async (place) =>
+    (await diary.db.read((sql) => listSessionPage(sql, { place }, 9))).length
+  expect(await Promise.all(["left forehead", "forehead", "right forehead"].map(countAt))).toEqual([
+    1, 1, 0,
+  ])
+})

@@ -1,4 +1,5 @@
 import regions from "assets/outlines/regions.json"
+import { unique } from "app/rules/collections"
 import type { MapPoint, TreatmentMap } from "app/rules/records"
 import { findArea, type Place, placeKey } from "./areas"
 import { fromBoxUnits, inBoxUnits, type Position } from "./map-geometry"
@@ -38,7 +39,10 @@ function nearestPlace(outline: Outline, point: Position): Place | null {
 /** The keys of the places whose history a mark or spot is in. */
 export function placesOf(...[outline, point]: Parameters<typeof placeOf>): string[] {
   const place = placeOf(outline, point)
-  return findArea(outline, point.area)?.places ?? (place ? [placeKey(place)] : [])
+  const own = findArea(outline, point.area)?.places ?? (place ? [placeKey(place)] : [])
+  // "Forehead" is read as all of it, and not as its middle alone.
+  const wholes = own.map((key) => placeKey({ ...PLACES.get(key)!, side: "centre" }))
+  return unique([...own, ...wholes.filter((key) => PLACES.has(key))])
 }
 
 export function pointsAtPlace(maps: TreatmentMap[], key: string): MapPoint[] {
