@@ -48,6 +48,15 @@ describe("a full record", () => {
       .replace(/<[^>]+>/g, " ")
       .replace(/\s+/g, " ")
 
+  test("draws a follow-up's spot, also where the session has no map, but not with notes off", async () => {
+    const spot = { outline: "body-back", x: 0.45, y: 0.6 }
+    await saveFollowUp(diary, followUpDraft(await log(), { text: "Lump", spot }))
+    expect(await pageOf({})).toMatch(
+      /id="body-back".*Own left.*Own right.*cx="270" cy="480".*Lump/s,
+    )
+    expect(await pageOf({}, { withNotes: false })).not.toContain("body-back")
+  })
+
   test("states everything, keeps the user's text as text, and holds notes and photos only when asked", async () => {
     const session = await log({
       date: "2027-03-01",

@@ -40,7 +40,8 @@ export const sharing = {
     working: "Preparing the record",
     title: "Treatment record",
     madeOn: "Made %{date}",
-    ofPlace: "The sessions that are recorded at this place: %{place}. Its rows are in bold.",
+    ofPlace:
+      "The sessions that are recorded at this place: %{place}. Beside each map, its rows are in bold.",
     ofTreatment: "Only the sessions of %{treatment}.",
     ofSearch: "Only the sessions that match “%{search}”.",
     ofUnsaidSearch: "Only the sessions that match a search.",

@@ -1,11 +1,11 @@
 import paths from "assets/outlines/paths.json"
 import { t } from "app/i18n/i18n"
 import { readableView, rectanglePath, visiblePart } from "app/rules/map/map-framing"
-import { OUTLINE_BOX } from "app/rules/map/map-geometry"
+import { inBoxUnits, OUTLINE_BOX } from "app/rules/map/map-geometry"
 import { keyOf } from "app/rules/map/map-key"
 import { layOutMap } from "app/rules/map/map-layout"
 import { factsOf, type Outline, outlineName } from "app/rules/map/outlines"
-import type { TreatmentMap } from "app/rules/records"
+import type { Spot, TreatmentMap } from "app/rules/records"
 import { Markup, markup } from "./markup"
 
 /** Each outline once, in greys, for every map on the page to use. */
@@ -30,6 +30,17 @@ const MANY_POINTS = 40
 
 /** Areas of one technique share a grey. The table names each. */
 const GREYS = [0.14, 0.36, 0.25, 0.47]
+
+const sideWords = (outline: Outline) =>
+  factsOf(outline).sides.map((side) => side && t(`record.${side}`))
+
+/** A place's name is rough, so a follow-up's spot is drawn. */
+export function spotMap({ outline, ...at }: Spot): Markup {
+  const { x, y } = inBoxUnits(at)
+  const [left, right] = sideWords(outline)
+  return markup`<figure class="map spot"><figcaption><span>${left}</span><span>${right}</span></figcaption>
+<svg viewBox="0 0 600 800" role="img" aria-label="${outlineName(outline)}"><use href="#${outline}"/><circle cx="${x}" cy="${y}" r="14" stroke="#fff" stroke-width="5"/></svg></figure>`
+}
 
 /** A map in black and white, with its marks numbered. */
 export function numberedMap({ baseOutline: outline, points }: TreatmentMap): Markup {
@@ -57,7 +68,7 @@ export function numberedMap({ baseOutline: outline, points }: TreatmentMap): Mar
     return markup`<rect x="${round(x - width / 2)}" y="${round(y - height / 2)}" width="${width}" height="${height}" rx="${point.area ? 2 : height / 2}" fill="${ground}" stroke="${ink}"/><text x="${round(x)}" y="${round(y + 4.5)}" fill="${ink}">${index + 1}</text>`
   })
 
-  const [left, right] = factsOf(outline).sides.map((side) => side && t(`record.${side}`))
+  const [left, right] = sideWords(outline)
   const areas = shades.map(
     ({ path, tone }) => markup`<path d="${path}" opacity="${GREYS.at(tone % GREYS.length)}"/>`,
   )

@@ -58,7 +58,12 @@ export function recordPage(content: RecordContent, today: Day): string {
     (a, b) => compareText(a.localDate, b.localDate) || a.performedAt - b.performedAt,
   )
   const days = unique([all[0].localDate, all.at(-1)!.localDate]).map((day) => formatDay(day))
-  const outlines = unique(sessions.flatMap(({ maps }) => maps.map((map) => map.baseOutline)))
+  const outlines = unique(
+    sessions.flatMap(({ maps, followUps }) => [
+      ...maps.map((map) => map.baseOutline),
+      ...followUps.flatMap(({ spot }) => (content.withNotes && spot?.outline) || []),
+    ]),
+  )
   const { place } = scope.filter
   return markup`<!doctype html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">

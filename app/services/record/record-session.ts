@@ -10,7 +10,7 @@ import { sessionClockTime } from "app/rules/sessions/session-time"
 import { timelineOf } from "app/rules/sessions/timeline"
 import { type Markup, markup } from "./markup"
 import { type RecordContent, treatmentOf } from "./record-content"
-import { numberedMap } from "./record-map"
+import { numberedMap, spotMap } from "./record-map"
 import { own, recordTable } from "./record-table"
 
 /** A table this short stays on one page with its map, and beside it. */
@@ -42,7 +42,7 @@ function notesOf(session: Session): Markup {
     .flatMap((day) => day.followUps)
     .map(
       (followUp) =>
-        markup`<p><b>${dotted(formatDay(followUp.localDate), followUpHeading(followUp, session.localDate))}:</b> ${own(followUp.text)}</p>`,
+        markup`<div class="${followUp.spot && "short"}">${followUp.spot && spotMap(followUp.spot)}<p><b>${dotted(formatDay(followUp.localDate), followUpHeading(followUp, session.localDate))}:</b> ${own(followUp.text)}</p></div>`,
     )
   return markup`${!!session.notes && markup`<h3>${t("field.notes")}</h3><p dir="auto">${session.notes}</p>`}
 ${followUps.length > 0 && markup`<h3>${t("followUp.plural")}</h3>${followUps}`}`
