@@ -150,3 +150,12 @@ test("a follow-up's draft is never taken for another point's, nor a whole sessio
   await user.tap("History here")
   await expect(user.all("history-row")).toContainText("Day 0 · The whole session: Tired all day")
 })
+
+test("Settings makes the record of the whole diary", async ({ user, withSample }) => {
+  await withSample({ sessions: 3 })
+  await user.tap("Settings")
+  await user.tap("Share full record")
+  expect(readFileSync(await user.download("Share"), "utf8")).toMatch(
+    /3 sessions.*The diary has no other sessions/s,
+  )
+})

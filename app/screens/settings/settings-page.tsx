@@ -109,6 +109,11 @@ export const SettingsPage = observer(function SettingsPage({ navigation }: Stack
             onPress={() => navigation.navigate("Export")}
           />
           <MenuRow
+            icon="description"
+            label={t("record.share")}
+            onPress={() => navigation.navigate("ShareRecord", { filter: {} })}
+          />
+          <MenuRow
             icon="settings-backup-restore"
             label={t("restore.title")}
             onPress={() => navigation.navigate("Restore")}

@@ -102,7 +102,7 @@ export function RecordShare({
         />
       )}
       {!isOver && (
-        <Section title={t("count.sessions", { count: sessions.length })}>
+        <Section title={t("count.sessions", { count: sessions.length + unmappedCount })}>
           <AppText preset="quiet">{scopeTexts(scope, options).join(" ")}</AppText>
           <Panel>
             {sessions.slice(0, MOST_LISTED).map((session) => (
