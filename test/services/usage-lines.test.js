@@ -147,6 +147,15 @@ describe("with 2 × 0.4 ml of A on the map", () => {
     expect([lines(), editor.map.points]).toEqual([[], []])
   })
 
+  test("Start from this keeps the marks on an outline that it did not use", async () => {
+    await editor.save()
+    editor = await SessionEditor.open(diary, {})
+    editor.map.show("head-top")
+    addPoint({ productId: B, amount: "3" })
+    editor.usage.startFrom(editor.context.lastTime.session)
+    expect(lines()).toEqual(["A 0.8 ml", "B 3 ml"])
+  })
+
   test("Start from this copies it over what was typed, with Undo", async () => {
     await editor.save()
     editor = await SessionEditor.open(diary, {})

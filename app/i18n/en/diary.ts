@@ -74,6 +74,7 @@ export const diary = {
     totalGone: "The map no longer has any of this.",
     keepTyped: "Keep as typed",
     batchDropped: "Batch %{batch} removed",
+    copiedOver: "Copied over yours",
     unitToMap: "Change the map to %{unit} too",
     done: {
       unit: "Unit changed on the map",

@@ -22,6 +22,7 @@ import {
   shownLines,
   takingsOf,
 } from "app/rules/editor/usage-lines"
+import { pointsOn } from "app/rules/map/map-edits"
 import type { MapTotal } from "app/rules/map/map-totals"
 import type { Product, Session } from "app/rules/records"
 import {
@@ -162,7 +163,11 @@ export class UsageEditor {
   startFrom(session: Session): void {
     const copy =
       session.maps.length + session.usages.length > 0 && copyOfUsage(session, draftTools())
-    this.apply({ ...copy, technique: session.technique || this.state.technique }, "copied")
+    const others = this.state.maps.filter(
+      ({ baseOutline }) => !pointsOn(session.maps, baseOutline).length,
+    )
+    const usage = copy && { ...copy, maps: [...copy.maps, ...others] }
+    this.apply({ ...usage, technique: session.technique || this.state.technique }, "copied")
   }
 
   answer(answers: CountAnswers): void {

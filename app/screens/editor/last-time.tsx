@@ -18,6 +18,7 @@ import {
   usedTexts,
 } from "app/i18n/session-words"
 import type { SessionEditor } from "app/models/editors/session-editor"
+import type { UndoStep } from "app/models/editors/usage-editor"
 import type { SessionContext } from "app/models/queries/editor-context"
 import { useStack } from "app/navigators/routes"
 import { daysBetween } from "app/rules/days"
@@ -48,7 +49,7 @@ export const LastTime = observer(function LastTime({
           <View style={$wrapRow}>
             {usage.undoStep?.kind === "copied" ? (
               <View style={$copy}>
-                <UndoNote text={t("usage.done.copied")} onUndo={() => usage.undo()} />
+                <UndoNote text={copiedText(usage.undoStep)} onUndo={() => usage.undo()} />
               </View>
             ) : (
               canCopy && (
@@ -82,6 +83,10 @@ export const LastTime = observer(function LastTime({
     </>
   )
 })
+
+function copiedText({ before: { maps, lines, technique } }: UndoStep): string {
+  return t(maps.length || lines.length || technique ? "usage.copiedOver" : "usage.done.copied")
+}
 
 const FOLLOW_UPS_SHOWN = 3
 
