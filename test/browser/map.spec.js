@@ -278,3 +278,14 @@ test("left and right are the person's own", async ({ user }) => {
   await user.chip("Body back")
   await expect.poll(leftIsOnViewersRight).toBe(false)
 })
+
+test("areas that differ read Mixed, and none's technique passes for all", async ({ user }) => {
+  await user.chip("Areas")
+  await user.tapAt(await user.onMap(0.5, 0.25))
+  await user.type("Technique", "Light")
+  await user.tap("Whole face")
+  await user.type("Technique", "Deep")
+  await user.tap("Whole face")
+  await expect(user.text("Mixed · 12 areas")).toBeVisible()
+  await expect(user.field("Technique")).toHaveValue("")
+})

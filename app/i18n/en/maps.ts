@@ -16,6 +16,7 @@ export const maps = {
     pickHint: "Tap a mark to see all that is known of it.",
     area: "Area %{number}",
     each: "%{count} areas. An amount goes to each.",
+    mixed: "Mixed",
     deleteArea: "Delete area",
     bothShown: "Amounts and technique",
     tooDense: "Too dense for labels",

@@ -95,6 +95,11 @@ export class MapEditor {
     return this.selection.at(0)
   }
 
+  /** Whether the marks that an edit would reach differ in this. */
+  isMixed(field: keyof Repeated): boolean {
+    return unique(this.withTwins(this.selection).map((mark) => mark[field])).length > 1
+  }
+
   /** The marks with a blank that the selected one could fill. */
   get fillable(): DraftPoint[] {
     if (!this.selected) return []
@@ -209,11 +214,11 @@ export class MapEditor {
 
   /** Selects nothing afterwards, so that a second tap on the bin has nothing to delete. */
   remove(id: string): void {
-    const marks = this.groupOf(id)
+    const marks = this.withTwins(this.groupOf(id))
     if (!marks.length) return
     const number = this.points.indexOf(marks[0]) + 1
     this.commit(
-      this.changing(this.withTwins(marks), () => []),
+      this.changing(marks, () => []),
       [],
     )
     this.deleted = { marks, number }

@@ -54,7 +54,14 @@ export const MarkPanel = observer(function MarkPanel({ map, products }: MarkPane
   const technique = useRef<TextInput>(null)
   const { selected, fillable } = map
   const { outline, shape } = map.now
-  const mark = selected ?? NO_MARK
+  // One mark's value must not pass for that of several.
+  const mixed = (["productId", "amount", "technique"] as const).filter(
+    (field) => map.isMixed(field) && !map.showsEveryProblem,
+  )
+  const mark = {
+    ...(selected ?? NO_MARK),
+    ...Object.fromEntries(mixed.map((field) => [field, NO_MARK[field]])),
+  }
   const face = shape === "areas" ? areasOn(outline).filter((area) => area.face) : []
   const problems = pointProblems(mark, deviceLocale().decimalMark)
   // On the way to "0.5" the field holds "0", and an error then would shift the outline.
@@ -123,7 +130,7 @@ export const MarkPanel = observer(function MarkPanel({ map, products }: MarkPane
       <View>
         <View aria-hidden={!selected} style={[$fields, !selected && $invisible]}>
           <AppText preset="small" numberOfLines={1} style={$title}>
-            {titleOf(map)}
+            {dotted(mixed.length > 0 && t("map.mixed"), titleOf(map))}
           </AppText>
           <View style={[$fields, shape === "areas" && $techniqueFirst]}>
             <ProductAmountFields
@@ -132,7 +139,7 @@ export const MarkPanel = observer(function MarkPanel({ map, products }: MarkPane
               products={products}
               problems={unfinished ? {} : problems}
               onChange={(change) => map.edit(mark.id, change)}
-              onProduct={(product) => map.edit(mark.id, productDetails(mark, product))}
+              onProduct={(product) => map.edit(mark.id, productDetails(selected ?? mark, product))}
             />
             <View style={$row}>
               {textField("technique")}
