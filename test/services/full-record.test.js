@@ -57,6 +57,24 @@ describe("a full record", () => {
     expect(await pageOf({}, { withNotes: false })).not.toContain("body-back")
   })
 
+  test("gives each technique's grey a key", async () => {
+    const areas = { forehead: "Light", chin: "Deep", nose: "Deep" }
+    await log({
+      maps: faceMap(
+        ...Object.entries(areas).map(([area, technique]) => point({ area, technique })),
+      ),
+    })
+    const page = await pageOf({})
+    const key = Object.fromEntries(
+      [...page.matchAll(/opacity="([\d.]+)"\/><\/svg>(.*?)<\/p>/g)].map(([, grey, text]) => [
+        grey,
+        words(text).trim(),
+      ]),
+    )
+    const greys = [...page.matchAll(/<path d="[^"]+" opacity="([\d.]+)"/g)].map(([, grey]) => grey)
+    expect(greys.map((grey) => key[grey])).toEqual(Object.values(areas))
+  })
+
   test("states everything, keeps the user's text as text, and holds notes and photos only when asked", async () => {
     const session = await log({
       date: "2027-03-01",

@@ -2,11 +2,12 @@ import paths from "assets/outlines/paths.json"
 import { t } from "app/i18n/i18n"
 import { readableView, rectanglePath, visiblePart } from "app/rules/map/map-framing"
 import { inBoxUnits, OUTLINE_BOX } from "app/rules/map/map-geometry"
-import { keyOf } from "app/rules/map/map-key"
-import { layOutMap } from "app/rules/map/map-layout"
+import { keyOf, type MapKey } from "app/rules/map/map-key"
+import { layOutMap, type Shade } from "app/rules/map/map-layout"
 import { factsOf, type Outline, outlineName } from "app/rules/map/outlines"
 import type { Spot, TreatmentMap } from "app/rules/records"
 import { Markup, markup } from "./markup"
+import { own } from "./record-table"
 
 /** Each outline once, in greys, for every map on the page to use. */
 export function outlineDefinitions(outlines: Outline[]): Markup {
@@ -28,8 +29,17 @@ const WIDE = 780
 /** Past this many points a map takes the page's width, and its table follows it. */
 const MANY_POINTS = 40
 
-/** Areas of one technique share a grey. The table names each. */
-const GREYS = [0.14, 0.36, 0.25, 0.47]
+const GREYS = [0.14, 0.36, 0.25, 0.47, 0.58]
+/** Areas of one technique share a grey. */
+const greyOf = (tone: number) => (tone < 0 ? 0.07 : GREYS[tone % GREYS.length])
+
+function greyKey(shades: Shade[], { techniques }: MapKey): Markup[] {
+  return techniques.flatMap((technique, index) =>
+    shades.some(({ tone }) => tone === index)
+      ? markup`<p class="key"><svg viewBox="0 0 1 1"><rect width="1" height="1" opacity="${greyOf(index)}"/></svg>${own(technique)}</p>`
+      : [],
+  )
+}
 
 const sideWords = (outline: Outline) =>
   factsOf(outline).sides.map((side) => side && t(`record.${side}`))
@@ -50,8 +60,9 @@ export function numberedMap({ baseOutline: outline, points }: TreatmentMap): Mar
     : { width: USUAL_WIDTH, height: (USUAL_WIDTH * 4) / 3 }
   const view = readableView({ outline, points }, room)
   const { frame, placement } = view
+  const mapKey = keyOf(points)
   const { markers, shades } = layOutMap(
-    { outline, points, mapKey: keyOf(points), numbered: true },
+    { outline, points, mapKey, numbered: true },
     view,
     ".",
     Infinity,
@@ -70,7 +81,7 @@ export function numberedMap({ baseOutline: outline, points }: TreatmentMap): Mar
 
   const [left, right] = sideWords(outline)
   const areas = shades.map(
-    ({ path, tone }) => markup`<path d="${path}" opacity="${GREYS.at(tone % GREYS.length)}"/>`,
+    ({ path, tone }) => markup`<path d="${path}" opacity="${greyOf(tone)}"/>`,
   )
   const locator =
     view.isCropped &&
@@ -79,5 +90,5 @@ export function numberedMap({ baseOutline: outline, points }: TreatmentMap): Mar
 <figcaption><span>${left}</span><b>${outlineName(outline)}</b>${locator}<span>${right}</span></figcaption>
 <svg viewBox="0 0 ${frame.width} ${frame.height}" role="img" aria-label="${outlineName(outline)}">
 <g transform="translate(${round(placement.left)} ${round(placement.top)}) scale(${placement.width / OUTLINE_BOX.width})"><use href="#${outline}"/>${areas}</g>
-${dots}${tags}</svg></figure>`
+${dots}${tags}</svg>${greyKey(shades, mapKey)}</figure>`
 }

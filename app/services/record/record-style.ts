@@ -31,6 +31,8 @@ th, td { padding: 0; text-align: start; vertical-align: top }
 .short .facts { flex: 1 1 auto; width: auto; margin: 0 }
 .map figcaption { display: flex; align-items: flex-end; justify-content: space-between; font-size: 11px }
 .map svg { display: block; width: 100%; border: 1px solid #bbb; font-size: 13px; font-weight: bold; text-anchor: middle }
+.key { display: flex; align-items: center; gap: 6px; font-size: 11px }
+.map .key svg { flex: none; width: 14px }
 .spot { width: 132px; margin: 4px 0 }
 .spot + p { flex: 1 }
 .map .locator { width: 60px; border: 0 }
