@@ -14,8 +14,12 @@ import { takeUnfinishedDeletion } from "app/services/delete-all"
 import { afterPaint } from "app/utils/after-paint"
 import type { StackRoutes } from "./routes"
 
+const MOST_DAYS_NAMED = 3
+
 function lostPhotoText(days: Day[]): string {
-  return [...groupBy(days, (day) => day)]
+  const byDay = [...groupBy(days, (day) => day)]
+  if (byDay.length > MOST_DAYS_NAMED) return t("photo.lostMany", { count: days.length })
+  return byDay
     .map(([day, photos]) =>
       t(checkDay(day) ? "photo.lostUndated" : "photo.lost", {
         count: photos.length,

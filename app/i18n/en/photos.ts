@@ -45,6 +45,7 @@ export const photos = {
       other:
         "The app closed while adding %{count} photos to the record of %{date}. Add them again.",
     },
+    lostMany: "The app closed while adding %{count} photos. Add them again.",
     lostUndated: "The app closed while adding photos to a draft. Add them again.",
     cameraDenied:
       "The camera is switched off for this app. Allow it in the system's settings to take a photo, or choose one from your library.",

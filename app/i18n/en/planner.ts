@@ -81,9 +81,7 @@ export const planner = {
   },
   stock: {
     questionTitle: "Does the Shelf already show this?",
-    takeBody:
-      "You counted these after this session. If what it used was already gone by then, choose Already counted.",
-    returnBody:
+    questionBody:
       "You counted these after this session. If that count is still right, choose Already counted.",
     countedOn: "Counted %{date} · %{amount} on the Shelf now",
     take: "Take from Shelf",

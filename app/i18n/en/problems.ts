@@ -25,7 +25,7 @@ export const problem = {
     other: "%{count} photos were left out. A session holds at most %{limit}.",
   },
   tooManyFollowUps: "A session holds at most %{limit} follow-ups.",
-  followUpDate: "A follow-up is dated between its session's day and tomorrow.",
+  followUpDate: "A follow-up cannot be before its session, or after tomorrow.",
   sessionAfterFollowUp: "This is after one of its follow-ups. Change that follow-up's date first.",
   recordTooManySessions:
     "A full record holds at most %{limit} sessions. Choose a year here, or search for a place, a date or a product.",

@@ -20,7 +20,7 @@ export function useCountQuestion(): (questions: Settlement[]) => Promise<CountAn
     const verb = questions.every(({ delta }) => delta > 0) ? "return" : "take"
     const answer = await dialogs.show<boolean>(t("stock.questionTitle"), (close) => (
       <>
-        <AppText>{t(`stock.${verb}Body`)}</AppText>
+        <AppText>{t("stock.questionBody")}</AppText>
         {questions.map(({ productId, delta, count }) => {
           const { name, quantity, unit } = products.get(productId)!
           return (
