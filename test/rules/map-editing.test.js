@@ -350,3 +350,14 @@ describe("labels", () => {
     ])
   })
 })
+
+test("a note for the whole face leaves an area's own note alone", () => {
+  const map = editing(
+    point({ area: "forehead" }),
+    point({ area: "nose" }),
+    point({ area: "chin", note: "Sore" }),
+  )
+  map.shade(areasOn("face-front").filter(({ key }) => map.points.some(({ area }) => area === key)))
+  map.edit(map.selected.id, { note: "Calm" })
+  expect(map.points.map(({ note }) => note)).toEqual(["Calm", "Calm", "Sore"])
+})

@@ -13,6 +13,7 @@ import {
   addProduct,
   addTreatment,
   cachedFiles,
+  editSession,
   faceMap,
   followUpDraft,
   importedPhoto,
@@ -73,6 +74,14 @@ describe("a full record", () => {
     )
     const greys = [...page.matchAll(/<path d="[^"]+" opacity="([\d.]+)"/g)].map(([, grey]) => grey)
     expect(greys.map((grey) => key[grey])).toEqual(Object.values(areas))
+  })
+
+  test("leaves the cache when an edit removes a photo", async () => {
+    const { id, photos } = await log({ photos: [await importedPhoto(diary)] })
+    await pageOf({}, { withPhotos: true })
+    expect(cachedFiles()).toHaveLength(1)
+    await editSession(diary, id, { photoEdits: { [photos[0].id]: null } })
+    expect(cachedFiles()).toEqual([])
   })
 
   test("states everything, keeps the user's text as text, and holds notes and photos only when asked", async () => {
