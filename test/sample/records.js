@@ -108,7 +108,17 @@ function makeSession(random, { day, today, kind, treatmentId, products, touchUpO
   const photo = (tag, view, localDate) => {
     const id = random.id()
     const { performedAt: takenAt } = localDate === day ? time : toSessionTime(localDate, "09:00")
-    return { id, fileName: `${id}.jpg`, tag, view, takenAt, localDate, ...SAMPLE_PHOTO_SIZE }
+    return {
+      id,
+      fileName: `${id}.jpg`,
+      tag,
+      view,
+      takenAt,
+      localDate,
+      ...SAMPLE_PHOTO_SIZE,
+      ownDate: true,
+      framing: null,
+    }
   }
   const view = random.pick(["Front", "Front", "Left", "Right"])
   const used = (kind.uses ?? []).map((index) => {

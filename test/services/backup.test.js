@@ -1,4 +1,4 @@
-import { rmSync, writeFileSync } from "node:fs"
+import { readFileSync, rmSync, writeFileSync } from "node:fs"
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate"
 import { Platform } from "react-native"
@@ -12,6 +12,8 @@ import { deleteAllData } from "app/services/delete-all"
 import { openDiary } from "app/services/diary"
 import { keepDraft } from "app/services/drafts"
 import { Cancelled } from "app/services/job"
+import { writeSampleBackup } from "test/sample/backup"
+import { sampleRecords } from "test/sample/records"
 import { arbitraryDiary } from "test/support/arbitrary-diary"
 import { contents, exportBytes, job, restoreBytes, stageBytes } from "test/support/backups"
 import {
@@ -63,6 +65,13 @@ test("200 diaries export, restore and export again to equal records and photo by
     expect(unpacked(await exportBytes(diary))).toEqual(unpacked(first))
   }
 }, 180_000)
+
+test("the sample diary restores", async () => {
+  const path = `${phone.root}/sample.zip`
+  await writeSampleBackup(sampleRecords({ sessions: 12, seed: 1 }), path)
+  await restoreBytes(diary, readFileSync(path))
+  expect((await allRecords(diary)).sessions).toHaveLength(12)
+})
 
 describe("a backup of one session", () => {
   let backup, entries, original, photoEntry
